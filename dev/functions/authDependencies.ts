@@ -1,0 +1,3 @@
+import type { AuthDependencies } from '@functions/auth/createAuthFunctions';
+
+export const authDependencies: AuthDependencies = {};

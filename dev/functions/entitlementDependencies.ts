@@ -1,0 +1,3 @@
+import type { EntitlementDependencies } from '@functions/entitlement/createEntitlementFunctions';
+
+export const entitlementDependencies: EntitlementDependencies = {};

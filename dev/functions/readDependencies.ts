@@ -1,0 +1,3 @@
+import type { ReadDependencies } from '@functions/read/createReadFunctions';
+
+export const readDependencies: ReadDependencies = {};

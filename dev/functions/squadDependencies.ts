@@ -1,0 +1,3 @@
+import type { SquadDependencies } from '@functions/squad/createSquadFunctions';
+
+export const squadDependencies: SquadDependencies = {};

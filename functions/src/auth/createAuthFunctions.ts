@@ -1,0 +1,5 @@
+export type AuthDependencies = object;
+
+export function createAuthFunctions(_dependencies: AuthDependencies) {
+  return {};
+}

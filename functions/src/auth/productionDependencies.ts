@@ -1,0 +1,3 @@
+import type { AuthDependencies } from './createAuthFunctions';
+
+export const authDependencies: AuthDependencies = {};

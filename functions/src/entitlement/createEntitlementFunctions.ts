@@ -1,0 +1,5 @@
+export type EntitlementDependencies = object;
+
+export function createEntitlementFunctions(_dependencies: EntitlementDependencies) {
+  return {};
+}

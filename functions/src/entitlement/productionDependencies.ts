@@ -1,0 +1,3 @@
+import type { EntitlementDependencies } from './createEntitlementFunctions';
+
+export const entitlementDependencies: EntitlementDependencies = {};

@@ -1,0 +1,23 @@
+import { type Profile, profileSchema } from '@/logic/profile/profile';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/v2/https';
+import { getUserReference } from './references';
+
+/** Returns null when the account is missing or its deletion has started. An ID token outlives both. */
+export function parseActiveProfile(userSnapshot: DocumentSnapshot): Profile | null {
+  if (!userSnapshot.exists || userSnapshot.get('deletionStartedAt') !== undefined) return null;
+  return profileSchema.parse(userSnapshot.data());
+}
+
+/** Pass `transaction` before a write, so that the write cannot commit after the account's deletion starts. */
+export async function readActiveProfile(uid: string, transaction?: Transaction): Promise<Profile | null> {
+  const reference = getUserReference(uid);
+  return parseActiveProfile(await (transaction ? transaction.get(reference) : reference.get()));
+}
+
+export async function requireActiveProfile(uid: string, transaction?: Transaction): Promise<Profile> {
+  const profile = await readActiveProfile(uid, transaction);
+  if (profile === null)
+    throw new HttpsError('unauthenticated', 'The account of request.auth.uid is not active.');
+  return profile;
+}

@@ -1,0 +1,5 @@
+export type ReadDependencies = object;
+
+export function createReadFunctions(_dependencies: ReadDependencies) {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { ReadDependencies } from './createReadFunctions';
+
+export const readDependencies: ReadDependencies = {};

@@ -1,0 +1,5 @@
+export type SquadDependencies = object;
+
+export function createSquadFunctions(_dependencies: SquadDependencies) {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SquadDependencies } from './createSquadFunctions';
+
+export const squadDependencies: SquadDependencies = {};

@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '../unsubscribe';
+
+export interface Connectivity {
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}

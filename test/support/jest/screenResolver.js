@@ -1,0 +1,1 @@
+module.exports = (p, o) => o.defaultResolver(p, o);

@@ -1,0 +1,4 @@
+import { backendAddress } from '../backendAddress';
+import { setEmulatorEnvironment } from '@dev/backend/environment';
+
+setEmulatorEnvironment(backendAddress);
