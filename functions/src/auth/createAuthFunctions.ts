@@ -1,5 +1,59 @@
-export type AuthDependencies = object;
+import { createHmac } from 'node:crypto';
+import { requestCodeInputSchema, verifyCodeInputSchema } from '@/logic/auth/login';
+import { getAuth } from 'firebase-admin/auth';
+import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
+import { parseRequestData } from '../platform/callable';
+import { consumeRateLimit, HOUR_MS, type RateLimit } from '../platform/rateLimit';
+import { findOrCreateAccount } from './findOrCreateAccount';
+import { generateLoginCode, redeemLoginCode, storeLoginCode } from './loginCodes';
+import { sendLoginCode, type SmtpSettings } from './sendLoginCode';
 
-export function createAuthFunctions(_dependencies: AuthDependencies) {
-  return {};
+/** These leave room for a squad of 50 that signs in on one network. */
+export const CLIENT_CODE_LIMIT: RateLimit = { name: 'clientCodes', maxCount: 60, windowMs: HOUR_MS };
+export const CLIENT_ATTEMPT_LIMIT: RateLimit = { name: 'clientAttempts', maxCount: 120, windowMs: HOUR_MS };
+
+export interface AuthDependencies {
+  /** The secrets that the getters read. */
+  secrets: CallableOptions['secrets'];
+  getHashKey(): string;
+  getSmtpSettings(): SmtpSettings;
+  /** Returns the subject of the client rate limits. */
+  identifyClient(forwardedFor: string | undefined): string;
+}
+
+export function createAuthFunctions(dependencies: AuthDependencies) {
+  const options = { secrets: dependencies.secrets };
+
+  function computeKeyedHash(...parts: string[]): string {
+    return createHmac('sha256', dependencies.getHashKey()).update(JSON.stringify(parts)).digest('hex');
+  }
+
+  function consumeClientLimit(limit: RateLimit, request: CallableRequest): Promise<void> {
+    const client = dependencies.identifyClient(request.rawRequest.get('x-forwarded-for'));
+    return consumeRateLimit(limit, computeKeyedHash('client', client));
+  }
+
+  return {
+    // This function never reads the address index, so neither its reply nor its timing shows an account.
+    requestCode: onCall(options, async (request) => {
+      const { email } = parseRequestData(requestCodeInputSchema, request);
+      const smtpSettings = dependencies.getSmtpSettings();
+      await consumeClientLimit(CLIENT_CODE_LIMIT, request);
+      const code = generateLoginCode();
+      await storeLoginCode(computeKeyedHash('address', email), computeKeyedHash('code', email, code));
+      await sendLoginCode(smtpSettings, email, code);
+      return {};
+    }),
+
+    verifyCode: onCall(options, async (request) => {
+      const { email, code, timeZone } = parseRequestData(verifyCodeInputSchema, request);
+      await consumeClientLimit(CLIENT_ATTEMPT_LIMIT, request);
+      const addressHash = computeKeyedHash('address', email);
+      if (!(await redeemLoginCode(addressHash, computeKeyedHash('code', email, code)))) {
+        throw new HttpsError('permission-denied', 'code is wrong, used or expired.');
+      }
+      const uid = await findOrCreateAccount(addressHash, timeZone);
+      return { token: await getAuth().createCustomToken(uid) };
+    }),
+  };
 }

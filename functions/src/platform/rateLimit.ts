@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { getFirestore, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { runTransaction } from './runTransaction';
 
 export const HOUR_MS = 60 * 60 * 1000;
 export const DAY_MS = 24 * HOUR_MS;
@@ -47,7 +48,7 @@ export async function checkRateLimit(transaction: Transaction, limit: RateLimit,
 }
 
 export function consumeRateLimit(limit: RateLimit, subject: string): Promise<void> {
-  return getFirestore().runTransaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const recordEvent = await checkRateLimit(transaction, limit, subject);
     recordEvent();
   });

@@ -1,0 +1,24 @@
+import { readFileSync } from 'node:fs';
+import { accessCases } from './accessCases';
+import { SESSION_FIELDS } from './documents';
+import { openRulesProject } from './openRulesProject';
+import { valueCases } from './valueCases';
+import { sessionClientFieldsSchema } from '@/logic/session/session';
+
+let project: Awaited<ReturnType<typeof openRulesProject>>;
+
+beforeAll(async () => {
+  project = await openRulesProject(readFileSync('firestore.rules', 'utf8'));
+});
+
+afterAll(() => project.close());
+
+test('the session that the cases write has the shape of sessionClientFieldsSchema', () => {
+  expect(sessionClientFieldsSchema.parse(SESSION_FIELDS)).toEqual(SESSION_FIELDS);
+});
+
+for (const rulesCase of [...accessCases, ...valueCases]) {
+  test(`${rulesCase.isAllowed ? 'allows' : 'denies'} ${rulesCase.name}`, async () => {
+    expect(await project.runCase(rulesCase)).toBe(rulesCase.isAllowed);
+  });
+}
