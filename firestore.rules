@@ -179,7 +179,8 @@ service cloud.firestore {
         return /databases/$(database)/documents/users/$(uid)/$(collectionName)/$(id);
       }
 
-      allow get: if isOwner();
+      // The one request that an inactive account may make: it is how a phone learns of the deletion.
+      allow get: if request.auth.uid == uid;
       allow update: if isOwner()
         && changesOnlyFields(['displayName', 'birthYear', 'weightKg', 'maxHrOverride', 'units', 'timeZone'])
         && hasValidSettings(request.resource.data);

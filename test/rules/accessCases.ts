@@ -47,6 +47,7 @@ function getCollections(uid: string) {
         create: [setDocument(`users/${uid === 'deleted' ? uid : 'new'}`, PROFILE)],
       },
       ownerOperations: ['get', 'update'],
+      inactiveOwnerOperations: ['get'],
     },
     {
       name: 'sessions',
@@ -109,12 +110,19 @@ function getCollections(uid: string) {
     requests: Record<Operation, RulesRequest>;
     ownerOperations?: string[];
     memberOperations?: string[];
+    inactiveOwnerOperations?: string[];
   }[];
 }
 
 const roleCases = CALLERS.flatMap(({ role, uid, accountUid }) =>
-  getCollections(accountUid).flatMap(({ name, requests, ownerOperations, memberOperations }) => {
-    const allowedOperations = { owner: ownerOperations, 'squad member': memberOperations }[role] ?? [];
+  getCollections(accountUid).flatMap(({ name, requests, ...collection }) => {
+    const allowedOperations =
+      {
+        owner: collection.ownerOperations,
+        'squad member': collection.memberOperations,
+        'owner during deletion': collection.inactiveOwnerOperations,
+        'deleted owner': collection.inactiveOwnerOperations,
+      }[role] ?? [];
     return Object.entries(requests).map(([operation, request]) => ({
       name: `${role}: ${operation} ${name}`,
       uid,
@@ -130,6 +138,7 @@ const [deleteSession, deletePoints, setTombstone] = createDeleteBatch('owner', '
 const batchCases = [
   createOwnerCase('a repeated delete batch', createDeleteBatch('owner', 'removed'), true),
   createOwnerCase('a delete batch for a session never uploaded', createDeleteBatch('owner', 'new'), true),
+  createOwnerCase('a get of a missing session', { operation: 'get', path: 'users/owner/sessions/new' }, true),
   createOwnerCase('a session without points', [setSession], false),
   createOwnerCase('points without a session', [setPoints], false),
   createOwnerCase('an upload of an id with a tombstone', createUploadBatch('owner', 'removed'), false),
