@@ -41,7 +41,7 @@ export class SimulatedWatch implements WatchTransport {
   sendRecording(recording: Recording): Promise<void> {
     return this.enqueueOperation(() => {
       const accountId = this.store.getState().context.accountId ?? undefined;
-      return this.queueFile(recording.id, JSON.stringify({ ...recording, accountId }));
+      return this.queueFile(recording.id, JSON.stringify({ accountId, ...recording }));
     });
   }
 
