@@ -51,3 +51,13 @@ export function getTrimmedRange(
   const recordingRange = getRecordingRange(recording);
   return (trim && clipRanges([recordingRange], trim)[0]) ?? recordingRange;
 }
+
+/** Divides `range` into consecutive intervals of `intervalMs`; the last may be shorter. */
+export function divideRange({ startT, endT }: TimeRange, intervalMs: number): TimeRange[] {
+  // The tolerance keeps a rounding error in `intervalMs` from adding an empty interval.
+  const intervalCount = endT > startT ? Math.ceil((endT - startT) / intervalMs - 1e-9) : 0;
+  return Array.from({ length: intervalCount }, (_, index) => ({
+    startT: startT + index * intervalMs,
+    endT: Math.min(endT, startT + (index + 1) * intervalMs),
+  }));
+}

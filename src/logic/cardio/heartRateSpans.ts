@@ -1,0 +1,56 @@
+import { roundTo } from '@/logic/math/statistics';
+import type { HeartRateSample } from '@/logic/recording/recording';
+import { HEART_RATE_RANGE } from '@/logic/recording/samples';
+import type { TimeRange } from '@/logic/recording/timeRange';
+import type { SessionStats } from '@/logic/session/sessionStats';
+
+const MAX_HOLD_MS = 60_000;
+
+/** The interval for which one sample holds. */
+export interface HeartRateSpan extends TimeRange {
+  bpm: number;
+}
+
+/** Each sample holds until the next one, for at most 60 s, and only inside the sorted, disjoint `ranges`. */
+export function computeHeartRateSpans(
+  samples: readonly HeartRateSample[],
+  ranges: readonly TimeRange[],
+): HeartRateSpan[] {
+  const spans: HeartRateSpan[] = [];
+  let index = 0;
+  for (const range of ranges) {
+    for (; index < samples.length && samples[index].t < range.endT; index++) {
+      const { t, bpm } = samples[index];
+      const holdEndT = Math.min(
+        t + MAX_HOLD_MS,
+        index + 1 < samples.length ? samples[index + 1].t : Infinity,
+      );
+      const startT = t > range.startT ? t : range.startT;
+      if (holdEndT > startT) spans.push({ startT, endT: holdEndT < range.endT ? holdEndT : range.endT, bpm });
+      if (holdEndT > range.endT) break;
+    }
+  }
+  return spans;
+}
+
+export function summarizeHeartRate(
+  spans: readonly HeartRateSpan[],
+): Pick<SessionStats, 'avgHr' | 'maxHr' | 'heartRateHistogram'> {
+  if (spans.length === 0) return { avgHr: null, maxHr: null, heartRateHistogram: null };
+  const durationsMs = new Array<number>(HEART_RATE_RANGE.max + 1).fill(0);
+  for (let index = 0; index < spans.length; index++) {
+    const span = spans[index];
+    durationsMs[span.bpm] += span.endT - span.startT;
+  }
+  const recordedBpms = durationsMs.flatMap((durationMs, bpm) => (durationMs > 0 ? [bpm] : []));
+  const [minBpm, maxHr] = [recordedBpms[0], recordedBpms[recordedBpms.length - 1]];
+  const totalMs = durationsMs.reduce((sum, durationMs) => sum + durationMs, 0);
+  return {
+    avgHr: Math.round(durationsMs.reduce((sum, durationMs, bpm) => sum + durationMs * bpm, 0) / totalMs),
+    maxHr,
+    heartRateHistogram: {
+      minBpm,
+      seconds: durationsMs.slice(minBpm, maxHr + 1).map((durationMs) => roundTo(durationMs / 1000, 1)),
+    },
+  };
+}

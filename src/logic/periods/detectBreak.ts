@@ -1,0 +1,56 @@
+import type { TimeRange } from '@/logic/recording/timeRange';
+import { clipRanges, getTotalDurationSec, subtractRanges } from '@/logic/recording/timeRanges';
+import { getDistanceInRangeM } from '@/logic/track/track';
+import type { Track } from '@/logic/track/track';
+
+const MIN_PAUSE_BREAK_MS = 60_000;
+/** Longer than a stoppage for a goal or a substitution. */
+const MIN_REST_BREAK_MS = 180_000;
+const MIN_PERIOD_SEC = 300;
+/** The shorter period's least share of the play, which tells half-time from a late start or an early substitution. */
+const MIN_PERIOD_FRACTION = 0.3;
+const BIN_MS = 10_000;
+/** A bin counts towards a rest when its distance is below this share of the game's mean. */
+const REST_DISTANCE_RATIO = 0.5;
+
+/** Returns the spells whose bins are on balance below the rest threshold, so a short walk does not end one. */
+function findRests(track: Track, range: TimeRange, activeSec: number): TimeRange[] {
+  const thresholdM = (REST_DISTANCE_RATIO * getDistanceInRangeM(track, range) * BIN_MS) / (activeSec * 1000);
+  const rests: TimeRange[] = [];
+  let rest = { startT: range.startT, endT: range.startT };
+  let score = 0;
+  let bestScore = 0;
+  for (let startT = range.startT; startT < range.endT; startT += BIN_MS) {
+    const endT = Math.min(startT + BIN_MS, range.endT);
+    score += thresholdM - getDistanceInRangeM(track, { startT, endT });
+    if (score > bestScore) [bestScore, rest.endT] = [score, endT];
+    if (score <= Math.max(0, bestScore - (thresholdM * MIN_REST_BREAK_MS) / BIN_MS) || endT === range.endT) {
+      if (rest.endT - rest.startT >= MIN_REST_BREAK_MS) rests.push(rest);
+      rest = { startT: endT, endT };
+      score = bestScore = 0;
+    }
+  }
+  return rests;
+}
+
+/** Returns the half-time break: the longest pause or rest that leaves two periods of similar length. */
+export function detectBreak(
+  track: Track,
+  range: TimeRange,
+  activeRanges: readonly TimeRange[],
+): TimeRange | null {
+  const isBetweenPeriods = (candidate: TimeRange) => {
+    const beforeSec = getTotalDurationSec(clipRanges(activeRanges, { ...range, endT: candidate.startT }));
+    const afterSec = getTotalDurationSec(clipRanges(activeRanges, { ...range, startT: candidate.endT }));
+    return (
+      Math.min(beforeSec, afterSec) >= Math.max(MIN_PERIOD_SEC, MIN_PERIOD_FRACTION * (beforeSec + afterSec))
+    );
+  };
+  const activeSec = getTotalDurationSec(activeRanges);
+  if (activeSec < 2 * MIN_PERIOD_SEC) return null;
+  const pauses = subtractRanges(range, activeRanges).filter(
+    ({ startT, endT }) => endT - startT >= MIN_PAUSE_BREAK_MS,
+  );
+  const candidates = [...pauses, ...findRests(track, range, activeSec)].filter(isBetweenPeriods);
+  return candidates.sort((a, b) => b.endT - b.startT - (a.endT - a.startT))[0] ?? null;
+}

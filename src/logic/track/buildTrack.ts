@@ -1,0 +1,82 @@
+import { filterFixes, MAX_SPEED_MPS } from './filterFixes';
+import type { Fix } from './filterFixes';
+import { computeSpeeds, computeStepSpeeds, zeroStandstillSpeeds } from './speed';
+import type { Segment, Track } from './track';
+import type { LocationSample } from '@/logic/recording/recording';
+import type { TimeRange } from '@/logic/recording/timeRange';
+
+/** Over a longer step, the speeds at its ends say less about its length than its end positions do. */
+const MAX_INTEGRATED_STEP_MS = 3000;
+
+/** A field counts as recorded when most fixes have it and it is not always 0. */
+function hasDeviceField(fixGroups: readonly Fix[][], field: 'speedMps' | 'distanceM'): boolean {
+  let balance = 0;
+  let hasNonZeroValue = false;
+  for (const fixes of fixGroups) {
+    for (let index = 0; index < fixes.length; index++) {
+      const value = fixes[index].sample[field];
+      balance += value === undefined ? -1 : 1;
+      if (value) hasNonZeroValue = true;
+    }
+  }
+  return hasNonZeroValue && balance > 0;
+}
+
+/** Returns the length of each step from the device's odometer, which may update less often than the fixes. */
+function readDeviceSteps(fixes: readonly Fix[]): Float64Array {
+  const stepsM = new Float64Array(fixes.length);
+  let previousM: number | undefined;
+  let previousT = 0;
+  for (let index = 0; index < fixes.length; index++) {
+    const { t, distanceM } = fixes[index].sample;
+    if (distanceM === undefined || distanceM === previousM) continue;
+    const stepM = distanceM - (previousM ?? distanceM);
+    if (stepM > 0) stepsM[index] = Math.min(stepM, (MAX_SPEED_MPS * (t - previousT)) / 1000);
+    previousM = distanceM;
+    previousT = t;
+  }
+  return stepsM;
+}
+
+function integrateSteps(fixes: readonly Fix[], speeds: Float64Array, stepSpeeds: Float64Array): Float64Array {
+  const stepsM = new Float64Array(fixes.length);
+  for (let index = 1; index < fixes.length; index++) {
+    const stepMs = fixes[index].t - fixes[index - 1].t;
+    const meanSpeedMps = (speeds[index - 1] + speeds[index]) / 2;
+    const isGap = stepMs > MAX_INTEGRATED_STEP_MS && meanSpeedMps > 0;
+    stepsM[index] = ((isGap ? stepSpeeds[index] : meanSpeedMps) * stepMs) / 1000;
+  }
+  return stepsM;
+}
+
+export function buildTrack(locations: readonly LocationSample[], activeRanges: readonly TimeRange[]): Track {
+  const { projection, fixGroups } = filterFixes(locations, activeRanges);
+  const hasDeviceSpeed = hasDeviceField(fixGroups, 'speedMps');
+  const hasDeviceDistance = hasDeviceField(fixGroups, 'distanceM');
+  const sampleCount = fixGroups.reduce((count, fixes) => count + fixes.length, 0);
+  const [t, x, y, speedMps, cumulativeDistanceM] = Array.from(
+    { length: 5 },
+    () => new Float64Array(sampleCount),
+  );
+
+  const segments: Segment[] = [];
+  let sampleIndex = 0;
+  let distanceM = 0;
+  for (const fixes of fixGroups) {
+    const stepSpeeds = computeStepSpeeds(fixes);
+    const speeds = zeroStandstillSpeeds(fixes, computeSpeeds(fixes, stepSpeeds, hasDeviceSpeed));
+    const stepsM = hasDeviceDistance ? readDeviceSteps(fixes) : integrateSteps(fixes, speeds, stepSpeeds);
+    segments.push({ startIndex: sampleIndex, endIndex: sampleIndex + fixes.length });
+    speedMps.set(speeds, sampleIndex);
+    for (let index = 0; index < fixes.length; index++, sampleIndex++) {
+      const fix = fixes[index];
+      distanceM += stepsM[index];
+      t[sampleIndex] = fix.t;
+      x[sampleIndex] = fix.x;
+      y[sampleIndex] = fix.y;
+      cumulativeDistanceM[sampleIndex] = distanceM;
+    }
+  }
+  const speedSource = hasDeviceSpeed ? 'device' : 'position';
+  return { projection, segments, t, x, y, speedMps, cumulativeDistanceM, speedSource };
+}
