@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Account } from '../accountState';
+import { type PendingWatchFile, receiveWatchFiles, releaseWatchFile } from './receiveWatchFiles';
+
+const DISMISSED_RECORD_NAME = 'dismissedWatchFiles';
+const dismissedFileNamesSchema = z.array(z.string());
+
+export interface WatchInboxState {
+  pendingFiles: PendingWatchFile[];
+  /** True when the latest scan could not list the received files. */
+  hasScanError: boolean;
+  /** Stores every received file that belongs to this account. Never rejects. */
+  scanFiles(): Promise<void>;
+  /** Stores an unstamped file in this account. */
+  claimFile(fileName: string): Promise<void>;
+  /** Deletes a file from the phone and the watch without storing it. */
+  discardFile(fileName: string): Promise<void>;
+  exportFile(fileName: string): Promise<void>;
+  /** Stops listing the files that now wait for another account. The files stay. */
+  dismissOtherAccountFiles(): Promise<void>;
+}
+
+export function createWatchInboxStore(account: Account): StoreApi<WatchInboxState> {
+  const { records, services } = account;
+  const claimedFileNames = new Set<string>();
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  /** Runs operations one at a time, so that no scan reads a file that another operation is deleting. */
+  function enqueueOperation(runOperation: () => Promise<void>): Promise<void> {
+    const result = lastOperation.then(runOperation);
+    lastOperation = result.catch(() => undefined);
+    return result;
+  }
+
+  async function readDismissedFileNames(): Promise<string[]> {
+    return (await records.readRecord(DISMISSED_RECORD_NAME, dismissedFileNamesSchema)) ?? [];
+  }
+
+  return createStore<WatchInboxState>((set, get) => {
+    async function runScan(): Promise<void> {
+      if (account.closeSignal.aborted) return;
+      try {
+        const files = await receiveWatchFiles(account, claimedFileNames);
+        const dismissedFileNames = await readDismissedFileNames();
+        const pendingFiles = files.filter(({ fileName }) => !dismissedFileNames.includes(fileName));
+        set({ pendingFiles, hasScanError: false });
+      } catch {
+        set({ hasScanError: true });
+      }
+    }
+
+    return {
+      pendingFiles: [],
+      hasScanError: false,
+      scanFiles: () => enqueueOperation(runScan),
+      claimFile(fileName) {
+        claimedFileNames.add(fileName);
+        return enqueueOperation(runScan);
+      },
+      discardFile: (fileName) =>
+        enqueueOperation(async () => {
+          await releaseWatchFile(services.watch, fileName);
+          await runScan();
+        }),
+      async exportFile(fileName) {
+        const text = await services.watch.readFile(fileName);
+        await services.shareSheet.shareTextFile({ name: fileName, mimeType: 'application/json', text });
+      },
+      dismissOtherAccountFiles: () =>
+        enqueueOperation(async () => {
+          const fileNames = get()
+            .pendingFiles.filter(({ reason }) => reason === 'otherAccount')
+            .map(({ fileName }) => fileName);
+          const dismissedFileNames = [...(await readDismissedFileNames()), ...fileNames];
+          await records.writeRecord(DISMISSED_RECORD_NAME, dismissedFileNamesSchema, dismissedFileNames);
+          await runScan();
+        }),
+    };
+  });
+}
