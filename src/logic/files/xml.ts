@@ -23,6 +23,11 @@ function hasUnclosedRawTextElement(text: string): boolean {
   );
 }
 
+function hasClosingTag(text: string, tagName: string): boolean {
+  const index = text.lastIndexOf(`</${tagName}`);
+  return index >= 0 && /^\s*>/.test(text.slice(index + `</${tagName}`.length));
+}
+
 export function parseXmlRoot(text: string): XmlElement {
   if (text.includes('<!ENTITY')) {
     throw new RecordingError(
@@ -35,7 +40,7 @@ export function parseXmlRoot(text: string): XmlElement {
     (node): node is XmlElement => typeof node !== 'string' && !node.tagName.startsWith('?'),
   );
   // txml accepts a truncated document, which would import part of a game as the whole.
-  if (!root || (root.children.length > 0 && !text.includes(`</${root.tagName}`))) {
+  if (!root || (root.children.length > 0 && !hasClosingTag(text, root.tagName))) {
     throw createDamagedFileError('the XML root element is missing or unclosed');
   }
   return root;
