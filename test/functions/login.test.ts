@@ -1,8 +1,8 @@
-import { createHmac } from 'node:crypto';
 import { signInWithCustomToken } from 'firebase/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getAdminClients } from '@dev/backend/admin';
 import { authDependencies } from '@dev/functions/authDependencies';
+import { createKeyedHasher } from '@functions/auth/keyedHasher';
 import { getLoginCodeReference } from '@functions/auth/references';
 import { createUniqueEmail, readLatestMail, requestLoginCode } from '@test/support/loginCodes';
 import { createClient } from '@test/support/players';
@@ -37,8 +37,7 @@ async function failAttempts(code: string, attemptCount: number) {
 }
 
 function getCodeReference() {
-  const hmac = createHmac('sha256', authDependencies.getHashKey());
-  return getLoginCodeReference(hmac.update(JSON.stringify(['address', email])).digest('hex'));
+  return getLoginCodeReference(createKeyedHasher(authDependencies.getHashKey).hashAddress(email));
 }
 
 test('the first sign-in creates a default profile in the given time zone', async () => {

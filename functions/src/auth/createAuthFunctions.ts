@@ -1,10 +1,10 @@
-import { createHmac } from 'node:crypto';
 import { requestCodeInputSchema, verifyCodeInputSchema } from '@/logic/auth/login';
 import { getAuth } from 'firebase-admin/auth';
 import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
 import { parseRequestData } from '../platform/callable';
 import { consumeRateLimit, HOUR_MS, type RateLimit } from '../platform/rateLimit';
 import { findOrCreateAccount } from './findOrCreateAccount';
+import { createKeyedHasher } from './keyedHasher';
 import { generateLoginCode, redeemLoginCode, storeLoginCode } from './loginCodes';
 import { sendLoginCode, type SmtpSettings } from './sendLoginCode';
 
@@ -23,14 +23,11 @@ export interface AuthDependencies {
 
 export function createAuthFunctions(dependencies: AuthDependencies) {
   const options = { secrets: dependencies.secrets };
-
-  function computeKeyedHash(...parts: string[]): string {
-    return createHmac('sha256', dependencies.getHashKey()).update(JSON.stringify(parts)).digest('hex');
-  }
+  const { hashAddress, hashCode, hashClient } = createKeyedHasher(dependencies.getHashKey);
 
   function consumeClientLimit(limit: RateLimit, request: CallableRequest): Promise<void> {
     const client = dependencies.identifyClient(request.rawRequest.get('x-forwarded-for'));
-    return consumeRateLimit(limit, computeKeyedHash('client', client));
+    return consumeRateLimit(limit, hashClient(client));
   }
 
   return {
@@ -40,7 +37,7 @@ export function createAuthFunctions(dependencies: AuthDependencies) {
       const smtpSettings = dependencies.getSmtpSettings();
       await consumeClientLimit(CLIENT_CODE_LIMIT, request);
       const code = generateLoginCode();
-      await storeLoginCode(computeKeyedHash('address', email), computeKeyedHash('code', email, code));
+      await storeLoginCode(hashAddress(email), hashCode(email, code));
       await sendLoginCode(smtpSettings, email, code);
       return {};
     }),
@@ -48,8 +45,8 @@ export function createAuthFunctions(dependencies: AuthDependencies) {
     verifyCode: onCall(options, async (request) => {
       const { email, code, timeZone } = parseRequestData(verifyCodeInputSchema, request);
       await consumeClientLimit(CLIENT_ATTEMPT_LIMIT, request);
-      const addressHash = computeKeyedHash('address', email);
-      if (!(await redeemLoginCode(addressHash, computeKeyedHash('code', email, code)))) {
+      const addressHash = hashAddress(email);
+      if (!(await redeemLoginCode(addressHash, hashCode(email, code)))) {
         throw new HttpsError('permission-denied', 'code is wrong, used or expired.');
       }
       const uid = await findOrCreateAccount(addressHash, timeZone);

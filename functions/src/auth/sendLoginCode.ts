@@ -1,5 +1,6 @@
 import { logger } from 'firebase-functions';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { createTransport } from 'nodemailer';
 import { createLoginCodeMail } from './loginCodeMail';
 
 const SMTP_TIMEOUT_MS = 15_000;
@@ -13,7 +14,6 @@ export interface SmtpSettings {
 }
 
 export async function sendLoginCode(settings: SmtpSettings, email: string, code: string): Promise<void> {
-  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     host: settings.host,
     port: settings.port,

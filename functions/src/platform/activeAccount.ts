@@ -2,6 +2,7 @@ import { type Profile, profileSchema } from '@/logic/profile/profile';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { getUserReference } from './references';
+import { runTransaction } from './runTransaction';
 
 /** Returns null when the account is missing or its deletion has started. An ID token outlives both. */
 export function parseActiveProfile(userSnapshot: DocumentSnapshot): Profile | null {
@@ -20,4 +21,15 @@ export async function requireActiveProfile(uid: string, transaction?: Transactio
   if (profile === null)
     throw new HttpsError('unauthenticated', 'The account of request.auth.uid is not active.');
   return profile;
+}
+
+/** Runs `update` in a transaction, unless the account is missing or its deletion has started. */
+export function runAccountTransaction(
+  uid: string,
+  update: (transaction: Transaction, profile: Profile) => Promise<void>,
+): Promise<void> {
+  return runTransaction(async (transaction) => {
+    const profile = await readActiveProfile(uid, transaction);
+    if (profile !== null) await update(transaction, profile);
+  });
 }

@@ -1,3 +1,21 @@
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { redactError } from '../platform/redactError';
+import { handleSessionChange } from './handleSessionChange';
+import type { SessionDocument } from './sessionDocument';
+
 export function createSessionFunctions() {
-  return {};
+  return {
+    // The default of 256 MiB has no room for the locality list beside concurrent recordings.
+    onSessionWritten: onDocumentWritten(
+      { document: 'users/{uid}/sessions/{sessionId}', retry: true, memory: '1GiB', concurrency: 20 },
+      ({ params, data }) =>
+        handleSessionChange({
+          ...params,
+          before: data?.before.data() as SessionDocument | undefined,
+          after: data?.after.data() as SessionDocument | undefined,
+        }).catch((error: unknown) => {
+          throw redactError(error);
+        }),
+    ),
+  };
 }

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 export const MAX_VENUE_NAME_LENGTH = 60;
 
+/** Games within this distance of a venue share it. */
+export const VENUE_RADIUS_M = 300;
+
 /** `users/{uid}/venues/{id}`, beside a server-timestamp `updatedAt`. */
 export const venueSchema = z.object({
   id: z.string(),
