@@ -13,4 +13,6 @@ export interface AuthState {
   signOut(): Promise<void>;
   /** Removes the remote records, then the local ones, then signs out. It can be repeated after an interruption. */
   deleteAccount(): Promise<void>;
+  /** Closes the account and stops every listener and timer, without signing out. The store is unusable afterwards. */
+  dispose(): Promise<void>;
 }

@@ -30,12 +30,18 @@ export const sessionServerFieldsSchema = z.object({
   isFreeUnlocked: z.boolean().default(false),
 });
 
-export const sessionSchema = z.object({
+/** The part of a session that the phone and the server share. */
+export const sessionDocumentSchema = z.object({
   id: z.string(),
   ...sessionClientFieldsSchema.shape,
   ...sessionServerFieldsSchema.shape,
+});
+
+export const sessionSchema = sessionDocumentSchema.extend({
   syncState: z.enum(['local', 'uploading', 'synced', 'failed']),
 });
+
+export const sessionTombstoneSchema = z.object({ id: z.string() });
 
 /** `users/{uid}/points/{sessionId}`. `track` is the output of `encodeRecording`. */
 export const pointsDocumentSchema = z.object({ formatVersion: z.literal(1), track: z.string() });
@@ -44,3 +50,5 @@ export type SessionEdits = z.infer<typeof sessionEditsSchema>;
 export type SessionClientFields = z.infer<typeof sessionClientFieldsSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type SyncState = Session['syncState'];
+export type SessionDocument = z.infer<typeof sessionDocumentSchema>;
+export type SessionTombstone = z.infer<typeof sessionTombstoneSchema>;

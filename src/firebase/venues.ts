@@ -1,0 +1,16 @@
+import { serverTimestamp } from 'firebase/firestore';
+import type { AccountClient } from './AccountClient';
+import type { VenueRemote } from './accountRemote';
+import { createChangeFeed } from './createChangeFeed';
+import { venueSchema } from '@/logic/venue/venue';
+
+export function createVenueRemote(client: AccountClient): VenueRemote {
+  return {
+    ...createChangeFeed(client, 'venues', venueSchema),
+
+    renameVenue: (id, name) =>
+      client.commitBatch((batch) =>
+        batch.update(client.getReference('venues', id), { name, updatedAt: serverTimestamp() }),
+      ),
+  };
+}

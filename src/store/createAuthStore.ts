@@ -1,0 +1,172 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AuthState } from './authState';
+import { createDeferred, type Deferred } from './createDeferred';
+import { openAccount } from './openAccount';
+import { type Backend, createFirebaseBackend } from '@/firebase/backend';
+import { hasCallErrorCode } from '@/firebase/callFunction';
+import type { Services } from '@/services/services';
+import { AccountDatabase } from '@/storage/AccountDatabase';
+import { AccountStorage } from '@/storage/AccountStorage';
+import { SerialQueue } from '@/storage/SerialQueue';
+import { SignInStorage } from '@/storage/SignInStorage';
+
+/** An account from the start of its opening until it closes. */
+interface ActiveAccount {
+  uid: string;
+  closeController: AbortController;
+  storage: AccountStorage;
+  authenticated: Deferred;
+  /** Resolves when the status is 'signedIn' or 'failed'. */
+  opened: Promise<void>;
+}
+
+/** For work that no caller waits for, and that the next launch or pull repeats. */
+const ignoreError = () => undefined;
+
+export function createAuthStore(
+  services: Services,
+  backend: Backend = createFirebaseBackend(services.firebase),
+): StoreApi<AuthState> {
+  const signInStorage = new SignInStorage(services.storage);
+  const transitions = new SerialQueue();
+  let active: ActiveAccount | null = null;
+  /** Undefined until Firebase Auth has started. */
+  let authUid: string | null | undefined;
+  let deletion: Promise<void> | null = null;
+  let isDisposed = false;
+
+  function startOpening(uid: string): ActiveAccount {
+    const closeController = new AbortController();
+    const closeSignal = closeController.signal;
+    const storage = new AccountStorage(services.storage, uid, closeSignal);
+    const authenticated = createDeferred();
+    const publishState = (state: Partial<AuthState>) => {
+      if (!closeSignal.aborted) store.setState(state);
+    };
+    const opened = openAccount(uid, {
+      database: new AccountDatabase(storage),
+      remote: backend.createAccountRemote(uid, closeSignal),
+      services,
+      closeSignal,
+      authenticated: authenticated.promise,
+      onAccountStatus(isActive) {
+        if (closeSignal.aborted || deletion) return;
+        (isActive ? signInStorage.clearDeletionMark(uid) : finishStartedDeletion()).catch(ignoreError);
+      },
+    }).then(
+      (account) => publishState({ status: 'signedIn', account }),
+      () => publishState({ status: 'failed', account: null }),
+    );
+    return { uid, closeController, storage, authenticated, opened };
+  }
+
+  async function closeActiveAccount(status: 'loading' | 'signedOut'): Promise<void> {
+    const closing = active;
+    active = null;
+    store.setState({ status, account: null });
+    closing?.closeController.abort();
+    await closing?.storage.waitUntilIdle();
+  }
+
+  async function activateAccount(uid: string | null): Promise<void> {
+    if (uid === null) return closeActiveAccount('signedOut');
+    if (active && active.uid !== uid) await closeActiveAccount('loading');
+    active ??= startOpening(uid);
+    if (uid === authUid) active.authenticated.resolve();
+  }
+
+  /** Brings the open account and the stored data in line with `authUid`. */
+  function followAuthUid(): Promise<void> {
+    return transitions.run(async () => {
+      const uid = authUid;
+      if (isDisposed || uid === undefined) return;
+      await activateAccount(uid);
+      // Without the stored uid, the next launch waits for Firebase Auth.
+      await signInStorage.writeUid(uid).catch(ignoreError);
+      await signInStorage.removeDeletedAccountData(uid);
+    });
+  }
+
+  async function waitUntilOpened(): Promise<void> {
+    await transitions.waitUntilEmpty();
+    await active?.opened;
+  }
+
+  async function retryOpenAccount(): Promise<void> {
+    await transitions.run(async () => {
+      if (!active || store.getState().status !== 'failed') return;
+      const { uid } = active;
+      await closeActiveAccount('loading');
+      await activateAccount(uid);
+    });
+    await waitUntilOpened();
+  }
+
+  async function signOutOfFirebase(): Promise<void> {
+    await backend.signOut();
+    authUid = null;
+    await followAuthUid();
+  }
+
+  function runDeletion(deleteRemoteRecords: () => Promise<void>): Promise<void> {
+    deletion ??= (async () => {
+      if (!active) throw new Error('deleteAccount requires a signed-in account.');
+      await signInStorage.markDeletion(active.uid);
+      await deleteRemoteRecords();
+      await signOutOfFirebase();
+    })().finally(() => {
+      deletion = null;
+    });
+    return deletion;
+  }
+
+  /** The server shows a deletion that this phone or another one started, and that may have been interrupted. */
+  function finishStartedDeletion(): Promise<void> {
+    return runDeletion(() =>
+      backend.deleteAccount().catch((error) => {
+        if (hasCallErrorCode(error, 'unreachable')) throw error;
+      }),
+    );
+  }
+
+  const store = createStore<AuthState>(() => ({
+    status: 'loading',
+    account: null,
+    requestCode: (email) => backend.requestCode(email),
+    async verifyCode(email, code) {
+      authUid = await backend.signIn(email, code, services.getTimeZone());
+      await followAuthUid();
+      await waitUntilOpened();
+    },
+    retryOpenAccount,
+    async signOut() {
+      if (active && !deletion) await signInStorage.clearDeletionMark(active.uid);
+      await signOutOfFirebase();
+    },
+    deleteAccount: () => runDeletion(() => backend.deleteAccount()),
+    dispose() {
+      isDisposed = true;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return transitions.run(() => closeActiveAccount('loading'));
+    },
+  }));
+
+  // Firebase Auth waits for the network before it reports a stored user, so the last account opens without it.
+  transitions
+    .run(async () => {
+      const storedUid = await signInStorage.load();
+      if (storedUid !== null && authUid === undefined) await activateAccount(storedUid);
+    })
+    .catch(ignoreError);
+
+  const subscriptions = [
+    backend.subscribeToUid((uid) => {
+      authUid = uid;
+      followAuthUid().catch(ignoreError);
+    }),
+    services.connectivity.subscribe((isOnline) => {
+      if (isOnline) void retryOpenAccount();
+    }),
+  ];
+  return store;
+}

@@ -1,0 +1,53 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SessionState } from './accountState';
+import { createSessionActions } from './createSessionActions';
+import { setChangedState } from './setChangedState';
+import type { SyncEngine } from './sync/SyncEngine';
+import type { Session, SessionDocument } from '@/logic/session/session';
+import { compareNewestFirst } from '@/logic/session/sessionOrder';
+import type { AccountDatabase } from '@/storage/AccountDatabase';
+
+export function createSessionStore(
+  database: AccountDatabase,
+  { outbox, trackLoader }: SyncEngine,
+): StoreApi<SessionState> {
+  const sessionsByDocument = new WeakMap<SessionDocument, Session>();
+
+  /** Returns the same object for as long as the document and its sync state are unchanged. */
+  function getSession(document: SessionDocument): Session {
+    const syncState = outbox.getSyncState(database.sessions.directory, document.id);
+    const cachedSession = sessionsByDocument.get(document);
+    if (cachedSession?.syncState === syncState) return cachedSession;
+    const session = { ...document, syncState };
+    sessionsByDocument.set(document, session);
+    return session;
+  }
+
+  /** Predicts the server's choice: a session that is already uploaded, else the first in the outbox. */
+  function selectProvisionalFreeSessionId(sessions: Session[]): string | null {
+    if (database.hasUnloadedSessions() || database.getProfile()?.freeSessionUsed) return null;
+    if (sessions.some((session) => session.isFreeUnlocked)) return null;
+    const uploadedSessions = sessions.filter(({ id }) => !database.sessions.requireRecord(id).isCreateQueued);
+    return (uploadedSessions.at(-1) ?? sessions.at(-1))?.id ?? null;
+  }
+
+  function selectState() {
+    const sessions = database.sessions.getValues().sort(compareNewestFirst).map(getSession);
+    const unreadableIds = database.getRepositories().flatMap((repository) => repository.getUnreadableIds());
+    return {
+      loadStatus: database.hasUnloadedSessions() ? 'partial' : 'complete',
+      sessions,
+      provisionalFreeSessionId: selectProvisionalFreeSessionId(sessions),
+      unreadableRecordCount: unreadableIds.length,
+    } as const;
+  }
+
+  const store = createStore<SessionState>(() => ({
+    ...selectState(),
+    ...createSessionActions(database, trackLoader, getSession),
+  }));
+  for (const source of [outbox, ...database.getRepositories()]) {
+    source.subscribe(() => setChangedState(store, selectState()));
+  }
+  return store;
+}

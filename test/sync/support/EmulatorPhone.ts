@@ -1,0 +1,68 @@
+import { signInWithCustomToken } from 'firebase/auth';
+import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
+import { Phone, type PhoneOptions } from './Phone';
+import { createFirebaseBackend } from '@/firebase/backend';
+import { getAdminClients } from '@dev/backend/admin';
+import { createClient } from '@test/support/players';
+import { waitUntil } from '@test/support/waitUntil';
+
+const runningPhones = new Set<EmulatorPhone>();
+
+export async function stopPhones() {
+  await Promise.all([...runningPhones].map((phone) => phone.stop()));
+}
+
+afterEach(stopPhones);
+
+/** A phone whose backend is the emulators. Each launch has a new Firebase client, with an empty cache. */
+export class EmulatorPhone extends Phone {
+  client: ReturnType<typeof createClient>;
+
+  /** A uid of null starts signed out. */
+  static async start(uid: string | null, options?: PhoneOptions) {
+    const phone = new EmulatorPhone(options);
+    await phone.launch(uid);
+    return phone;
+  }
+
+  async launch(uid: string | null) {
+    this.client = createClient();
+    if (uid !== null) await this.authenticate(uid);
+    if (!this.isOnline) await disableNetwork(this.client.firestore);
+    this.createStore(createFirebaseBackend(this.client));
+    runningPhones.add(this);
+    await waitUntil(() => expect(this.auth.status).not.toBe('loading'));
+  }
+
+  async stop() {
+    runningPhones.delete(this);
+    await this.kill();
+    await terminate(this.client.firestore);
+  }
+
+  async restart() {
+    const uid = this.client.auth.currentUser?.uid ?? null;
+    await this.stop();
+    await this.launch(uid);
+  }
+
+  async signIn(uid: string) {
+    await this.authenticate(uid);
+    await waitUntil(() => expect(this.auth.status).toMatch(/signedIn|failed/));
+  }
+
+  async setOnline(isOnline: boolean) {
+    await (isOnline ? enableNetwork : disableNetwork)(this.client.firestore);
+    this.setConnectivity(isOnline);
+  }
+
+  waitUntilSynced() {
+    return waitUntil(() =>
+      expect(this.syncStatus).toMatchObject({ hasCompletedFirstPull: true, pendingWriteCount: 0 }),
+    );
+  }
+
+  private async authenticate(uid: string) {
+    await signInWithCustomToken(this.client.auth, await getAdminClients().auth.createCustomToken(uid));
+  }
+}
