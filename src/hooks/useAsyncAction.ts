@@ -1,0 +1,25 @@
+import { useRef, useState } from 'react';
+
+/** Tracks an async event handler. `run` never rejects, and is ignored while an earlier call is pending. */
+export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
+  const [isPending, setIsPending] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+  const isRunning = useRef(false);
+
+  async function run(...args: Args): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setIsPending(true);
+    setError(null);
+    try {
+      await action(...args);
+    } catch (actionError) {
+      setError(actionError);
+    } finally {
+      isRunning.current = false;
+      setIsPending(false);
+    }
+  }
+
+  return { run, isPending, error, clearError: () => setError(null) };
+}
