@@ -41,10 +41,13 @@ const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const ITERATOR_HELPERS = 'map|filter|reduce|some|every|find|forEach|flatMap|take|drop|toArray';
 
 module.exports = defineConfig([
-  { ignores: ['**/lib/', '**/.expo/', '.tmp/', 'ios/', 'android/'] },
+  { ignores: ['**/lib/', '**/.expo/', '**/.tmp/', 'ios/', 'android/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@(dev|functions|test)?/',
+    },
     rules: {
       eqeqeq: 'error',
       'import/no-named-as-default': 'off',
@@ -53,7 +56,11 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
-        { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' },
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'never',
+        },
       ],
     },
   },

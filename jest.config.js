@@ -19,7 +19,7 @@ const sharedOptions = {
     '^@functions/(.*)$': '<rootDir>/functions/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
   },
-  modulePathIgnorePatterns: ['<rootDir>/.tmp/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?.tmp/'],
 };
 
 const createNodeProject = (displayName, testMatch) => ({

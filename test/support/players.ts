@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
-import { backendAddress } from './backendAddress';
-import { createDefaultProfile, type Profile } from '@/logic/profile/profile';
-import { getAdminClients } from '@dev/backend/admin';
+import type { Profile } from '@/logic/profile/profile';
 import { connectToEmulators } from '@dev/backend/connectToEmulators';
+import { createAccount, createSignInToken } from './accounts';
+import { backendAddress } from './backendAddress';
 
 const openApps = [];
 
@@ -23,17 +23,13 @@ export function createClient() {
 
 export async function createSignedInClient(uid: string) {
   const client = createClient();
-  await signInWithCustomToken(client.auth, await getAdminClients().auth.createCustomToken(uid));
+  await signInWithCustomToken(client.auth, await createSignInToken(uid));
   return { ...client, uid };
 }
 
 /** Creates an account with a unique uid and returns a client that is signed in to it. */
 export async function createPlayer(profile: Partial<Profile> = {}) {
-  const uid = randomUUID();
-  await getAdminClients()
-    .firestore.doc(`users/${uid}`)
-    .set({ ...createDefaultProfile('UTC', new Date().toISOString()), displayName: 'Player A', ...profile });
-  return createSignedInClient(uid);
+  return createSignedInClient(await createAccount(profile));
 }
 
 export type Player = Awaited<ReturnType<typeof createPlayer>>;

@@ -1,0 +1,33 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
+import { Banner, OfflineBanner } from '@/components/ui/Banner';
+import { useIsOnline, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { formatCount } from '@/logic/format/measurement';
+
+export function SyncBanners() {
+  const isOnline = useIsOnline();
+  const hasFailedWrites = useSyncStatusStore((state) => state.failedWriteCount > 0);
+  const unreadableRecordCount = useSessionStore((state) => state.unreadableRecordCount);
+  const retry = useAsyncAction(useSyncStatusStore((state) => state.syncNow));
+  return (
+    <>
+      <OfflineBanner message="You're offline. Games will sync later." />
+      {isOnline && hasFailedWrites && (
+        <Banner
+          icon={CloudAlert}
+          tone="negative"
+          message="Couldn't upload. We'll try again."
+          action={{ label: 'Retry', onPress: retry.run }}
+        />
+      )}
+      {unreadableRecordCount > 0 && (
+        <Banner
+          icon={FileWarning}
+          tone="negative"
+          message={`Couldn't open ${formatCount(unreadableRecordCount, 'saved item')}. Nothing has been deleted.`}
+        />
+      )}
+    </>
+  );
+}

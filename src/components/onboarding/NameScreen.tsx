@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { useProfileStore } from '@/hooks/useAccount';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { MAX_DISPLAY_NAME_LENGTH } from '@/logic/profile/profile';
+import { OnboardingStep } from './OnboardingStep';
+
+export function NameScreen() {
+  const updateSettings = useProfileStore((state) => state.updateSettings);
+  const [text, setText] = useState('');
+  const displayName = text.trim();
+  const save = useAsyncAction(async () => {
+    if (displayName !== '') await updateSettings({ displayName });
+  });
+  return (
+    <OnboardingStep
+      title="What do they"
+      accentTitle="call you?"
+      message="Your squad sees this name on the leaderboard. You can change it in Settings."
+      footer={
+        <Button
+          label="Continue"
+          isDisabled={displayName === ''}
+          isLoading={save.isPending}
+          onPress={save.run}
+        />
+      }
+    >
+      <TextField
+        label="Your name"
+        value={text}
+        error={save.error ? "Couldn't save. Check your phone's storage and try again." : null}
+        onChangeText={setText}
+        onSubmitEditing={() => save.run()}
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="given-name"
+        returnKeyType="done"
+      />
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { Platform, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
+import { spacing } from '@/theme/tokens';
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+export function WelcomeScreen() {
+  const watchNote =
+    Platform.OS === 'android'
+      ? 'Works with Wear OS and other watches through Health Connect.'
+      : 'Works with Apple Watch, and with files from any GPS watch.';
+  return (
+    <Screen>
+      <ScreenScroll contentContainerStyle={styles.content}>
+        <AppText variant="overline" color="accent" style={styles.wordmark}>
+          Turfprint
+        </AppText>
+        <View style={styles.illustration}>
+          <WelcomeIllustration />
+        </View>
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+          {'Every game\nleaves '}
+          <AppText variant="display" color="accent" maxFontSizeMultiplier={1.2}>
+            a print
+          </AppText>
+        </AppText>
+        <AppText color="textSecondary">
+          Wear your watch and play. Then see your heatmap, sprints and heart rate, and compare with your
+          squad.
+        </AppText>
+      </ScreenScroll>
+      <ScreenFooter>
+        <Button label="Get started" onPress={() => router.push('/email')} />
+        <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
+          {watchNote}
+        </AppText>
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  wordmark: { fontSize: 14, letterSpacing: 3 },
+  illustration: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    transform: [{ rotate: '-3deg' }, { scale: 0.96 }],
+  },
+  note: { marginTop: spacing.sm },
+});

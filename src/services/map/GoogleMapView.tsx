@@ -1,0 +1,6 @@
+import { View } from 'react-native';
+import type { MapViewProps } from './mapView';
+
+export function GoogleMapView({ style }: MapViewProps) {
+  return <View style={style} />;
+}

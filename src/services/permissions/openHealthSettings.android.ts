@@ -1,0 +1,5 @@
+import { openHealthConnectSettings } from 'react-native-health-connect';
+
+export async function openHealthSettings(): Promise<void> {
+  openHealthConnectSettings();
+}

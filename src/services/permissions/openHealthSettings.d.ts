@@ -1,0 +1,1 @@
+export function openHealthSettings(): Promise<void>;

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import { findLoginCode } from '@dev/backend/inbox';
+import { createFakeServices } from '@dev/fakes/createFakeServices';
+import { MemoryStorage } from '@dev/fakes/MemoryStorage';
+import { createAccount } from '@test/support/accounts';
+import { backendAddress } from '@test/support/backendAddress';
+import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
+import { createSignedInClient } from '@test/support/players';
+import { createNewPhone, enterText, press, renderApp } from '@test/support/renderApp';
+
+async function submitEmail(email: string) {
+  await press('Get started');
+  await enterText('E-mail address', email);
+  await press('Send code');
+}
+
+async function requestMailedCode(): Promise<string> {
+  const email = createUniqueEmail();
+  await submitEmail(email);
+  await screen.findByLabelText('Six-digit code');
+  return findLoginCode(await readLatestMail(email));
+}
+
+async function renderPermissionSteps() {
+  const phone = createFakeServices(
+    await createSignedInClient(await createAccount()),
+    new MemoryStorage(),
+    backendAddress,
+  );
+  renderApp(phone);
+  await screen.findByText('Step 1 of 3');
+  return phone;
+}
+
+test('a new player signs in with the mailed code, gives a name and reaches Home', async () => {
+  renderApp(createNewPhone());
+  await enterText('Six-digit code', await requestMailedCode());
+  await enterText('Your name', 'Player A');
+  await press('Continue');
+  for (const stepNumber of [1, 2, 3]) {
+    await screen.findByText(`Step ${stepNumber} of 3`);
+    await press('Continue');
+  }
+  expect(await screen.findByRole('heading', { name: 'Your games' })).toBeOnTheScreen();
+});
+
+test('an invalid address shows an inline error', async () => {
+  renderApp(createNewPhone());
+  await submitEmail('player.example');
+  expect(await screen.findByText("That doesn't look like an e-mail address.")).toBeOnTheScreen();
+});
+
+test('a wrong code shows an inline error', async () => {
+  renderApp(createNewPhone());
+  const code = await requestMailedCode();
+  await enterText('Six-digit code', code === '000000' ? '111111' : '000000');
+  expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
+});
+
+test('an unreachable server shows "Try again when online."', async () => {
+  const phone = createNewPhone();
+  renderApp(phone);
+  await phone.connectivity.setOnline(false);
+  await submitEmail(createUniqueEmail());
+  expect(await screen.findByText('Try again when online.')).toBeOnTheScreen();
+});
+
+test('each denied permission is explained, and Home still opens', async () => {
+  const phone = await renderPermissionSteps();
+  phone.permissions.setAnswer('denied');
+  for (const stepNumber of [1, 2, 3]) {
+    await screen.findByText(`Step ${stepNumber} of 3`);
+    await press('Continue');
+    await screen.findByText(/You can change this in Settings/);
+    await press('Carry on without it');
+  }
+  expect(await screen.findByRole('heading', { name: 'Your games' })).toBeOnTheScreen();
+});
