@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { LatLon } from '@/logic/geo/latLon';
-import { createLocalProjection, projectToLatLon } from '@/logic/geo/projection';
+import { createLocalProjection, offsetPosition, projectToLatLon } from '@/logic/geo/projection';
 import type { Point } from '@/logic/geo/projection';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import type { Recording } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
+
+export { offsetPosition };
 
 export const DEFAULT_CENTER: LatLon = { lat: 51.55, lon: -0.03 };
 
@@ -33,11 +35,6 @@ export interface RecordingOptions {
 
 const evaluateSeries = (series: TimeSeries, timeSec: number) =>
   typeof series === 'number' ? series : series(timeSec);
-
-/** Returns the position `eastM` and `northM` from `center`. */
-export function offsetPosition(center: LatLon, eastM: number, northM: number): LatLon {
-  return projectToLatLon(createLocalProjection(center), [eastM, northM]);
-}
 
 /** A speed profile of `baseSpeedMps` with 6 m/s for `durationSec` from each of `startTimesSec`. */
 export function createSprintProfile(

@@ -35,6 +35,11 @@ export function projectToLatLon(projection: LocalProjection, [x, y]: Point): Lat
   };
 }
 
+/** Returns the position `eastM` and `northM` from `origin`. */
+export function offsetPosition(origin: LatLon, eastM: number, northM: number): LatLon {
+  return projectToLatLon(createLocalProjection(origin), [eastM, northM]);
+}
+
 /** A flat-earth approximation for distances up to a few hundred kilometres. */
 export function getDistanceM(from: LatLon, to: LatLon): number {
   return new CheapRuler((from.lat + to.lat) / 2, 'meters').distance([from.lon, from.lat], [to.lon, to.lat]);

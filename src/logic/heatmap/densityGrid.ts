@@ -49,6 +49,17 @@ function blurAndTranspose(
   return result;
 }
 
+/** Scales the margin down to 0 at the grid's edge, so that no contour ends in a straight cut. */
+function fadeMarginInPlace(values: Float64Array, columnCount: number, rowCount: number): void {
+  for (let row = 0; row < rowCount; row++) {
+    for (let column = 0; column < columnCount; column++) {
+      const edgeDistance = Math.min(row, column, rowCount - 1 - row, columnCount - 1 - column);
+      if (edgeDistance < MARGIN_CELL_COUNT)
+        values[row * columnCount + column] *= edgeDistance / MARGIN_CELL_COUNT;
+    }
+  }
+}
+
 function createGaussianKernel(sigma: number): number[] {
   const radius = Math.ceil(3 * sigma);
   return Array.from({ length: 2 * radius + 1 }, (_, index) =>
@@ -107,6 +118,7 @@ export function computeDensityGrid(
 
   const kernel = createGaussianKernel(innerColumnCount * BANDWIDTH_RATIO);
   const density = blurAndTranspose(blurAndTranspose(sums, columnCount, kernel), rowCount, kernel);
+  fadeMarginInPlace(density, columnCount, rowCount);
   const peak = Math.max(...density) || 1;
   return { columnCount, rowCount, values: density.map((value) => (value / peak) ** DENSITY_EXPONENT) };
 }

@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { clipRanges, getTotalDurationSec, subtractRanges } from '@/logic/recording/timeRanges';
-import { getDistanceInRangeM } from '@/logic/track/track';
+import { getDistanceInRangeM, interpolatePoint } from '@/logic/track/track';
 import type { Track } from '@/logic/track/track';
 
 const MIN_PAUSE_BREAK_MS = 60_000;
@@ -12,6 +12,10 @@ const MIN_PERIOD_FRACTION = 0.3;
 const BIN_MS = 10_000;
 /** A bin counts towards a rest when its distance is below this share of the game's mean. */
 const REST_DISTANCE_RATIO = 0.5;
+/** The walks to and from the touchline belong to the break. */
+const WALK_SPEED_RANGE_MPS = { min: 0.6, max: 2 };
+const WALK_STEP_MS = 10_000;
+const MAX_WALK_MS = 90_000;
 
 /** Returns the spells whose bins are on balance below the rest threshold, so a short walk does not end one. */
 function findRests(track: Track, range: TimeRange, activeSec: number): TimeRange[] {
@@ -33,6 +37,25 @@ function findRests(track: Track, range: TimeRange, activeSec: number): TimeRange
   return rests;
 }
 
+/** Follows a direct walk away from the position at `restT`, forwards or backwards in time, and returns its far end. */
+function findWalkEndT(track: Track, restT: number, stepMs: number): number {
+  const [restX, restY] = interpolatePoint(track, restT);
+  let walkEndT = restT;
+  let offsetM = 0;
+  for (let t = restT + stepMs; Math.abs(t - restT) <= MAX_WALK_MS; t += stepMs) {
+    const [x, y] = interpolatePoint(track, t);
+    const gainM = Math.hypot(x - restX, y - restY) - offsetM;
+    const stepM = Math.abs(getDistanceInRangeM(track, { startT: walkEndT, endT: t }));
+    const stepSec = WALK_STEP_MS / 1000;
+    if (gainM < WALK_SPEED_RANGE_MPS.min * stepSec || stepM > WALK_SPEED_RANGE_MPS.max * stepSec) break;
+    walkEndT = t;
+    offsetM += gainM;
+  }
+  return walkEndT;
+}
+
+const getDurationMs = ({ startT, endT }: TimeRange) => endT - startT;
+
 /** Returns the half-time break: the longest pause or rest that leaves two periods of similar length. */
 export function detectBreak(
   track: Track,
@@ -51,6 +74,16 @@ export function detectBreak(
   const pauses = subtractRanges(range, activeRanges).filter(
     ({ startT, endT }) => endT - startT >= MIN_PAUSE_BREAK_MS,
   );
-  const candidates = [...pauses, ...findRests(track, range, activeSec)].filter(isBetweenPeriods);
-  return candidates.sort((a, b) => b.endT - b.startT - (a.endT - a.startT))[0] ?? null;
+  const [pause, rest] = [pauses, findRests(track, range, activeSec)].map((candidates) =>
+    candidates
+      .filter(isBetweenPeriods)
+      .sort((a, b) => getDurationMs(b) - getDurationMs(a))
+      .at(0),
+  );
+  // The player's own pause gives exact times, unless it covers only a small part of the longest rest.
+  if (!rest || (pause && getDurationMs(pause) >= getDurationMs(rest) / 2)) return pause ?? null;
+  return {
+    startT: findWalkEndT(track, rest.startT, -WALK_STEP_MS),
+    endT: findWalkEndT(track, rest.endT, WALK_STEP_MS),
+  };
 }

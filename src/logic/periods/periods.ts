@@ -9,6 +9,8 @@ import type { Track } from '@/logic/track/track';
 import { computeMedianPoint, samplePositions } from '@/logic/track/trackShape';
 
 const OPENING_MS = 5 * 60 * 1000;
+/** The distance from the halfway line, as a share of the length, that shows which end a player favours. */
+const MIN_CLEAR_DEPTH_RATIO = 0.07;
 
 /** Returns the median position relative to the frame's centre, or the centre without samples. */
 function computeMedianOffset(track: Track, frame: Frame, range: TimeRange): Point {
@@ -20,7 +22,8 @@ function computeMedianOffset(track: Track, frame: Frame, range: TimeRange): Poin
 
 /**
  * Defence is the end nearer the first five minutes of positions. The second period has swapped ends when
- * its median position lies on the opposite side of the centre from the first period's.
+ * its median position lies on the opposite side of the centre from the first period's. Players change wings,
+ * so the side of the pitch counts only for those who stay near the halfway line.
  */
 export function orientPeriods(track: Track, frame: Frame, ranges: readonly TimeRange[]): Period[] {
   const openingStartT = Math.max(ranges[0].startT, track.t[0] ?? 0);
@@ -28,7 +31,8 @@ export function orientPeriods(track: Track, frame: Frame, ranges: readonly TimeR
   const isFirstRotated = computeMedianOffset(track, frame, opening)[0] > 0;
   if (ranges.length === 1) return [{ ...ranges[0], isRotated: isFirstRotated }];
   const [first, second] = ranges.map((range) => computeMedianOffset(track, frame, range));
-  const areEndsSwapped = first[0] * second[0] + first[1] * second[1] < 0;
+  const isDepthClear = Math.abs(first[0] * second[0]) >= (MIN_CLEAR_DEPTH_RATIO * frame.width) ** 2;
+  const areEndsSwapped = first[0] * second[0] + (isDepthClear ? 0 : first[1] * second[1]) < 0;
   return [
     { ...ranges[0], isRotated: isFirstRotated },
     { ...ranges[1], isRotated: isFirstRotated !== areEndsSwapped },

@@ -1,6 +1,6 @@
 import { isInsideFrame, projectColumnsToFrame } from './frame';
 import type { Pitch } from './pitch';
-import { getPitchFrame } from './pitchCorners';
+import { getPitchFrame, measurePitch } from './pitchCorners';
 import type { LatLon } from '@/logic/geo/latLon';
 import { getDistanceM } from '@/logic/geo/projection';
 import type { TimeRange } from '@/logic/recording/timeRange';
@@ -36,6 +36,7 @@ export function selectPitch(
   if (candidates.length === 0) return null;
   const points = samplePositions(track, playRanges);
   const matches = candidates
+    .filter((pitch) => measurePitch(pitch.corners).isValid)
     .map((pitch) => {
       const frame = getPitchFrame(pitch);
       const { x, y } = projectColumnsToFrame(frame, track.projection, points);

@@ -1,6 +1,6 @@
 import { filterFixes, MAX_SPEED_MPS } from './filterFixes';
 import type { Fix } from './filterFixes';
-import { computeSpeeds, computeStepSpeeds, zeroStandstillSpeeds } from './speed';
+import { computeSpeeds, getChordSpeedMps } from './speed';
 import type { Segment, Track } from './track';
 import type { LocationSample } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
@@ -38,13 +38,14 @@ function readDeviceSteps(fixes: readonly Fix[]): Float64Array {
   return stepsM;
 }
 
-function integrateSteps(fixes: readonly Fix[], speeds: Float64Array, stepSpeeds: Float64Array): Float64Array {
+function integrateSteps(fixes: readonly Fix[], speeds: Float64Array): Float64Array {
   const stepsM = new Float64Array(fixes.length);
   for (let index = 1; index < fixes.length; index++) {
     const stepMs = fixes[index].t - fixes[index - 1].t;
     const meanSpeedMps = (speeds[index - 1] + speeds[index]) / 2;
     const isGap = stepMs > MAX_INTEGRATED_STEP_MS && meanSpeedMps > 0;
-    stepsM[index] = ((isGap ? stepSpeeds[index] : meanSpeedMps) * stepMs) / 1000;
+    stepsM[index] =
+      ((isGap ? getChordSpeedMps(fixes[index - 1], fixes[index]) : meanSpeedMps) * stepMs) / 1000;
   }
   return stepsM;
 }
@@ -63,9 +64,8 @@ export function buildTrack(locations: readonly LocationSample[], activeRanges: r
   let sampleIndex = 0;
   let distanceM = 0;
   for (const fixes of fixGroups) {
-    const stepSpeeds = computeStepSpeeds(fixes);
-    const speeds = zeroStandstillSpeeds(fixes, computeSpeeds(fixes, stepSpeeds, hasDeviceSpeed));
-    const stepsM = hasDeviceDistance ? readDeviceSteps(fixes) : integrateSteps(fixes, speeds, stepSpeeds);
+    const speeds = computeSpeeds(fixes, hasDeviceSpeed);
+    const stepsM = hasDeviceDistance ? readDeviceSteps(fixes) : integrateSteps(fixes, speeds);
     segments.push({ startIndex: sampleIndex, endIndex: sampleIndex + fixes.length });
     speedMps.set(speeds, sampleIndex);
     for (let index = 0; index < fixes.length; index++, sampleIndex++) {
@@ -77,6 +77,5 @@ export function buildTrack(locations: readonly LocationSample[], activeRanges: r
       cumulativeDistanceM[sampleIndex] = distanceM;
     }
   }
-  const speedSource = hasDeviceSpeed ? 'device' : 'position';
-  return { projection, segments, t, x, y, speedMps, cumulativeDistanceM, speedSource };
+  return { projection, segments, t, x, y, speedMps, cumulativeDistanceM, hasDeviceSpeed };
 }

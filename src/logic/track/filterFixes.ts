@@ -8,8 +8,9 @@ export const MAX_ACCURACY_M = 20;
 export const MAX_SPEED_MPS = 12;
 
 const MAX_GAP_MS = 30_000;
-/** Fewer fixes than this between two jumps are outliers. */
+/** A chain, the fixes between two jumps, is an outlier unless it reaches both of these. */
 const MIN_CHAIN_LENGTH = 5;
+const MIN_CHAIN_DURATION_MS = 10_000;
 /** How far a receiver's solution may shift at once and still belong to the same game. */
 const MAX_SHIFT_M = 100;
 /** Above a footballer's hardest change of direction. */
@@ -31,7 +32,7 @@ function estimateMedianPosition(samples: readonly LatLon[]): LatLon {
   const stride = Math.ceil(samples.length / MEDIAN_SAMPLE_COUNT);
   const subset: LatLon[] = [];
   for (let index = 0; index < samples.length; index += stride) subset.push(samples[index]);
-  // Longitudes are unwrapped around one that lies in the densest half, so the antimeridian splits no game.
+  // Longitudes are unwrapped around the middle one, so the antimeridian splits no game.
   const referenceLon = subset.map(({ lon }) => lon).sort((a, b) => a - b)[subset.length >> 1];
   const lonOffset = computeMedian(subset.map(({ lon }) => wrapLongitude(lon - referenceLon)));
   return { lat: computeMedian(subset.map(({ lat }) => lat)), lon: wrapLongitude(referenceLon + lonOffset) };
@@ -134,7 +135,8 @@ export function filterFixes(locations: readonly LocationSample[], activeRanges: 
   const accurateFixes = selectAccurateFixes(locations, activeRanges);
   let projection = projectFixes(accurateFixes);
   const chains = splitFixes(removeSpikes(accurateFixes), (from, to) => isReachable(from, to, 0)).filter(
-    (chain) => chain.length >= MIN_CHAIN_LENGTH,
+    (chain) =>
+      chain.length >= MIN_CHAIN_LENGTH && chain[chain.length - 1].t - chain[0].t >= MIN_CHAIN_DURATION_MS,
   );
 
   // Without a chain (a drive, or a few fixes) the positions still tell where the recording was made.

@@ -1,53 +1,94 @@
 import { MAX_SPEED_MPS } from './filterFixes';
 import type { Fix } from './filterFixes';
+import { clamp } from '@/logic/math/statistics';
 
-/** A lone sample that exceeds both neighbours by more than this is a receiver error. */
+/** A lone sample that exceeds both neighbours by more than this at 1 Hz is a receiver error. */
 const MAX_SPIKE_MPS = 2.5;
-const STANDSTILL_SPEED_MPS = 0.4;
+const ACQUISITION_MS = 5000;
+const STANDSTILL_SPEED_MPS = 0.5;
 const STANDSTILL_HALF_WINDOW_MS = 2500;
+/** Below the first speed, position noise is comparable to a step; above the second, it is negligible. */
+const WALKING_SPEED_MPS = 1;
+const RUNNING_SPEED_MPS = 3;
+/** One second each way, and an allowance for timing jitter. */
+const WALKING_HALF_WINDOW_MS = 1200;
 
-/** Returns the mean speed of each step; entry `index` covers the fixes `index - 1` and `index`. */
-export function computeStepSpeeds(fixes: readonly Fix[]): Float64Array {
+export function getChordSpeedMps(from: Fix, to: Fix): number {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  return (Math.sqrt(dx * dx + dy * dy) * 1000) / (to.t - from.t);
+}
+
+/**
+ * Estimates the speed at each fix from positions. At a run it is the fourth-order central difference of the
+ * path length, which keeps the peaks of short sprints. At a walk, where noise would lengthen the path, it
+ * is the net displacement over two seconds. In between the two are blended.
+ */
+function derivePositionSpeeds(fixes: readonly Fix[]): Float64Array {
+  const lastIndex = fixes.length - 1;
+  const stepSpeeds = new Float64Array(fixes.length + 1);
+  for (let index = 1; index <= lastIndex; index++)
+    stepSpeeds[index] = getChordSpeedMps(fixes[index - 1], fixes[index]);
+  stepSpeeds[0] = stepSpeeds[1];
+  stepSpeeds[lastIndex + 1] = stepSpeeds[lastIndex];
+
   const speeds = new Float64Array(fixes.length);
-  for (let index = 1; index < fixes.length; index++) {
-    const from = fixes[index - 1];
-    const to = fixes[index];
-    const dx = to.x - from.x;
-    const dy = to.y - from.y;
-    speeds[index] = (Math.sqrt(dx * dx + dy * dy) * 1000) / (to.t - from.t);
+  let fromIndex = 0;
+  let toIndex = 0;
+  for (let index = 0; index <= lastIndex; index++) {
+    const inner = stepSpeeds[index] + stepSpeeds[index + 1];
+    const outer = index > 0 && index < lastIndex ? stepSpeeds[index - 1] + stepSpeeds[index + 2] : inner;
+    const pathSpeedMps = clamp(inner / 2 + (inner - outer) / 12, 0, MAX_SPEED_MPS);
+
+    const { t } = fixes[index];
+    while (fixes[fromIndex].t < t - WALKING_HALF_WINDOW_MS) fromIndex++;
+    while (toIndex < lastIndex && fixes[toIndex + 1].t <= t + WALKING_HALF_WINDOW_MS) toIndex++;
+    const hasWindow = fromIndex < index && toIndex > index;
+    const netSpeedMps = hasWindow ? getChordSpeedMps(fixes[fromIndex], fixes[toIndex]) : pathSpeedMps;
+    const pathWeight = clamp((inner / 2 - WALKING_SPEED_MPS) / (RUNNING_SPEED_MPS - WALKING_SPEED_MPS), 0, 1);
+    speeds[index] = netSpeedMps + (pathSpeedMps - netSpeedMps) * pathWeight;
   }
   return speeds;
 }
 
-/** Uses the device's speed where it is present, else the slope of the positions around the fix. */
-export function computeSpeeds(
-  fixes: readonly Fix[],
-  stepSpeeds: Float64Array,
-  hasDeviceSpeed: boolean,
-): Float64Array {
-  const lastIndex = fixes.length - 1;
+/** Reads the device's speeds, and derives those that are missing or above the 12 m/s limit. */
+function readDeviceSpeeds(fixes: readonly Fix[]): Float64Array {
   const speeds = new Float64Array(fixes.length);
-  for (let index = 0; index <= lastIndex && lastIndex > 0; index++) {
-    const deviceSpeedMps = fixes[index].sample.speedMps;
-    if (hasDeviceSpeed && deviceSpeedMps !== undefined && deviceSpeedMps <= MAX_SPEED_MPS) {
-      speeds[index] = deviceSpeedMps;
-      continue;
-    }
-    const inner = stepSpeeds[index > 0 ? index : 1] + stepSpeeds[index < lastIndex ? index + 1 : index];
-    const outer = index > 1 && index < lastIndex - 1 ? stepSpeeds[index - 1] + stepSpeeds[index + 2] : inner;
-    speeds[index] = Math.min(MAX_SPEED_MPS, Math.max(0, inner / 2 + (inner - outer) / 12));
-  }
-  for (let index = 0; index <= lastIndex && lastIndex > 0; index++) {
-    const before = speeds[index > 0 ? index - 1 : 1];
-    const after = speeds[index < lastIndex ? index + 1 : index - 1];
-    if (speeds[index] - MAX_SPIKE_MPS > (before > after ? before : after))
-      speeds[index] = (before + after) / 2;
+  let positionSpeeds: Float64Array | undefined;
+  for (let index = 0; index < fixes.length; index++) {
+    const { speedMps = Infinity } = fixes[index].sample;
+    speeds[index] =
+      speedMps <= MAX_SPEED_MPS ? speedMps : (positionSpeeds ??= derivePositionSpeeds(fixes))[index];
   }
   return speeds;
+}
+
+function removeSpikesInPlace(fixes: readonly Fix[], speeds: Float64Array): void {
+  const lastIndex = speeds.length - 1;
+  for (let index = 0; index <= lastIndex; index++) {
+    if (speeds[index] <= MAX_SPIKE_MPS) continue;
+    const beforeIndex = index > 0 ? index - 1 : 1;
+    const afterIndex = index < lastIndex ? index + 1 : index - 1;
+    const stepSec = Math.max(1, (fixes[afterIndex].t - fixes[beforeIndex].t) / 2000);
+    if (
+      speeds[index] - Math.max(speeds[beforeIndex], speeds[afterIndex]) >
+      MAX_SPIKE_MPS * Math.sqrt(stepSec)
+    ) {
+      speeds[index] = (speeds[beforeIndex] + speeds[afterIndex]) / 2;
+    }
+  }
+}
+
+/** A receiver's first speeds are unreliable, so they may not exceed those that follow them. */
+function capAcquisitionSpeedsInPlace(fixes: readonly Fix[], speeds: Float64Array): void {
+  const settledIndex = fixes.findIndex(({ t }) => t >= fixes[0].t + ACQUISITION_MS);
+  if (settledIndex < 0) return;
+  const maxSpeedMps = Math.max(...speeds.subarray(settledIndex, 3 * settledIndex));
+  for (let index = 0; index < settledIndex; index++) speeds[index] = Math.min(speeds[index], maxSpeedMps);
 }
 
 /** Sets the speed to 0 wherever its mean over the surrounding seconds is at the level of receiver noise. */
-export function zeroStandstillSpeeds(fixes: readonly Fix[], speeds: Float64Array): Float64Array {
+function zeroStandstillSpeeds(fixes: readonly Fix[], speeds: Float64Array): Float64Array {
   const result = new Float64Array(speeds.length);
   let startIndex = 0;
   let endIndex = 0;
@@ -60,4 +101,13 @@ export function zeroStandstillSpeeds(fixes: readonly Fix[], speeds: Float64Array
     if (sumMps >= STANDSTILL_SPEED_MPS * (endIndex - startIndex)) result[index] = speeds[index];
   }
   return result;
+}
+
+/** Returns the speed at each fix of one segment. */
+export function computeSpeeds(fixes: readonly Fix[], hasDeviceSpeed: boolean): Float64Array {
+  if (fixes.length < 2) return new Float64Array(fixes.length);
+  const speeds = hasDeviceSpeed ? readDeviceSpeeds(fixes) : derivePositionSpeeds(fixes);
+  removeSpikesInPlace(fixes, speeds);
+  capAcquisitionSpeedsInPlace(fixes, speeds);
+  return zeroStandstillSpeeds(fixes, speeds);
 }

@@ -12,18 +12,27 @@ const SPRINT_MERGE_GAP_MS = 2000;
 /** A step whose ends are both slower than this cannot reach sprint speed in between. */
 const INTERPOLATION_SPEED_MPS = 4.5;
 const SUBSTEP_COUNT = 8;
-/** A peak may exceed its faster neighbour by this much. */
+/** A peak may exceed its faster neighbour by this much at 1 Hz, and by more when samples are sparser. */
 const MAX_UNSUPPORTED_SPEED_MPS = 1;
+/** A maximum selects for noise, so a speed derived from positions is first blended with each neighbour's. */
+const DERIVED_PEAK_NEIGHBOR_WEIGHT = 0.1;
 
 /** Returns the highest speed in `range` that a neighbouring sample supports. */
 export function computePeakSpeedMps(track: Track, range: TimeRange): number {
   const { startIndex, endIndex } = findSampleIndexes(track, range);
   const speeds = track.speedMps;
+  const neighborWeight = track.hasDeviceSpeed ? 0 : DERIVED_PEAK_NEIGHBOR_WEIGHT;
   let peakMps = 0;
   for (let index = startIndex; index < endIndex; index++) {
     if (speeds[index] <= peakMps) continue;
-    const supportMps = Math.max(speeds[index - 1] ?? 0, speeds[index + 1] ?? 0);
-    peakMps = Math.max(peakMps, Math.min(speeds[index], supportMps + MAX_UNSUPPORTED_SPEED_MPS));
+    const beforeMps = speeds[index - 1] ?? 0;
+    const afterMps = speeds[index + 1] ?? 0;
+    const stepSec = Math.max(1, ((track.t[index + 1] ?? track.t[index]) - track.t[index]) / 1000);
+    const smoothedMps = speeds[index] + neighborWeight * (beforeMps + afterMps - 2 * speeds[index]);
+    peakMps = Math.max(
+      peakMps,
+      Math.min(smoothedMps, Math.max(beforeMps, afterMps) + MAX_UNSUPPORTED_SPEED_MPS * Math.sqrt(stepSec)),
+    );
   }
   return roundTo(peakMps, 2);
 }

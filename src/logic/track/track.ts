@@ -24,7 +24,8 @@ export interface Track extends Positions {
   /** 0 while the player stands still. */
   speedMps: Float64Array;
   cumulativeDistanceM: Float64Array;
-  speedSource: 'device' | 'position';
+  /** False when the speeds are derived from positions. */
+  hasDeviceSpeed: boolean;
 }
 
 /** Interpolates a column of a non-empty track linearly. The first and last values hold outside it. */
