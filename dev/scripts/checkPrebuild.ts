@@ -22,7 +22,7 @@ const EXPECTED_PATTERNS: Record<string, RegExp[]> = {
     /isa = PBXFileSystemSynchronizedRootGroup;[^]*?path = watch;/,
     /TurfprintWatch\.app in Embed Watch Content/,
     /SDKROOT = watchos;/,
-    /PRODUCT_BUNDLE_IDENTIFIER = "?com\.turfprint\.app\.watchkitapp"?;/,
+    /PRODUCT_BUNDLE_IDENTIFIER = "?com\.turfprint\.app\.watch"?;/,
     /INFOPLIST_KEY_WKCompanionAppBundleIdentifier = "?com\.turfprint\.app"?;/,
     /INFOPLIST_FILE = "?\.\.\/targets\/watch\/Info\.plist"?;/,
     /CODE_SIGN_ENTITLEMENTS = "?\.targets\/TurfprintWatch\/generated\.entitlements"?;/,

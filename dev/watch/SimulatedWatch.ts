@@ -1,9 +1,10 @@
+import { createStore } from 'zustand/vanilla';
 import type { Recording } from '@/logic/recording/recording';
 import { createWatchFileName } from '@/logic/watch/watchFileName';
 import type { KeyValueStorage } from '@/services/keyValueStorage/keyValueStorage';
 import type { Unsubscribe } from '@/services/unsubscribe';
 import type { WatchContext, WatchTransport } from '@/services/watch/watchTransport';
-import { createStore } from 'zustand/vanilla';
+import { SerialQueue } from '@/storage/SerialQueue';
 
 const CONTEXT_KEY = 'simulatedWatch/context';
 /** The watch's copies, which stay until they are acknowledged. */
@@ -27,10 +28,10 @@ export class SimulatedWatch implements WatchTransport {
   }));
 
   private readonly listeners = new Set<() => void>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly operations = new SerialQueue();
 
   constructor(private readonly storage: KeyValueStorage) {
-    void this.enqueueOperation(async () => {
+    void this.operations.run(async () => {
       const contextJson = await storage.getItem(CONTEXT_KEY);
       if (contextJson !== null) this.store.setState({ context: JSON.parse(contextJson) });
       await this.transferQueuedFiles();
@@ -39,7 +40,7 @@ export class SimulatedWatch implements WatchTransport {
 
   /** Stamps `recording` with the paired account, if there is one, and queues it. */
   sendRecording(recording: Recording): Promise<void> {
-    return this.enqueueOperation(() => {
+    return this.operations.run(() => {
       const accountId = this.store.getState().context.accountId ?? undefined;
       return this.queueFile(recording.id, JSON.stringify({ accountId, ...recording }));
     });
@@ -48,12 +49,12 @@ export class SimulatedWatch implements WatchTransport {
   /** Queues `text` unchanged: it may be corrupt, unstamped or stamped with another account. */
   sendFile(text: string): Promise<void> {
     const recordingId = /"id"\s*:\s*"([\w-]+)"/.exec(text)?.[1] ?? Math.random().toString(16).slice(2);
-    return this.enqueueOperation(() => this.queueFile(recordingId, text));
+    return this.operations.run(() => this.queueFile(recordingId, text));
   }
 
   /** Becoming reachable transfers every unacknowledged file again. */
   setReachable(isReachable: boolean): Promise<void> {
-    return this.enqueueOperation(() => {
+    return this.operations.run(() => {
       this.store.setState({ isReachable });
       return this.transferQueuedFiles();
     });
@@ -74,14 +75,14 @@ export class SimulatedWatch implements WatchTransport {
   }
 
   acknowledgeRecording(recordingId: string): Promise<void> {
-    return this.enqueueOperation(async () => {
+    return this.operations.run(async () => {
       await this.storage.removeItem(QUEUE_PREFIX + createWatchFileName(recordingId));
       await this.loadQueuedFileNames();
     });
   }
 
   updateContext(context: WatchContext): Promise<void> {
-    return this.enqueueOperation(() => {
+    return this.operations.run(() => {
       this.store.setState({ context });
       return this.storage.setItem(CONTEXT_KEY, JSON.stringify(context));
     });
@@ -90,12 +91,6 @@ export class SimulatedWatch implements WatchTransport {
   subscribe(listener: () => void): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
-  }
-
-  private enqueueOperation(runOperation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(runOperation);
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 
   private async queueFile(recordingId: string, text: string): Promise<void> {

@@ -3,7 +3,7 @@ module.exports = {
   type: 'watch',
   name: 'TurfprintWatch',
   displayName: 'Turfprint',
-  bundleIdentifier: '.watchkitapp',
+  bundleIdentifier: '.watch',
   deploymentTarget: '10.0',
   icon: '../../assets/watch-icon.png',
   colors: { $accent: '#F5C84C' },

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { transferUserInfo, updateApplicationContext, watchEvents } from 'react-native-watch-connectivity';
-import type { WatchContext, WatchTransport } from './watchTransport';
 import { isWatchFileName } from '@/logic/watch/watchFileName';
+import type { WatchContext, WatchTransport } from './watchTransport';
 
 /** react-native-watch-connectivity copies each received file to this directory in Documents. */
 const RECEIVED_DIRECTORY_NAME = 'FilesReceived';

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../unsubscribe';
 import type { Units } from '@/logic/profile/profile';
+import type { Unsubscribe } from '../unsubscribe';
 
 export interface WatchContext {
   /** The uid with which the watch stamps new recordings; null while signed out. */

@@ -1,4 +1,3 @@
-import type { Account } from '../accountState';
 import { formatDistance, formatSpeed, joinMeasurement } from '@/logic/format/measurement';
 import { formatDuration } from '@/logic/format/time';
 import type { Units } from '@/logic/profile/profile';
@@ -9,6 +8,7 @@ import type { Session } from '@/logic/session/session';
 import { findAccountStamp } from '@/logic/watch/accountStamp';
 import { getRecordingId } from '@/logic/watch/watchFileName';
 import type { WatchTransport } from '@/services/watch/watchTransport';
+import type { Account } from '../accountState';
 
 /** A received file that has not become a session. It stays on the phone and on the watch. */
 export type PendingWatchFile = { fileName: string } & (

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { SerialQueue } from '@/storage/SerialQueue';
 import type { Account } from '../accountState';
 import { type PendingWatchFile, receiveWatchFiles, releaseWatchFile } from './receiveWatchFiles';
 
@@ -24,14 +25,8 @@ export interface WatchInboxState {
 export function createWatchInboxStore(account: Account): StoreApi<WatchInboxState> {
   const { records, services } = account;
   const claimedFileNames = new Set<string>();
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Runs operations one at a time, so that no scan reads a file that another operation is deleting. */
-  function enqueueOperation(runOperation: () => Promise<void>): Promise<void> {
-    const result = lastOperation.then(runOperation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  // No scan may read a file that another operation is deleting.
+  const operations = new SerialQueue();
 
   async function readDismissedFileNames(): Promise<string[]> {
     return (await records.readRecord(DISMISSED_RECORD_NAME, dismissedFileNamesSchema)) ?? [];
@@ -53,13 +48,13 @@ export function createWatchInboxStore(account: Account): StoreApi<WatchInboxStat
     return {
       pendingFiles: [],
       hasScanError: false,
-      scanFiles: () => enqueueOperation(runScan),
+      scanFiles: () => operations.run(runScan),
       claimFile(fileName) {
         claimedFileNames.add(fileName);
-        return enqueueOperation(runScan);
+        return operations.run(runScan);
       },
       discardFile: (fileName) =>
-        enqueueOperation(async () => {
+        operations.run(async () => {
           await releaseWatchFile(services.watch, fileName);
           await runScan();
         }),
@@ -68,7 +63,7 @@ export function createWatchInboxStore(account: Account): StoreApi<WatchInboxStat
         await services.shareSheet.shareTextFile({ name: fileName, mimeType: 'application/json', text });
       },
       dismissOtherAccountFiles: () =>
-        enqueueOperation(async () => {
+        operations.run(async () => {
           const fileNames = get()
             .pendingFiles.filter(({ reason }) => reason === 'otherAccount')
             .map(({ fileName }) => fileName);

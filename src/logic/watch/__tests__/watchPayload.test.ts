@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { findAccountStamp } from '../accountStamp';
 import { parseRecordingJson } from '@/logic/recording/parseRecording';
+import { findAccountStamp } from '../accountStamp';
 
 // The watch's XCTest suite asserts that the recorder writes this file.
 const goldenText = readFileSync(require.resolve('@test/fixtures/watchRecording.json'), 'utf8');
