@@ -1,3 +1,6 @@
+import { parseRecording } from '@/logic/recording/parseRecording';
+import type { Recording } from '@/logic/recording/recording';
+import { RecordingError } from '@/logic/recording/RecordingError';
 import type { Activity } from './activity';
 import { convertActivity } from './convertActivity';
 import { decompressGzip } from './decompressGzip';
@@ -6,9 +9,6 @@ import { parseFit } from './parseFit';
 import { parseGpx } from './parseGpx';
 import { parseTcx } from './parseTcx';
 import { getLocalName, parseXmlRoot } from './xml';
-import { parseRecording } from '@/logic/recording/parseRecording';
-import type { Recording } from '@/logic/recording/recording';
-import { RecordingError } from '@/logic/recording/RecordingError';
 
 export interface RecordingFile {
   name: string;
@@ -39,7 +39,10 @@ function createUnknownFormatError({ name, bytes }: RecordingFile): RecordingErro
   } else if (RECORDING_FILE_NAME_PATTERN.test(name)) {
     userMessage = "This file is named like a FIT, GPX or TCX file, but it isn't one. Export it again.";
   }
-  return new RecordingError('file content must be FIT, GPX, TCX or recording JSON', userMessage);
+  return new RecordingError(
+    `file content must be FIT, GPX, TCX or recording JSON, received ${bytes.length} other bytes`,
+    userMessage,
+  );
 }
 
 function parseContent(file: RecordingFile, { createId, timeZone }: RecordingFileContext): Recording {

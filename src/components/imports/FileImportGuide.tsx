@@ -1,0 +1,36 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScreenScroll } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+
+const EXPORT_INSTRUCTIONS = [
+  {
+    label: 'Garmin Connect',
+    description: 'On the website, open the activity and export it as TCX from the gear menu.',
+  },
+  { label: 'Strava', description: 'On the website, open the activity and choose Export Original.' },
+  {
+    label: 'COROS, Polar, Suunto and others',
+    description: 'Open the activity and export it. FIT holds the most detail.',
+  },
+];
+
+export function FileImportGuide() {
+  return (
+    <ScreenScroll>
+      <EmptyState
+        icon={FileUp}
+        title="Bring your games in"
+        message="Choose FIT, GPX or TCX files, one game or a whole season. Games you already have are skipped."
+      />
+      <SectionLabel>Where to find your files</SectionLabel>
+      <ListCard>
+        {EXPORT_INSTRUCTIONS.map((instruction) => (
+          <ListRow key={instruction.label} {...instruction} />
+        ))}
+      </ListCard>
+    </ScreenScroll>
+  );
+}

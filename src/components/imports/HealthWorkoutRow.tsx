@@ -1,0 +1,54 @@
+import { differenceInSeconds } from 'date-fns';
+import Watch from 'lucide-react-native/icons/watch';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFeatureStore } from '@/hooks/useAccount';
+import { useSession } from '@/hooks/useSession';
+import { formatDuration, formatRelativeGameDate } from '@/logic/format/time';
+import type { HealthWorkout } from '@/services/health/healthSource';
+import { createHealthListStore } from '@/store/imports/createHealthListStore';
+import type { ImportResult } from '@/store/imports/importResult';
+import { ImportRow } from './ImportRow';
+
+export function HealthWorkoutRow({ workout, onImport }: { workout: HealthWorkout; onImport(): void }) {
+  const session = useSession(workout.id);
+  const latestResult = useFeatureStore(
+    createHealthListStore,
+    (state) => state.resultsByWorkoutId[workout.id],
+  );
+  const importingWorkoutId = useFeatureStore(createHealthListStore, (state) => state.importingWorkoutId);
+  const result: ImportResult | undefined = session
+    ? { status: 'added', sessionId: session.id }
+    : latestResult;
+  const title = formatRelativeGameDate(workout.startedAt);
+  const duration = formatDuration(differenceInSeconds(workout.endedAt, workout.startedAt));
+  // A workout that was skipped for an overlap can be added once the other game is deleted.
+  const canImport = !result || result.status === 'failed' || result.status === 'overlapping';
+  const actionLabel = result?.status === 'failed' ? 'Retry' : 'Add';
+
+  return (
+    <ImportRow
+      title={title}
+      result={result}
+      pendingStatus={{ icon: Watch, description: [duration, workout.sourceName].filter(Boolean).join(' · ') }}
+      isImporting={importingWorkoutId === workout.id}
+      action={
+        canImport && (
+          <Touchable
+            label={`${actionLabel} ${title}`}
+            disabled={importingWorkoutId !== null}
+            onPress={onImport}
+            style={styles.action}
+          >
+            <AppText variant="bodyStrong" color="accent">
+              {actionLabel}
+            </AppText>
+          </Touchable>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ action: { alignItems: 'flex-end', justifyContent: 'center' } });

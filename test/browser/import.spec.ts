@@ -1,0 +1,96 @@
+import { expect, type Page } from '@playwright/test';
+import { subDays } from 'date-fns';
+import { createAccount } from '@test/support/accounts';
+import { openSignedInApp, press, test } from '@test/support/browser/app';
+import { checkScreen } from '@test/support/browser/checkScreen';
+import { buildFit, buildGpx } from '@test/support/recordingFiles';
+import { buildRecording } from '@test/support/recordings';
+
+const buildGame = (ageDays: number) =>
+  buildRecording({ startedAt: subDays(new Date(), ageDays).toISOString() });
+const toFile = (name: string, content: string | Uint8Array) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
+
+async function chooseFiles(page: Page, files: ReturnType<typeof toFile>[]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(page, /^Choose/);
+  await (await fileChooser).setFiles(files);
+}
+
+async function reopenHealthTab(page: Page) {
+  await press(page, 'Files', 'tab');
+  await press(page, 'Health', 'tab');
+}
+
+test('imports files, and cancels a batch', async ({ page }) => {
+  await openSignedInApp(page, await createAccount());
+  await press(page, 'Import games');
+  await checkScreen(page, 'import-files');
+
+  const game = buildGame(1);
+  await chooseFiles(page, [
+    toFile('Sunday league away at the Marshes, second round.FIT', buildFit(game)),
+    toFile('sunday.gpx', buildGpx(game)),
+    toFile('route.gpx', buildGpx(game).replace(/<time>.*?<\/time>/g, '')),
+  ]);
+  await expect(page.getByRole('heading', { name: '1 game added' })).toBeVisible();
+  await checkScreen(page, 'import-results');
+
+  // The third file stays unread until the test resumes it, which holds the batch in progress.
+  await page.evaluate(() => {
+    const resumed = new Promise((resolve) => addEventListener('resume-read', resolve));
+    File.prototype.arrayBuffer = async function () {
+      if (this.name === 'game-3.gpx') await resumed;
+      return Blob.prototype.arrayBuffer.call(this);
+    };
+  });
+  await chooseFiles(
+    page,
+    [1, 2, 3, 4, 5].map((number) => toFile(`game-${number}.gpx`, buildGpx(buildGame(number * 7)))),
+  );
+  await expect(page.getByRole('heading', { name: 'Importing 3 of 5' })).toBeVisible();
+  await checkScreen(page, 'import-progress');
+  await press(page, 'Cancel import');
+  await page.evaluate(() => dispatchEvent(new Event('resume-read')));
+  await expect(page.getByText('5 files · 3 cancelled')).toBeVisible();
+
+  await press(page, 'Back');
+  await expect(page.getByRole('button', { name: /Distance 1.8 km/ })).toHaveCount(3);
+});
+
+test('shows each state of Health import', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/import?tab=health');
+  await expect(page.getByText('Games that add themselves')).toBeVisible();
+  await checkScreen(page, 'import-health-access');
+
+  for (const [fields, expectedText, screenName] of [
+    [{ authorizationStatus: 'unavailable' }, "Health isn't available", 'unavailable'],
+    [{ authorizationStatus: 'denied' }, 'Access is off', 'denied'],
+    [{ authorizationStatus: 'granted', error: new Error('locked') }, "Couldn't read Health", 'error'],
+    [{ error: null }, 'No football workouts', 'empty'],
+  ] as const) {
+    await page.evaluate((values) => void Object.assign(turfprintDev.services.health, values), fields);
+    await reopenHealthTab(page);
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await checkScreen(page, `import-health-${screenName}`);
+  }
+
+  await page.evaluate(
+    (json) => {
+      const [routelessWorkout, ...workouts] = JSON.parse(json);
+      turfprintDev.services.health.addWorkout(routelessWorkout, 'missing');
+      workouts.forEach((workout) => turfprintDev.services.health.addWorkout(workout));
+    },
+    JSON.stringify([1, 8, 50, 57].map(buildGame)),
+  );
+  await reopenHealthTab(page);
+  await page.getByRole('button', { name: /^Add / }).last().click();
+  await expect(page.getByText('Added · 1.8 km').last()).toBeVisible();
+  await checkScreen(page, 'import-health-list');
+  await press(page, /^Add Yesterday/);
+  await expect(page.getByText('Add without a map?')).toBeVisible();
+  await checkScreen(page, 'import-health-no-route');
+});
