@@ -6,6 +6,14 @@ import path from 'node:path';
 import { runChildProcess, runScript } from '../backend/childProcesses';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const PREBUILD_ENVIRONMENT = {
+  CI: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  APPLE_TEAM_ID: 'TEAMID0000',
+  GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-key',
+  GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-key',
+};
 const HEALTHKIT_ENTITLEMENT = /<key>com\.apple\.developer\.healthkit<\/key>\s*<true\/>/;
 
 const matchUsageDescription = (name: string) =>
@@ -39,6 +47,7 @@ const EXPECTED_PATTERNS: Record<string, RegExp[]> = {
   'android/app/src/main/AndroidManifest.xml': [
     'ACCESS_FINE_LOCATION',
     'health.READ_EXERCISE',
+    'health.READ_EXERCISE_ROUTES',
     'health.READ_HEART_RATE',
   ].map(matchPermission),
   'android/gradle.properties': [/^android\.minSdkVersion=26$/m, /^AsyncStorage_db_size_in_MB=\d+$/m],
@@ -71,7 +80,7 @@ runScript(async () => {
     copyProject(outputDirectory);
     await runChildProcess('npx', ['expo', 'prebuild', '--no-install'], {
       cwd: outputDirectory,
-      env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, ...PREBUILD_ENVIRONMENT },
     });
     const mismatches = listMismatches(outputDirectory);
     assert(mismatches.length === 0, mismatches.join('\n'));
