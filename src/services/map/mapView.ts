@@ -26,6 +26,7 @@ export interface ViewPoint {
   y: number;
 }
 
+/** Usable after the first `onCameraSettle`. The map is always north-up and untilted. */
 export interface MapViewHandle {
   getCoordinateForPoint(point: ViewPoint): Promise<LatLon>;
   getPointForCoordinate(coordinate: LatLon): Promise<ViewPoint>;
@@ -33,12 +34,18 @@ export interface MapViewHandle {
 
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
-  /** The coordinates that the initial camera contains. */
+  /** The coordinates that the initial camera contains, with a margin. Must not be empty. */
   initialCoordinates: LatLon[];
+  /** Overlays are drawn in order: polygons, then polylines, then circles. */
   polygons?: MapPolygon[];
   polylines?: MapPolyline[];
   circles?: MapCircle[];
+  /** Defaults to true. An interactive map keeps the drags that start on it, also inside a ScrollView. */
   isInteractive?: boolean;
+  /** Requires the location permission. */
+  showsUserLocation?: boolean;
+  /** Called when a camera movement starts. */
+  onCameraMoveStart?(): void;
   /** Called when the map is ready and after each camera movement. */
   onCameraSettle?(): void;
   accessibilityLabel: string;

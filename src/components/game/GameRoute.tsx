@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { Fragment, type ReactNode } from 'react';
+import { PitchIllustration } from '@/components/turf/PitchIllustration';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import { useIsOnline, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
+import { useSession } from '@/hooks/useSession';
+import type { Session } from '@/logic/session/session';
+
+function MissingGame() {
+  const areSessionsLoaded = useSessionStore((state) => state.loadStatus === 'complete');
+  const hasCompletedFirstPull = useSyncStatusStore((state) => state.hasCompletedFirstPull);
+  const isOnline = useIsOnline();
+  const homeButton = <Button label="See your games" onPress={() => router.dismissTo('/')} />;
+
+  if (!areSessionsLoaded || (!hasCompletedFirstPull && isOnline)) {
+    return <SkeletonList label="Loading game" heights={[44, 240, 80]} />;
+  }
+  if (!hasCompletedFirstPull) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="This game isn't on your phone yet"
+        message="Your games will download when you're back online."
+      >
+        {homeButton}
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      illustration={<PitchIllustration />}
+      title="Game not found"
+      message="It may have been deleted."
+    >
+      {homeButton}
+    </EmptyState>
+  );
+}
+
+/** The root of a route under /game/[id]. `children` renders the screen while the session exists. */
+export function GameRoute({ children }: { children(session: Session): ReactNode }) {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const session = useSession(id);
+  if (session) return <Fragment key={session.id}>{children(session)}</Fragment>;
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScreenScroll>
+        <MissingGame />
+      </ScreenScroll>
+    </Screen>
+  );
+}
