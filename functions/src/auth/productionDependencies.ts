@@ -17,7 +17,7 @@ export const authDependencies: AuthDependencies = {
   getHashKey: () => requireParameter(hashKey),
   getSmtpSettings: () => ({
     host: requireParameter(smtpHost),
-    port: smtpPort.value(),
+    port: requireParameter(smtpPort),
     sender: requireParameter(smtpSender),
     credentials: { user: requireParameter(smtpUser), pass: requireParameter(smtpPassword) },
   }),

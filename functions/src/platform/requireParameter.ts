@@ -1,6 +1,9 @@
-/** Returns the value of a Firebase param or secret, which is an empty string when it is not set. */
-export function requireParameter(parameter: { name: string; value(): string }): string {
+/** Returns the value of a Firebase param or secret, which is an empty string or 0 when it is not set. */
+export function requireParameter<Value extends string | number>(parameter: {
+  name: string;
+  value(): Value;
+}): Value {
   const value = parameter.value();
-  if (value === '') throw new Error(`${parameter.name} is not set. See functions/.env.example.`);
+  if (!value) throw new Error(`${parameter.name} is not set. See functions/.env.example.`);
   return value;
 }
