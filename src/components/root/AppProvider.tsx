@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { AppContext } from '@/hooks/useApp';
@@ -13,6 +13,7 @@ export function AppProvider({ services, children }: { services: Services; childr
     authStore: createAuthStore(services),
     preferencesStore: createPreferencesStore(services.storage),
   }));
+  useEffect(() => () => app.authStore.getState().dispose(), [app]);
   const theme = useStore(app.preferencesStore, (state) => state.theme);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   return (
