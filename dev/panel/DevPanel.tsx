@@ -5,6 +5,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PillGroup } from '@/components/ui/Pill';
 import type { BackendAddress } from '@dev/backend/addresses';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
+import { HealthPanel } from '@dev/fakes/HealthPanel';
+import { WatchPanel } from '@dev/watch/WatchPanel';
 import { InboxPanel } from './InboxPanel';
 
 const NETWORK_OPTIONS = [
@@ -60,6 +62,8 @@ export function DevPanel({ fakes, address }: { fakes: FakeServices; address: Bac
     <>
       <InboxPanel address={address} />
       <PhonePanel fakes={fakes} />
+      <WatchPanel watch={fakes.watch} />
+      <HealthPanel health={fakes.health} />
       <NotificationsPanel fakes={fakes} />
     </>
   );

@@ -4,6 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
+import { PendingWorkoutsBanner } from '@/components/imports/PendingWorkoutsBanner';
+import { WatchInboxNotices } from '@/components/watch/WatchInboxNotices';
 import { IconButton } from '@/components/ui/IconButton';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen, useScreenContentStyle } from '@/components/ui/Screen';
@@ -69,6 +71,8 @@ export function HomeScreen() {
         ListHeaderComponent={
           <View style={styles.notices}>
             <SyncBanners />
+            <WatchInboxNotices />
+            <PendingWorkoutsBanner />
             <View />
           </View>
         }
