@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { LatLon } from '@/logic/geo/latLon';
 import { createLocalProjection, offsetPosition, projectToLatLon } from '@/logic/geo/projection';
 import type { Point } from '@/logic/geo/projection';
+import type { Pitch } from '@/logic/pitch/pitch';
+import { measurePitch } from '@/logic/pitch/pitchCorners';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import type { Recording } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
@@ -103,4 +105,24 @@ export function buildRecording({
     { version: 1, id, startedAt, endedAt, timeZone, calories, pauses, locations, heartRates },
     'watch',
   );
+}
+
+export function buildPitch(fields: Partial<Pitch> = {}): Pitch {
+  const corners = fields.corners ?? buildPitchCorners();
+  const { lengthM, widthM } = measurePitch(corners);
+  return { id: 'pitch', corners, lengthM, widthM, venueId: null, mappedSessionIds: [], ...fields };
+}
+
+/** Returns a `getPosition` that circles `eastM` and `northM` from the centre at 3 m/s, with a radius of 6 m. */
+export function createOrbit(eastM: number, northM: number) {
+  return (timeSec: number): Point => [eastM + 6 * Math.cos(timeSec / 2), northM + 6 * Math.sin(timeSec / 2)];
+}
+
+/** Builds two halves of ten minutes, each around its own point, with a pause of five minutes between them. */
+export function buildTwoHalves(firstCenter: Point, secondCenter: Point): Recording {
+  return buildRecording({
+    durationSec: 1500,
+    pauses: [{ startT: 600_000, endT: 900_000 }],
+    getPosition: (timeSec) => createOrbit(...(timeSec < 750 ? firstCenter : secondCenter))(timeSec),
+  });
 }

@@ -27,6 +27,9 @@ import { getDistanceInRangeM } from '@/logic/track/track';
 export { ANALYSIS_VERSION, getAnalysisInputKey };
 export type { AnalysisInputs };
 
+/** The Firestore rules refuse a longer list. `sprintCount` is not limited. */
+const MAX_STORED_SPRINT_COUNT = 3000;
+
 /** Without GPS, `stats.centroid` is null and the track is empty. */
 export interface GameAnalysis extends TrackView {
   stats: SessionStats;
@@ -68,7 +71,7 @@ export function analyzeRecording(
     analysisVersion: ANALYSIS_VERSION,
     inputKey: getAnalysisInputKey({ id, trim, periods: editedPeriods, stats: totals }, pitches),
     ...totals,
-    sprints,
+    sprints: sprints.slice(0, MAX_STORED_SPRINT_COUNT),
     isSprintCountReliable: isSprintCountReliable(track, totals.durationSec),
     ...summarizeHeartRate(heartRateSpans),
     deviceCalories: scaleDeviceCalories(recording, activeRanges),

@@ -1,0 +1,141 @@
+import { computeTrackTotals } from '@/logic/analysis/trackTotals';
+import { getDistanceM } from '@/logic/geo/projection';
+import { createRandom } from '@dev/generator/random';
+import { buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
+
+/** Returns the totals of a ten-minute run at 3 m/s whose samples `changeSample` has altered. */
+function computeAlteredTotals(options, changeSample) {
+  const recording = buildRecording(options);
+  const locations = recording.locations.map((sample, index) => ({
+    ...sample,
+    ...changeSample(sample, index),
+  }));
+  return computeTrackTotals({ ...recording, locations }, null);
+}
+
+function expectSteadyRun(totals, expectedDistanceM = 1800) {
+  expect(Math.abs(totals.distanceM / expectedDistanceM - 1)).toBeLessThan(0.02);
+  expect(Math.abs(totals.peakSpeedMps - 3)).toBeLessThan(0.2);
+  expect(totals).toMatchObject({ sprintCount: 0, isPitchSized: true });
+  expect(getDistanceM(totals.centroid, DEFAULT_CENTER)).toBeLessThan(10);
+}
+
+describe.each([true, false])('with hasDeviceSpeed %p', (hasDeviceSpeed) => {
+  const options = { hasDeviceSpeed };
+
+  test('a steady run has its true distance and speed', () => {
+    expectSteadyRun(computeTrackTotals(buildRecording(options), null));
+  });
+
+  test('fixes with an accuracy over 20 m are dropped', () => {
+    const isInaccurate = (index) => index % 50 >= 20 && index % 50 < 24;
+    expectSteadyRun(
+      computeAlteredTotals(
+        options,
+        (sample, index) =>
+          isInaccurate(index) && { ...offsetPosition(sample, 8, 0), speedMps: 9, accuracyM: 21 },
+      ),
+    );
+  });
+
+  test.each([8, 40, 5000])('a lone fix %i m off the track is dropped', (offsetM) => {
+    expectSteadyRun(
+      computeAlteredTotals(
+        options,
+        (sample, index) => index % 100 === 50 && offsetPosition(sample, offsetM, 0),
+      ),
+    );
+  });
+
+  test('several consecutive fixes off the track are dropped', () => {
+    expectSteadyRun(
+      computeAlteredTotals(
+        options,
+        (sample, index) => index >= 300 && index < 307 && offsetPosition(sample, 60, 0),
+      ),
+    );
+  });
+
+  test('a lasting shift of the position adds no distance or sprint', () => {
+    expectSteadyRun(
+      computeAlteredTotals(options, (sample, index) => index >= 580 && offsetPosition(sample, 30, 0)),
+    );
+  });
+
+  test.each([
+    ['at (0, 0)', () => ({ lat: 0, lon: 0 })],
+    ['at a stale position', () => offsetPosition(DEFAULT_CENTER, 900, 0)],
+    ['scattered over the globe', (index) => ({ lat: (index * 7) % 80, lon: (index * 31) % 170 })],
+  ])('200 first fixes %s do not anchor the filter', (_, getPosition) => {
+    expectSteadyRun(
+      computeAlteredTotals(options, (sample, index) => index < 200 && getPosition(index)),
+      1200,
+    );
+  });
+
+  test('nothing accumulates across a pause with travel', () => {
+    const pauses = [{ startT: 300_000, endT: 500_000 }];
+    const totals = computeAlteredTotals(
+      { ...options, pauses },
+      (sample, index) => index >= 400 && offsetPosition(sample, 900, 0),
+    );
+    expect(totals.durationSec).toBe(400);
+    expect(Math.abs(totals.distanceM - 1200)).toBeLessThan(10);
+  });
+
+  test('standing still with receiver noise adds almost no distance', () => {
+    const random = createRandom(3);
+    const totals = computeAlteredTotals({ ...options, speedMps: 0 }, (sample) => ({
+      ...offsetPosition(sample, random.getNormal() * 0.3, random.getNormal() * 0.3),
+      ...(hasDeviceSpeed && { speedMps: Math.abs(random.getNormal() * 0.25) }),
+    }));
+    expect(totals.distanceM).toBeLessThan(10);
+  });
+
+  test('a fix every five seconds gives the same distance', () => {
+    expectSteadyRun(computeTrackTotals(buildRecording({ ...options, intervalSec: 5 }), null));
+  });
+});
+
+test('the first speeds after signal acquisition are not a sprint', () => {
+  expectSteadyRun(computeAlteredTotals({}, (_, index) => index < 4 && { speedMps: 9.5 }));
+});
+
+test('a lone speed sample is not the peak', () => {
+  expectSteadyRun(computeAlteredTotals({}, (_, index) => index === 300 && { speedMps: 10 }));
+});
+
+test('missing and impossible speeds are derived from positions', () => {
+  expectSteadyRun(
+    computeAlteredTotals({}, (_, index) => index % 10 < 3 && { speedMps: index < 300 ? undefined : 40 }),
+  );
+});
+
+test('a speed that is always 0 is derived from positions', () => {
+  expectSteadyRun(computeAlteredTotals({}, () => ({ speedMps: 0 })));
+});
+
+test("the device's distance is used, also when it updates every ten fixes", () => {
+  expect(computeAlteredTotals({}, (_, index) => ({ distanceM: 25 * Math.floor(index / 10) })).distanceM).toBe(
+    1500,
+  );
+});
+
+test('a trim limits the totals', () => {
+  expect(computeTrackTotals(buildRecording(), { startT: 100_000, endT: 400_000 })).toMatchObject({
+    durationSec: 300,
+    distanceM: 900,
+  });
+});
+
+test('a trim outside the recording is ignored', () => {
+  expectSteadyRun(computeTrackTotals(buildRecording(), { startT: 700_000, endT: 800_000 }));
+});
+
+test.each([3, 20])('a straight journey at %i m/s has a centroid and is not pitch-sized', (speedMps) => {
+  const totals = computeTrackTotals(
+    buildRecording({ getPosition: (timeSec) => [timeSec * speedMps, 0] }),
+    null,
+  );
+  expect(totals).toMatchObject({ centroid: expect.any(Object), isPitchSized: false });
+});
