@@ -159,4 +159,15 @@ const batchCases = [
   },
 ];
 
-export const accessCases: RulesCase[] = [...roleCases, ...batchCases];
+const halfBatchCases = Object.entries({
+  'create the session of stored points': createUploadBatch('owner', 'points-only')[0],
+  'create the points of a stored session': createUploadBatch('owner', 'session-only')[1],
+  'delete a session that has a tombstone': createDeleteBatch('owner', 'session-only')[0],
+}).map(([name, write]) => ({
+  name: `stranger: ${name}`,
+  uid: 'stranger',
+  request: [write],
+  isAllowed: false,
+}));
+
+export const accessCases: RulesCase[] = [...roleCases, ...batchCases, ...halfBatchCases];

@@ -67,6 +67,7 @@ export const SERVER_COLLECTION_NAMES = [
   'loginCodes',
   'rateLimits',
   'inviteCodes',
+  'squadMemberships',
   'purchases',
   'unknownCollection',
 ];
@@ -94,6 +95,10 @@ export const STORED_DOCUMENTS = {
   ...createAccountDocuments('owner'),
   ...createAccountDocuments('deleting'),
   ...createAccountDocuments('deleted'),
+  // No client can create these halves of a batch. They isolate the owner check of the other half.
+  'users/owner/points/points-only': POINTS,
+  'users/owner/sessions/session-only': SESSION,
+  'users/owner/sessionTombstones/session-only': TIMESTAMP_FIELDS,
   'squads/stored': { name: 'Squad A', ownerId: 'owner' },
   'squads/stored/members/member': { userId: 'member' },
   ...Object.fromEntries(SERVER_COLLECTION_NAMES.map((name) => [`${name}/stored`, { uid: 'owner' }])),

@@ -4,6 +4,7 @@ import { getAddressIndex, getLoginCodeReference } from '../auth/references';
 import { getRateLimitQuery } from '../platform/rateLimit';
 import { getUserReference } from '../platform/references';
 import { runTransaction } from '../platform/runTransaction';
+import { removePlayerFromAllSquads } from '../squad/removePlayerFromAllSquads';
 
 /** From this write on, rules, callables and triggers refuse to write for the account. */
 function markDeletionStarted(uid: string): Promise<void> {
@@ -39,6 +40,7 @@ async function deleteAuthUser(uid: string): Promise<void> {
  */
 export async function deleteAccountRecords(uid: string): Promise<void> {
   await markDeletionStarted(uid);
+  await removePlayerFromAllSquads(uid);
   const addressEntries = (await getAddressIndex().where('uid', '==', uid).get()).docs;
   const addressHashes = addressEntries.map((entry) => entry.id);
   await Promise.all([

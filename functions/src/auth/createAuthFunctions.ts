@@ -1,7 +1,7 @@
-import { requestCodeInputSchema, verifyCodeInputSchema } from '@/logic/auth/login';
 import { getAuth } from 'firebase-admin/auth';
-import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
-import { parseRequestData } from '../platform/callable';
+import { type CallableOptions, type CallableRequest, HttpsError } from 'firebase-functions/v2/https';
+import { requestCodeInputSchema, verifyCodeInputSchema } from '@/logic/auth/login';
+import { createCallable, parseRequestData } from '../platform/callable';
 import { consumeRateLimit, HOUR_MS, type RateLimit } from '../platform/rateLimit';
 import { findOrCreateAccount } from './findOrCreateAccount';
 import { createKeyedHasher } from './keyedHasher';
@@ -32,7 +32,7 @@ export function createAuthFunctions(dependencies: AuthDependencies) {
 
   return {
     // This function never reads the address index, so neither its reply nor its timing shows an account.
-    requestCode: onCall(options, async (request) => {
+    requestCode: createCallable(options, async (request) => {
       const { email } = parseRequestData(requestCodeInputSchema, request);
       const smtpSettings = dependencies.getSmtpSettings();
       await consumeClientLimit(CLIENT_CODE_LIMIT, request);
@@ -42,7 +42,7 @@ export function createAuthFunctions(dependencies: AuthDependencies) {
       return {};
     }),
 
-    verifyCode: onCall(options, async (request) => {
+    verifyCode: createCallable(options, async (request) => {
       const { email, code, timeZone } = parseRequestData(verifyCodeInputSchema, request);
       await consumeClientLimit(CLIENT_ATTEMPT_LIMIT, request);
       const addressHash = hashAddress(email);

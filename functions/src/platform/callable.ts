@@ -1,7 +1,8 @@
-import type { Profile } from '@/logic/profile/profile';
 import { type CallableOptions, type CallableRequest, HttpsError, onCall } from 'firebase-functions/v2/https';
 import { z } from 'zod';
+import type { Profile } from '@/logic/profile/profile';
 import { requireActiveProfile } from './activeAccount';
+import { redactError } from './redactError';
 
 export interface Caller {
   uid: string;
@@ -22,13 +23,25 @@ export function requireUid(request: CallableRequest): string {
   return request.auth.uid;
 }
 
+/** The framework logs an unhandled error, so it is redacted first. */
+export function createCallable<Output>(
+  options: CallableOptions,
+  handleRequest: (request: CallableRequest) => Promise<Output>,
+) {
+  return onCall(options, (request) =>
+    handleRequest(request).catch((error: unknown) => {
+      throw error instanceof HttpsError ? error : redactError(error);
+    }),
+  );
+}
+
 /** Creates a callable that validates its input and refuses a caller who is signed out or deleted. */
 export function createAccountCallable<Input, Output>(
   inputSchema: z.ZodType<Input>,
   handleCall: (input: Input, caller: Caller) => Promise<Output>,
   options: CallableOptions = {},
 ) {
-  return onCall(options, async (request) => {
+  return createCallable(options, async (request) => {
     const uid = requireUid(request);
     const profile = await requireActiveProfile(uid);
     return handleCall(parseRequestData(inputSchema, request), { uid, profile });

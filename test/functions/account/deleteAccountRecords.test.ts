@@ -1,9 +1,9 @@
 import { getAuth } from 'firebase-admin/auth';
 import { Firestore, getFirestore } from 'firebase-admin/firestore';
-import { SimulatedAccount } from '../sessions/SimulatedAccount';
 import { authDependencies } from '@dev/functions/authDependencies';
 import { createAccountForEmail } from '@dev/seed/createAccountForEmail';
 import { createGameDocuments } from '@dev/seed/createGameDocuments';
+import { createSeedSquad } from '@dev/seed/createSeedSquad';
 import { deleteAccountRecords } from '@functions/account/deleteAccountRecords';
 import { createKeyedHasher } from '@functions/auth/keyedHasher';
 import { redeemLoginCode, storeLoginCode } from '@functions/auth/loginCodes';
@@ -12,6 +12,7 @@ import { getUserCollection, getUserReference } from '@functions/platform/referen
 import { openIsolatedProject, readAllDocuments } from '@test/support/isolatedProject';
 import { createUniqueEmail } from '@test/support/loginCodes';
 import { buildRecording } from '@test/support/recordings';
+import { SimulatedAccount } from '../sessions/SimulatedAccount';
 
 const { hashAddress, hashCode } = createKeyedHasher(authDependencies.getHashKey);
 
@@ -26,6 +27,8 @@ async function createFullAccount(gameCount: number): Promise<string> {
   await storeLoginCode(hashAddress(email), hashCode(email, '123456'));
   await redeemLoginCode(hashAddress(email), hashCode(email, '654321'));
   await consumeRateLimit({ name: 'example', maxCount: 1, windowMs: HOUR_MS }, uid);
+
+  await createSeedSquad('Squad A', uid, []);
 
   const { session, points } = createGameDocuments(buildRecording());
   const batch = getFirestore().batch().set(getFirestore().collection('purchases').doc(), { uid });
@@ -54,6 +57,17 @@ test('deleting an account with 500 games leaves the whole database as it was bef
   expect(await readAllDocuments()).toEqual(expectedDocuments);
   await expectNoAuthUser(uid);
   await expect(getAuth().getUser(otherUid)).resolves.toMatchObject({ uid: otherUid });
+});
+
+test('a shared squad stays, with no trace of its deleted owner', async () => {
+  const [uid, otherUid] = [await createFullAccount(0), await createFullAccount(0)];
+  const squad = await createSeedSquad('Squad B', uid, [otherUid]);
+
+  await deleteAccountRecords(uid);
+
+  const documents = await readAllDocuments();
+  expect(documents[`squads/${squad.id}`]).toMatchObject({ ownerId: otherUid });
+  expect(JSON.stringify(documents)).not.toContain(uid);
 });
 
 test.each([
