@@ -27,7 +27,7 @@ export interface Changes<Value> {
 }
 
 export interface ChangeFeed<Value> {
-  /** Resolves to null when the document does not exist. */
+  /** Resolves to null when the document is missing or unreadable. */
   fetchValue(id: string): Promise<Value | null>;
   fetchPage(after: Cursor | null): Promise<Changes<Value> & { hasMore: boolean }>;
   subscribe(

@@ -36,14 +36,16 @@ export function createChangeFeed<Value>(
     return query(orderedQuery, startAfter(new Timestamp(after.seconds, after.nanoseconds), after.id));
   }
 
+  /** A document in a format that this version cannot read stays on the server and does not stop the others. */
+  function parseValue(snapshot: QueryDocumentSnapshot): Value | null {
+    return valueSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? null;
+  }
+
   function parseChanges(snapshots: QueryDocumentSnapshot[]): Changes<Value> {
     // A document with an unacknowledged write of this client is delivered again after the acknowledgement.
     const committedSnapshots = snapshots.filter((snapshot) => !snapshot.metadata.hasPendingWrites);
     return {
-      // A document in a format that this version cannot read stays on the server and does not stop the others.
-      values: committedSnapshots.flatMap(
-        (snapshot) => valueSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? [],
-      ),
+      values: committedSnapshots.flatMap((snapshot) => parseValue(snapshot) ?? []),
       cursor: committedSnapshots.map(getCursor).sort(compareCursors).pop() ?? null,
     };
   }
@@ -51,7 +53,7 @@ export function createChangeFeed<Value>(
   return {
     async fetchValue(id) {
       const snapshot = await client.fetchDocument(client.getReference(collectionName, id));
-      return snapshot.exists() ? valueSchema.parse({ ...snapshot.data(), id }) : null;
+      return snapshot.exists() ? parseValue(snapshot) : null;
     },
 
     async fetchPage(after) {

@@ -102,7 +102,13 @@ export function createAuthStore(
     await waitUntilOpened();
   }
 
+  /** This precedes every change of user, so that a launch never opens the account of the previous one. */
+  function removeStoredUid(): Promise<void> {
+    return transitions.run(() => signInStorage.writeUid(null));
+  }
+
   async function signOutOfFirebase(): Promise<void> {
+    await removeStoredUid();
     await backend.signOut();
     authUid = null;
     await followAuthUid();
@@ -134,6 +140,7 @@ export function createAuthStore(
     account: null,
     requestCode: (email) => backend.requestCode(email),
     async verifyCode(email, code) {
+      await removeStoredUid();
       authUid = await backend.signIn(email, code, services.getTimeZone());
       await followAuthUid();
       await waitUntilOpened();

@@ -6,6 +6,7 @@ import { setChangedState } from '../setChangedState';
 import { BackgroundTask } from './BackgroundTask';
 import { createOutboxChannels } from './createOutboxChannels';
 import { Puller } from './Puller';
+import { rebuildUnreadableSessions } from './rebuildUnreadableSessions';
 import { StatsRefresher } from './StatsRefresher';
 import { syncTimeZone } from './syncTimeZone';
 import { TrackLoader } from './TrackLoader';
@@ -118,14 +119,17 @@ export class SyncEngine {
   }
 
   private async pushAndPull(): Promise<void> {
-    await Promise.all([this.options.database.loadCompletely(), this.options.authenticated]);
+    const { database, services, authenticated } = this.options;
+    await Promise.all([database.loadCompletely(), authenticated]);
+    // A full disk must not stop the uploads. The next sync compares the time zones again.
+    await syncTimeZone(database, services.getTimeZone()).catch(() => undefined);
     if (this.canUseNetwork()) await Promise.all([this.outbox.retryAll(), this.puller.restart()]);
   }
 
   private async finishPull(): Promise<void> {
-    const { database, services } = this.options;
+    const { database } = this.options;
     await database.storage.writeValue(FIRST_PULL_PATH, z.boolean(), true);
-    await syncTimeZone(database, services.getTimeZone());
+    await rebuildUnreadableSessions(database, this.trackLoader);
     setChangedState(this.statusStore, { hasCompletedFirstPull: true });
     this.isCaughtUp = this.canUseNetwork();
     this.requestSessionUpkeep();

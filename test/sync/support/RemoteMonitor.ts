@@ -20,6 +20,7 @@ export class RemoteMonitor {
   readonly writes: any[][] = [];
   /** Counted as Firestore bills: one per document, and at least one per request or listener. */
   documentReadCount = 0;
+  listenerCount = 0;
 
   wrapBackend(backend: Backend): Backend {
     return {
@@ -67,7 +68,12 @@ export class RemoteMonitor {
         this.documentReadCount += value?.values?.length ?? 0;
         onValue(value);
       };
-      return subscribe(...parameters.slice(0, -2), countReads, onError);
+      const unsubscribe = subscribe(...parameters.slice(0, -2), countReads, onError);
+      this.listenerCount += 1;
+      return () => {
+        this.listenerCount -= 1;
+        unsubscribe();
+      };
     };
   }
 }

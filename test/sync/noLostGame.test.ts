@@ -1,0 +1,50 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import fc from 'fast-check';
+import { generateCommands } from './support/commands';
+import { EmulatorPhone, stopPhones } from './support/EmulatorPhone';
+import { createRemoteAccount, readCollection } from './support/remoteAccount';
+import { SequenceRunner, type World } from './support/SequenceRunner';
+import { waitForSessionTrigger } from '@test/support/uploadGame';
+import { waitUntil } from '@test/support/waitUntil';
+
+const MAX_DELAY_MS = 200;
+
+async function createEmulatorWorld(): Promise<World> {
+  const uids = [await createRemoteAccount(), await createRemoteAccount()];
+  return {
+    uids,
+    phones: [await EmulatorPhone.start(uids[0]), await EmulatorPhone.start(uids[0])],
+    runAction: (action) => action,
+    wait: (durationMs) => sleep(Math.min(durationMs, MAX_DELAY_MS)),
+    waitUntil,
+    async readServer(uid) {
+      const sessions = Object.entries(await readCollection(uid, 'sessions'));
+      const points = Object.entries(await readCollection(uid, 'points'));
+      return {
+        sessions: sessions.map(([id, session]) => ({ ...session, id })),
+        tracksById: Object.fromEntries(points.map(([id, { track }]) => [id, track])),
+      };
+    },
+  };
+}
+
+async function expectMonthlyStatsToEqualRecount(uid: string) {
+  await waitForSessionTrigger(uid);
+  // The recount above uses the server's ranked values, so they must follow the final trims.
+  for (const { ranked, stats } of Object.values(await readCollection(uid, 'sessions'))) {
+    expect(ranked).toMatchObject({ distanceM: stats.distanceM, durationSec: stats.durationSec });
+  }
+}
+
+test.each(fc.sample(generateCommands(25, 35), { seed: 1, numRuns: 10 }).map((commands) => [commands]))(
+  'random sequence %# loses no game, and the monthly stats equal a recount',
+  async (commands) => {
+    const world = await createEmulatorWorld();
+
+    await new SequenceRunner(world).run(commands);
+
+    await stopPhones();
+    for (const uid of world.uids) await expectMonthlyStatsToEqualRecount(uid);
+  },
+  300_000,
+);

@@ -1,0 +1,85 @@
+import { createMemoryRemote, type MemoryLink, sendRequest } from './createMemoryRemote';
+import type { MemoryServer } from './MemoryServer';
+import { Phone, type PhoneOptions } from './Phone';
+import { advanceTime, runToCompletion } from './virtualTime';
+import type { Backend } from '@/firebase/backend';
+import { CallError } from '@/firebase/callFunction';
+
+/** A phone whose backend is a `MemoryServer`. It needs virtual time. A test's e-mail address is its uid. */
+export class MemoryPhone extends Phone {
+  /** The user that Firebase Auth has stored. */
+  authUid: string | null = null;
+  authStartDelayMs = 0;
+  /** False models a connection that the phone reports as online, but that carries nothing. */
+  isServerReachable = true;
+  listenerDelayMs = 15;
+
+  constructor(
+    private readonly server: MemoryServer,
+    options?: PhoneOptions,
+  ) {
+    super(options);
+  }
+
+  static async start(server: MemoryServer, uid: string | null, options?: PhoneOptions) {
+    const phone = new MemoryPhone(server, options);
+    phone.authUid = uid;
+    await phone.launch();
+    return phone;
+  }
+
+  /** Resolves as soon as the status is not 'loading'. */
+  async launch() {
+    this.createStore(this.createBackend());
+    await runToCompletion(
+      new Promise((resolve) =>
+        this.authStore.subscribe(({ status }) => status !== 'loading' && resolve(status)),
+      ),
+    );
+  }
+
+  async stop() {
+    await runToCompletion(this.kill());
+  }
+
+  async restart() {
+    await this.stop();
+    await this.launch();
+  }
+
+  signIn(uid: string) {
+    return runToCompletion(this.auth.verifyCode(uid, '123456'));
+  }
+
+  async setOnline(isOnline: boolean) {
+    this.setConnectivity(isOnline);
+    await advanceTime(0);
+  }
+
+  private createBackend(): Backend {
+    const { storage } = this;
+    const link: MemoryLink = {
+      isReachable: () => this.isOnline && this.isServerReachable && !storage.hasCrashed,
+      listenerDelayMs: this.listenerDelayMs,
+    };
+    const callFunction = (handleCall) =>
+      sendRequest(link, handleCall).catch((error) => {
+        throw new CallError('unreachable', error.message);
+      });
+    return {
+      subscribeToUid: (listener) => {
+        const timer = setTimeout(() => listener(this.authUid), this.authStartDelayMs);
+        return () => clearTimeout(timer);
+      },
+      requestCode: async () => {},
+      signIn: async (email) => (this.authUid = email),
+      signOut: async () => {
+        this.authUid = null;
+      },
+      deleteAccount: async () => {
+        await callFunction(() => this.server.getAccount(this.authUid).setProfile(null));
+      },
+      createAccountRemote: (uid) => createMemoryRemote(this.server.getAccount(uid), link),
+    };
+  }
+}

@@ -1,0 +1,92 @@
+import type { MemoryAccount, MemoryCollection } from './MemoryServer';
+import { sleep } from './virtualTime';
+import type { AccountRemote, WriteResult } from '@/firebase/accountRemote';
+
+const PAGE_SIZE = 100;
+const ONE_WAY_DELAY_MS = 10;
+
+export interface MemoryLink {
+  isReachable(): boolean;
+  /** Below 10 ms a change overtakes the reply to the write that caused it; above, it follows. */
+  listenerDelayMs: number;
+}
+
+/** Runs `handleRequest` on the server. The link can fail before the request arrives, or before the reply does. */
+export async function sendRequest<Result>(link: MemoryLink, handleRequest: () => Result): Promise<Result> {
+  async function crossLink() {
+    await sleep(ONE_WAY_DELAY_MS);
+    if (!link.isReachable()) throw new Error('The server is unreachable.');
+  }
+  await crossLink();
+  const result = handleRequest();
+  await crossLink();
+  return result;
+}
+
+export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): AccountRemote {
+  const read = <Result>(getResult: () => Result) =>
+    sendRequest(link, () => {
+      if (account.profile === null) throw new Error('permission-denied');
+      return getResult();
+    });
+
+  const write = (applyWrite: () => boolean | void) =>
+    sendRequest<WriteResult>(link, () =>
+      account.profile && applyWrite() !== false ? 'committed' : 'rejected',
+    );
+
+  /** Calls `deliver` later, for the initial snapshot and for each call of a listener that is added to `listeners`. */
+  function subscribe(
+    listeners: Set<any>,
+    initialArguments: any[][],
+    deliver: (...parameters: any[]) => void,
+  ) {
+    const listener = (...parameters) =>
+      setTimeout(() => listeners.has(listener) && deliver(...parameters), link.listenerDelayMs);
+    listeners.add(listener);
+    initialArguments.forEach((parameters) => listener(...parameters));
+    return () => void listeners.delete(listener);
+  }
+
+  const createFeed = (collection: MemoryCollection<any>) => ({
+    fetchValue: (id) => read(() => collection.get(id)),
+    fetchPage: (after) =>
+      read(() => {
+        const entries = collection.getEntriesAfter(after).slice(0, PAGE_SIZE);
+        const values = entries.map(({ value }) => value);
+        return { values, cursor: entries.at(-1)?.cursor ?? null, hasMore: entries.length === PAGE_SIZE };
+      }),
+    subscribe: (after, onChanges) =>
+      subscribe(
+        collection.listeners,
+        collection.getEntriesAfter(after).map(({ value, cursor }) => [value, cursor]),
+        (value, cursor) => onChanges({ values: [value], cursor }),
+      ),
+  });
+
+  return {
+    profile: {
+      fetchProfile: () => sendRequest(link, () => account.profile),
+      subscribe: (onProfile) => subscribe(account.profileListeners, [[account.profile]], onProfile),
+      updateSettings: (changes) => write(() => account.setProfile({ ...account.profile, ...changes })),
+    },
+    sessions: {
+      ...createFeed(account.sessions),
+      createSession: (session, track) => write(() => account.createSession(session, track)),
+      updateSession: (id, changes) => write(() => account.sessions.update(id, changes)),
+      fetchTrack: (id) => read(() => account.tracksById.get(id) ?? null),
+    },
+    tombstones: {
+      ...createFeed(account.tombstones),
+      deleteSession: (id) => write(() => account.deleteSession(id)),
+    },
+    pitches: {
+      ...createFeed(account.pitches),
+      writePitch: (id, pitch) => write(() => account.pitches.set({ id, pitch })),
+    },
+    venues: {
+      ...createFeed(account.venues),
+      renameVenue: (id, name) => write(() => account.venues.update(id, { name })),
+    },
+  };
+}
