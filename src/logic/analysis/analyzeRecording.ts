@@ -1,6 +1,3 @@
-import { ANALYSIS_VERSION, getAnalysisInputKey } from './analysisInputs';
-import type { AnalysisInputs } from './analysisInputs';
-import { analyzeTrack } from './trackTotals';
 import { computeHeartRateSpans, summarizeHeartRate } from '@/logic/cardio/heartRateSpans';
 import type { HeartRateSpan } from '@/logic/cardio/heartRateSpans';
 import { createThumbnail } from '@/logic/heatmap/thumbnail';
@@ -23,6 +20,9 @@ import {
 import type { SessionStats } from '@/logic/session/sessionStats';
 import { isSprintCountReliable } from '@/logic/track/sprintReliability';
 import { getDistanceInRangeM } from '@/logic/track/track';
+import type { AnalysisInputs } from './analysisInputs';
+import { ANALYSIS_VERSION, getAnalysisInputKey } from './analysisInputs';
+import { analyzeTrack } from './trackTotals';
 
 export { ANALYSIS_VERSION, getAnalysisInputKey };
 export type { AnalysisInputs };

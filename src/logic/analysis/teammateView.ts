@@ -1,7 +1,7 @@
-import type { GameAnalysis } from './analyzeRecording';
 import type { TrackView } from '@/logic/pitch/trackView';
 import type { Recording } from '@/logic/recording/recording';
 import { buildTrack } from '@/logic/track/buildTrack';
+import type { GameAnalysis } from './analyzeRecording';
 
 /** Puts a teammate's positions on the player's clock, frame and periods, so that one `t` serves both tracks. */
 export function createTeammateView(

@@ -1,7 +1,7 @@
-import type { HeartRateSpan } from './heartRateSpans';
 import { findFloorIndex } from '@/logic/math/statistics';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { divideRange } from '@/logic/recording/timeRanges';
+import type { HeartRateSpan } from './heartRateSpans';
 
 const RECOVERY_MS = 60_000;
 /** A recovery starts within this share of the game's highest heart rate. */

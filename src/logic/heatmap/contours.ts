@@ -1,7 +1,7 @@
 import { contours } from 'd3-contour';
+import type { Point } from '@/logic/geo/projection';
 import { MARGIN_CELL_COUNT } from './densityGrid';
 import type { DensityGrid, FrameSize } from './densityGrid';
-import type { Point } from '@/logic/geo/projection';
 
 export const CONTOUR_LEVEL_COUNT = 24;
 

@@ -1,9 +1,9 @@
 import { fromByteArray } from 'base64-js';
-import { computeDensityGrid, computeSampleWeights } from './densityGrid';
 import { clamp } from '@/logic/math/statistics';
 import type { TrackView } from '@/logic/pitch/trackView';
 import type { Thumbnail } from '@/logic/session/sessionStats';
 import type { Positions } from '@/logic/track/track';
+import { computeDensityGrid, computeSampleWeights } from './densityGrid';
 
 /** The number of cells inside the frame, whatever its proportions; with the margin it gives about 1 KB. */
 const INNER_CELL_COUNT = 600;

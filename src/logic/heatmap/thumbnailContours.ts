@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
+import type { Thumbnail } from '@/logic/session/sessionStats';
 import { computeContours } from './contours';
 import type { HeatmapContours } from './contours';
-import type { Thumbnail } from '@/logic/session/sessionStats';
 
 export type { HeatmapContours };
 

@@ -1,12 +1,12 @@
-import { computeContours } from './contours';
-import type { ContourLevel, HeatmapContours } from './contours';
-import { computeDensityGrid, computeSampleWeights } from './densityGrid';
 import type { LatLon } from '@/logic/geo/latLon';
-import { projectFromFrame } from '@/logic/pitch/frame';
 import { fitUnmarkedFrame } from '@/logic/pitch/fitFrame';
+import { projectFromFrame } from '@/logic/pitch/frame';
 import { getPlayRanges, projectTrackToView } from '@/logic/pitch/trackView';
 import type { TrackView } from '@/logic/pitch/trackView';
 import type { TimeRange } from '@/logic/recording/timeRange';
+import type { ContourLevel, HeatmapContours } from './contours';
+import { computeContours } from './contours';
+import { computeDensityGrid, computeSampleWeights } from './densityGrid';
 
 const INNER_COLUMN_COUNT = 40;
 

@@ -1,7 +1,7 @@
-import { orientPeriods } from './periods';
 import type { TrackView } from '@/logic/pitch/trackView';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import type { Period } from '@/logic/session/sessionStats';
+import { orientPeriods } from './periods';
 
 /** Returns the periods with the break moved, added or (for null) removed. Existing periods keep their ends. */
 export function replaceBreak({ track, frame, periods }: TrackView, breakRange: TimeRange | null): Period[] {

@@ -1,7 +1,7 @@
-import { projectColumnsToFrame } from '@/logic/pitch/frame';
-import type { Frame } from '@/logic/pitch/frame';
 import type { Point } from '@/logic/geo/projection';
 import { findFloorIndex } from '@/logic/math/statistics';
+import { projectColumnsToFrame } from '@/logic/pitch/frame';
+import type { Frame } from '@/logic/pitch/frame';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { clipRanges } from '@/logic/recording/timeRanges';
 import type { Period } from '@/logic/session/sessionStats';

@@ -1,6 +1,3 @@
-import { createFrame, getFrameCorners } from './frame';
-import type { Frame } from './frame';
-import { PITCH_LENGTH_RANGE_M, PITCH_WIDTH_RANGE_M } from './pitchCorners';
 import type { LatLon } from '@/logic/geo/latLon';
 import { projectToLatLon } from '@/logic/geo/projection';
 import { clamp } from '@/logic/math/statistics';
@@ -8,6 +5,9 @@ import type { TimeRange } from '@/logic/recording/timeRange';
 import { findSampleIndexes } from '@/logic/track/track';
 import type { Track } from '@/logic/track/track';
 import { computeExtent, computePrincipalAngleRad, samplePositions } from '@/logic/track/trackShape';
+import type { Frame } from './frame';
+import { createFrame, getFrameCorners } from './frame';
+import { PITCH_LENGTH_RANGE_M, PITCH_WIDTH_RANGE_M } from './pitchCorners';
 
 const UNMARKED_ASPECT_RATIO = 3 / 2;
 const UNMARKED_MARGIN_RATIO = 1.1;

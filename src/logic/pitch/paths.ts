@@ -1,6 +1,3 @@
-import { getFrameAt, getPlayRanges, projectToView, projectTrackToView } from './trackView';
-import type { TrackView } from './trackView';
-import { projectToFrame } from './frame';
 import type { LatLon } from '@/logic/geo/latLon';
 import { projectToLatLon } from '@/logic/geo/projection';
 import type { Point } from '@/logic/geo/projection';
@@ -9,6 +6,9 @@ import type { TimeRange } from '@/logic/recording/timeRange';
 import { clipRanges } from '@/logic/recording/timeRanges';
 import { findSampleIndexes, getPositionAt, interpolatePoint } from '@/logic/track/track';
 import type { Track } from '@/logic/track/track';
+import { projectToFrame } from './frame';
+import type { TrackView } from './trackView';
+import { getFrameAt, getPlayRanges, projectToView, projectTrackToView } from './trackView';
 
 const MAX_PATH_POINT_COUNT = 1500;
 const MIN_PATH_SPACING_M = 2;

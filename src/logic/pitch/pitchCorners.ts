@@ -1,9 +1,9 @@
-import { createFrame } from './frame';
-import type { Frame } from './frame';
 import type { LatLon } from '@/logic/geo/latLon';
 import { createLocalProjection, projectToLatLon, projectToMeters } from '@/logic/geo/projection';
 import type { Point } from '@/logic/geo/projection';
 import { roundTo } from '@/logic/math/statistics';
+import type { Frame } from './frame';
+import { createFrame } from './frame';
 
 export const PITCH_LENGTH_RANGE_M = { min: 40, max: 130 };
 export const PITCH_WIDTH_RANGE_M = { min: 25, max: 100 };

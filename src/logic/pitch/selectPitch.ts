@@ -1,11 +1,11 @@
-import { isInsideFrame, projectColumnsToFrame } from './frame';
-import type { Pitch } from './pitch';
-import { getPitchFrame, measurePitch } from './pitchCorners';
 import type { LatLon } from '@/logic/geo/latLon';
 import { getDistanceM } from '@/logic/geo/projection';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import type { Track } from '@/logic/track/track';
 import { samplePositions } from '@/logic/track/trackShape';
+import { isInsideFrame, projectColumnsToFrame } from './frame';
+import type { Pitch } from './pitch';
+import { getPitchFrame, measurePitch } from './pitchCorners';
 
 const MAX_PITCH_DISTANCE_M = 300;
 const MIN_INSIDE_FRACTION = 0.6;

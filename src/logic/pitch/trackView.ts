@@ -1,6 +1,3 @@
-import { orientFrame, projectColumnsToFrame, projectToFrame } from './frame';
-import type { Frame } from './frame';
-import type { Pitch } from './pitch';
 import type { LatLon } from '@/logic/geo/latLon';
 import type { Point } from '@/logic/geo/projection';
 import { getPeriodAt } from '@/logic/periods/periods';
@@ -9,6 +6,9 @@ import { clipRanges } from '@/logic/recording/timeRanges';
 import type { Period } from '@/logic/session/sessionStats';
 import { findSampleIndexes } from '@/logic/track/track';
 import type { Positions, Track } from '@/logic/track/track';
+import type { Frame } from './frame';
+import { orientFrame, projectColumnsToFrame, projectToFrame } from './frame';
+import type { Pitch } from './pitch';
 
 /** A track and the frame in which it is drawn: the pitch, or unmarked turf around the track. */
 export interface TrackView {

@@ -1,5 +1,5 @@
-import type { TimeRange } from './timeRange';
 import type { LatLon } from '@/logic/geo/latLon';
+import type { TimeRange } from './timeRange';
 
 export const MAX_RECORDING_DURATION_MS = 6 * 60 * 60 * 1000;
 export const MAX_RECORDING_SIZE_BYTES = 25 * 1024 * 1024;

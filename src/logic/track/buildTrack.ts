@@ -1,9 +1,9 @@
+import type { LocationSample } from '@/logic/recording/recording';
+import type { TimeRange } from '@/logic/recording/timeRange';
 import { filterFixes, MAX_SPEED_MPS } from './filterFixes';
 import type { Fix } from './filterFixes';
 import { computeSpeeds, getChordSpeedMps } from './speed';
 import type { Segment, Track } from './track';
-import type { LocationSample } from '@/logic/recording/recording';
-import type { TimeRange } from '@/logic/recording/timeRange';
 
 /** Over a longer step, the speeds at its ends say less about its length than its end positions do. */
 const MAX_INTEGRATED_STEP_MS = 3000;

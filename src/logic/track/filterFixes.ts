@@ -1,5 +1,5 @@
-import { createLocalProjection, wrapLongitude } from '@/logic/geo/projection';
 import type { LatLon } from '@/logic/geo/latLon';
+import { createLocalProjection, wrapLongitude } from '@/logic/geo/projection';
 import { computeMedian } from '@/logic/math/statistics';
 import type { LocationSample } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';

@@ -1,6 +1,6 @@
+import { clamp } from '@/logic/math/statistics';
 import { MAX_SPEED_MPS } from './filterFixes';
 import type { Fix } from './filterFixes';
-import { clamp } from '@/logic/math/statistics';
 
 /** A lone sample that exceeds both neighbours by more than this at 1 Hz is a receiver error. */
 const MAX_SPIKE_MPS = 2.5;

@@ -1,9 +1,9 @@
-import { findSampleIndexes, getDistanceInRangeM } from './track';
-import type { Segment, Track } from './track';
 import { roundTo } from '@/logic/math/statistics';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { mergeRanges } from '@/logic/recording/timeRanges';
 import type { Sprint } from '@/logic/session/sessionStats';
+import type { Segment, Track } from './track';
+import { findSampleIndexes, getDistanceInRangeM } from './track';
 
 export const SPRINT_SPEED_MPS = 5.5;
 

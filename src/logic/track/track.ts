@@ -1,5 +1,5 @@
-import { projectToLatLon } from '@/logic/geo/projection';
 import type { LatLon } from '@/logic/geo/latLon';
+import { projectToLatLon } from '@/logic/geo/projection';
 import type { LocalProjection, Point } from '@/logic/geo/projection';
 import { findFloorIndex } from '@/logic/math/statistics';
 import type { TimeRange } from '@/logic/recording/timeRange';

@@ -1,8 +1,8 @@
-import { findSampleIndexes } from './track';
-import type { Positions, Track } from './track';
 import type { Point } from '@/logic/geo/projection';
 import { computeMedian, computeQuantiles } from '@/logic/math/statistics';
 import type { TimeRange } from '@/logic/recording/timeRange';
+import type { Positions, Track } from './track';
+import { findSampleIndexes } from './track';
 
 export type PointColumns = Record<'x' | 'y', ArrayLike<number>>;
 

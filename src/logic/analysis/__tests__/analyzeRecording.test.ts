@@ -1,16 +1,14 @@
 import fc from 'fast-check';
-import { analyzeRecording, getAnalysisInputKey } from '../analyzeRecording';
-import { computeTrackTotals } from '../trackTotals';
 import { computeHeartRateRecovery, computeHeartRateSeries } from '@/logic/cardio/heartRateSeries';
 import { computeFrameContours, computeMapContours } from '@/logic/heatmap/trackContours';
 import { compareHalves, computeActivitySeries, computeSpeedBandDistancesM } from '@/logic/movement/movement';
 import { suggestPitchCorners } from '@/logic/pitch/fitFrame';
+import { createFrame, projectFromFrame, projectToFrame } from '@/logic/pitch/frame';
 import { computeAveragePosition, getSimplifiedFramePaths } from '@/logic/pitch/paths';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import { sessionStatsSchema } from '@/logic/session/sessionStats';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { ROLE_POSITIONS } from '@dev/generator/simulateMovement';
-import { createFrame, projectFromFrame, projectToFrame } from '@/logic/pitch/frame';
 import { damagedRecordingArbitrary } from '@test/support/recordingArbitraries';
 import {
   buildPitch,
@@ -19,6 +17,8 @@ import {
   DEFAULT_CENTER,
   offsetPosition,
 } from '@test/support/recordings';
+import { analyzeRecording, getAnalysisInputKey } from '../analyzeRecording';
+import { computeTrackTotals } from '../trackTotals';
 
 const SHORT_MATCH = { halfDurationSec: 600, breakDurationSec: 300, center: DEFAULT_CENTER };
 

@@ -1,7 +1,7 @@
-import { computeCardioStats, getMaxHr } from '../cardioStats';
-import { computeHeartRateRecovery, computeHeartRateSeries } from '../heartRateSeries';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { buildRecording } from '@test/support/recordings';
+import { computeCardioStats, getMaxHr } from '../cardioStats';
+import { computeHeartRateRecovery, computeHeartRateSeries } from '../heartRateSeries';
 
 const emptyProfile = { birthYear: null, weightKg: null, maxHrOverride: null };
 const analyze = (options, inputs) => analyzeRecording(buildRecording({ hasGps: false, ...options }), inputs);

@@ -1,5 +1,3 @@
-import { computeThumbnailContours } from '../thumbnailContours';
-import { computeFrameContours, computeMapContours } from '../trackContours';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { getDistanceM } from '@/logic/geo/projection';
 import {
@@ -10,6 +8,8 @@ import {
   DEFAULT_CENTER,
   offsetPosition,
 } from '@test/support/recordings';
+import { computeThumbnailContours } from '../thumbnailContours';
+import { computeFrameContours, computeMapContours } from '../trackContours';
 
 const pitches = [buildPitch()];
 const getPeakVertices = (levels) => levels.at(-1).polygons.flat(2);

@@ -1,3 +1,5 @@
+import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
+import { buildRecording, createSprintProfile } from '@test/support/recordings';
 import {
   compareHalves,
   computeActivitySeries,
@@ -5,8 +7,6 @@ import {
   computeSpeedBandDistancesM,
   findHardestFiveMinutes,
 } from '../movement';
-import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
-import { buildRecording, createSprintProfile } from '@test/support/recordings';
 
 const analyze = (options) => analyzeRecording(buildRecording(options));
 

@@ -1,7 +1,7 @@
-import { replaceBreak, swapPeriodEnds } from '../editPeriods';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { buildPitch, buildRecording, buildTwoHalves } from '@test/support/recordings';
+import { replaceBreak, swapPeriodEnds } from '../editPeriods';
 
 const pitches = [buildPitch()];
 const getBoundariesSec = (recording, inputs) =>

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { suggestPitchCorners } from '../fitFrame';
-import { createFrame, getFrameCorners, projectFromFrame, projectToFrame } from '../frame';
-import { measurePitch } from '../pitchCorners';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { getDistanceM } from '@/logic/geo/projection';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { buildPitchCorners, buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
+import { suggestPitchCorners } from '../fitFrame';
+import { createFrame, getFrameCorners, projectFromFrame, projectToFrame } from '../frame';
+import { measurePitch } from '../pitchCorners';
 
 test.each([
   [40, 25, true],

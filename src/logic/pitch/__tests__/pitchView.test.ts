@@ -1,10 +1,3 @@
-import {
-  computeAveragePosition,
-  getFramePath,
-  getFramePositionAt,
-  getMapPath,
-  getSimplifiedFramePaths,
-} from '../paths';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { createTeammateView } from '@/logic/analysis/teammateView';
 import { getDistanceM } from '@/logic/geo/projection';
@@ -18,6 +11,13 @@ import {
   DEFAULT_CENTER,
   offsetPosition,
 } from '@test/support/recordings';
+import {
+  computeAveragePosition,
+  getFramePath,
+  getFramePositionAt,
+  getMapPath,
+  getSimplifiedFramePaths,
+} from '../paths';
 
 const pitches = [buildPitch()];
 const leftBack = analyzeRecording(buildTwoHalves([30, -20], [-30, 20]), { pitches });

@@ -1,7 +1,7 @@
+import { buildRecording } from '@test/support/recordings';
 import { parseRecording, parseRecordingJson } from '../parseRecording';
 import { MAX_RECORDING_SIZE_BYTES } from '../recording';
 import { RecordingError } from '../RecordingError';
-import { buildRecording } from '@test/support/recordings';
 
 const HOUR_MS = 3_600_000;
 const header = { ...buildRecording({ hasGps: false, bpm: null }), startedAt: '2026-09-06T10:00:00.000Z' };

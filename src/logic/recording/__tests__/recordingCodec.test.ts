@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { MAX_PAUSE_COUNT, parseRecording } from '../parseRecording';
-import { RecordingError } from '../RecordingError';
-import { decodeRecording, encodeRecording, MAX_ENCODED_RECORDING_LENGTH } from '../recordingCodec';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { damagedRecordingArbitrary } from '@test/support/recordingArbitraries';
 import { buildRecording } from '@test/support/recordings';
+import { MAX_PAUSE_COUNT, parseRecording } from '../parseRecording';
+import { decodeRecording, encodeRecording, MAX_ENCODED_RECORDING_LENGTH } from '../recordingCodec';
+import { RecordingError } from '../RecordingError';
 
 const encodedBytes = Buffer.from(encodeRecording(buildRecording({ durationSec: 20 })), 'base64');
 
