@@ -1,7 +1,4 @@
 import { z } from 'zod';
-import type { AccountStorage } from './AccountStorage';
-import { getIdOfPath, SyncedRepository } from './SyncedRepository';
-import { TrackRepository } from './TrackRepository';
 import { type Pitch, pitchSchema } from '@/logic/pitch/pitch';
 import { type Profile, profileSchema } from '@/logic/profile/profile';
 import {
@@ -11,6 +8,9 @@ import {
   sessionTombstoneSchema,
 } from '@/logic/session/session';
 import { type Venue, venueSchema } from '@/logic/venue/venue';
+import type { AccountStorage } from './AccountStorage';
+import { getIdOfPath, SyncedRepository } from './SyncedRepository';
+import { TrackRepository } from './TrackRepository';
 
 export const PROFILE_ID = 'current';
 const FIRST_PAGE_SIZE = 20;
@@ -145,7 +145,10 @@ export class AccountDatabase {
 
   /** Nothing refers to these keys any more, so a failure is harmless: the next launch removes them. */
   private async removeLeftovers(sessionPaths: string[], trackIds: string[]): Promise<void> {
-    await Promise.allSettled([this.storage.removePaths(sessionPaths), this.tracks.removeTracks(trackIds)]);
+    await Promise.allSettled([
+      this.storage.removePathsAndCopies(sessionPaths),
+      this.tracks.removeTracks(trackIds),
+    ]);
   }
 
   private async loadSessionSlice(size: number): Promise<void> {

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
-import { SerialQueue } from './SerialQueue';
 import type { KeyValueStorage } from '@/services/keyValueStorage/keyValueStorage';
+import { SerialQueue } from './SerialQueue';
+
+const UNREADABLE_PATH_PREFIX = 'unreadable/';
 
 function getAccountKeyPrefix(uid: string): string {
   return `v1/accounts/${uid}/`;
@@ -73,10 +75,15 @@ export class AccountStorage {
     if (paths.length > 0) await this.storage.multiRemove(paths.map((path) => this.keyPrefix + path));
   }
 
+  /** Also removes the copies that `copyUnreadableText` made of `paths`. */
+  removePathsAndCopies(paths: string[]): Promise<void> {
+    return this.removePaths(paths.flatMap((path) => [UNREADABLE_PATH_PREFIX + path, path]));
+  }
+
   /** Call this before replacing an unreadable record. */
   async copyUnreadableText(path: string): Promise<void> {
     const text = await this.readText(path);
-    if (text !== null) await this.writeText(`unreadable/${path}`, text);
+    if (text !== null) await this.writeText(UNREADABLE_PATH_PREFIX + path, text);
   }
 
   /** Resolves to null when the record is missing or unreadable. */

@@ -36,6 +36,6 @@ export class TrackRepository {
 
   removeTracks(sessionIds: string[]): Promise<void> {
     const removedIds = sessionIds.filter((sessionId) => this.storedIds.delete(sessionId));
-    return this.storage.removePaths(removedIds.map((sessionId) => PATH_PREFIX + sessionId));
+    return this.storage.removePathsAndCopies(removedIds.map((sessionId) => PATH_PREFIX + sessionId));
   }
 }

@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AccountRemote } from '@/firebase/accountRemote';
+import type { Services } from '@/services/services';
+import type { AccountDatabase } from '@/storage/AccountDatabase';
+import { Outbox } from '@/storage/Outbox';
 import type { SyncStatusState } from '../accountState';
 import { createDeferred } from '../createDeferred';
 import { setChangedState } from '../setChangedState';
 import { BackgroundTask } from './BackgroundTask';
 import { createOutboxChannels } from './createOutboxChannels';
 import { Puller } from './Puller';
-import { rebuildUnreadableSessions } from './rebuildUnreadableSessions';
+import { rebuildUnreadableRecords } from './rebuildUnreadableRecords';
 import { StatsRefresher } from './StatsRefresher';
 import { syncTimeZone } from './syncTimeZone';
 import { TrackLoader } from './TrackLoader';
-import type { AccountRemote } from '@/firebase/accountRemote';
-import type { Services } from '@/services/services';
-import type { AccountDatabase } from '@/storage/AccountDatabase';
-import { Outbox } from '@/storage/Outbox';
 
 const FIRST_PULL_PATH = 'hasCompletedFirstPull';
 
@@ -129,7 +129,7 @@ export class SyncEngine {
   private async finishPull(): Promise<void> {
     const { database } = this.options;
     await database.storage.writeValue(FIRST_PULL_PATH, z.boolean(), true);
-    await rebuildUnreadableSessions(database, this.trackLoader);
+    await rebuildUnreadableRecords(database, this.trackLoader);
     setChangedState(this.statusStore, { hasCompletedFirstPull: true });
     this.isCaughtUp = this.canUseNetwork();
     this.requestSessionUpkeep();

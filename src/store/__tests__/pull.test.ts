@@ -1,0 +1,87 @@
+import { MemoryPhone } from '@test/sync/support/MemoryPhone';
+import { setUpMemoryAccount, UID } from '@test/sync/support/setUpMemoryAccount';
+import { advanceTime, finishBackgroundWork } from '@test/sync/support/virtualTime';
+
+const { startPhone, getServer, getRemoteAccount, addRemoteGames } = setUpMemoryAccount();
+
+test('a first pull of 500 games updates the store once per page', async () => {
+  addRemoteGames(500);
+  const phone = await MemoryPhone.start(getServer(), UID);
+  const sessionCounts = [];
+  phone.account.sessionStore.subscribe(({ sessions }) => sessionCounts.push(sessions.length));
+  expect(phone.syncStatus.hasCompletedFirstPull).toBe(false);
+
+  await finishBackgroundWork();
+
+  expect(sessionCounts).toEqual([100, 200, 300, 400, 500]);
+  expect(phone.syncStatus.hasCompletedFirstPull).toBe(true);
+});
+
+test('a pull does not overwrite a queued edit, and still applies the other fields', async () => {
+  addRemoteGames(1);
+  const phone = await startPhone();
+  phone.monitor.shouldReject = () => true;
+  await phone.sessionState.editSession('game-0', { title: 'This phone' });
+
+  getRemoteAccount().sessions.update('game-0', { title: 'Other phone', placeName: 'Venue B' });
+  await finishBackgroundWork();
+
+  expect(phone.findSession('game-0')).toMatchObject({ title: 'This phone', placeName: 'Venue B' });
+});
+
+test('changes that did not fit on the disk are pulled again', async () => {
+  const phone = await startPhone();
+  phone.storage.freeWriteCount = 1;
+  addRemoteGames(3);
+  await advanceTime(5000);
+  expect(phone.sessionState.sessions).toHaveLength(1);
+
+  phone.storage.freeWriteCount = Infinity;
+  await finishBackgroundWork();
+
+  expect(phone.sessionState.sessions).toHaveLength(3);
+});
+
+test('a failed pull keeps the games on the phone, and is retried', async () => {
+  addRemoteGames(1);
+  const phone = await startPhone();
+  phone.isServerReachable = false;
+  await phone.restart();
+  await finishBackgroundWork();
+  expect(phone.sessionState.sessions).toHaveLength(1);
+
+  addRemoteGames(2);
+  phone.isServerReachable = true;
+  await finishBackgroundWork();
+
+  expect(phone.sessionState.sessions).toHaveLength(2);
+});
+
+describe('a launch with 500 games', () => {
+  async function relaunchWithGames() {
+    addRemoteGames(500);
+    const phone = await startPhone();
+    phone.monitor.documentReadCount = 0;
+    await phone.restart();
+    return phone;
+  }
+
+  test('opens with the newest 20, and reads no other session until then', async () => {
+    const phone = await relaunchWithGames();
+
+    expect(phone.sessionState.loadStatus).toBe('partial');
+    expect(phone.sessionState.sessions[0].id).toBe('game-499');
+    expect(phone.storage.readKeys.filter((key) => key.includes('/sessions/'))).toHaveLength(20);
+  });
+
+  test('loads the rest without reading a track from storage or a session from the server', async () => {
+    const phone = await relaunchWithGames();
+
+    await finishBackgroundWork();
+
+    expect(phone.sessionState.loadStatus).toBe('complete');
+    expect(phone.sessionState.sessions).toHaveLength(500);
+    expect(phone.storage.readKeys.filter((key) => key.includes('/tracks/'))).toEqual([]);
+    expect(phone.monitor.documentReadCount).toBe(10);
+  });
+});
