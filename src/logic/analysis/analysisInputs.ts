@@ -1,4 +1,5 @@
 import type { LatLon } from '@/logic/geo/latLon';
+import { hashText } from '@/logic/math/hashText';
 import type { Pitch } from '@/logic/pitch/pitch';
 import { findCandidatePitches } from '@/logic/pitch/selectPitch';
 import type { TimeRange } from '@/logic/recording/timeRange';
@@ -13,14 +14,6 @@ export interface AnalysisInputs {
   periods: Period[] | null;
   /** All of the player's pitches. */
   pitches: readonly Pitch[];
-}
-
-/** The 32-bit FNV-1a hash. */
-function hashText(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++)
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  return (hash >>> 0).toString(36);
 }
 
 /** Equals `stats.inputKey` exactly when the stats are current. Only pitches near the session affect it. */

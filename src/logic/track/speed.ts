@@ -1,4 +1,4 @@
-import { clamp } from '@/logic/math/statistics';
+import { clamp, computeQuantiles } from '@/logic/math/statistics';
 import { MAX_SPEED_MPS } from './filterFixes';
 import type { Fix } from './filterFixes';
 
@@ -7,11 +7,15 @@ const MAX_SPIKE_MPS = 2.5;
 const ACQUISITION_MS = 5000;
 const STANDSTILL_SPEED_MPS = 0.5;
 const STANDSTILL_HALF_WINDOW_MS = 2500;
-/** Below the first speed, position noise is comparable to a step; above the second, it is negligible. */
-const WALKING_SPEED_MPS = 1;
-const RUNNING_SPEED_MPS = 3;
+/** Noise lengthens a path by about half the square of noise over speed: 12 % at `min`, 1 % at `max`. */
+const SPEED_TO_NOISE_RANGE = { min: 2, max: 6 };
+/** The upper limit keeps sprints out of the smoothing. */
+const SPEED_NOISE_RANGE_MPS = { min: 0.05, max: 0.7 };
+const NOISE_SAMPLE_COUNT = 300;
+/** The lower quartile of the length of the difference of two 2D vectors with unit normal components. */
+const NOISE_QUARTILE_SIGMAS = 1.073;
 /** One second each way, and an allowance for timing jitter. */
-const WALKING_HALF_WINDOW_MS = 1200;
+const DISPLACEMENT_HALF_WINDOW_MS = 1200;
 
 export function getChordSpeedMps(from: Fix, to: Fix): number {
   const dx = to.x - from.x;
@@ -19,10 +23,24 @@ export function getChordSpeedMps(from: Fix, to: Fix): number {
   return (Math.sqrt(dx * dx + dy * dy) * 1000) / (to.t - from.t);
 }
 
+/** Estimates the noise in a step's velocity from the smallest changes of velocity, which are not real turns. */
+function estimateSpeedNoiseMps(fixes: readonly Fix[]): number {
+  const changesMps: number[] = [];
+  for (let index = 2; index < fixes.length; index += Math.ceil(fixes.length / NOISE_SAMPLE_COUNT)) {
+    const [previous, fix, next] = [fixes[index - 2], fixes[index - 1], fixes[index]];
+    const getChangeMps = (axis: 'x' | 'y') =>
+      1000 *
+      ((next[axis] - fix[axis]) / (next.t - fix.t) - (fix[axis] - previous[axis]) / (fix.t - previous.t));
+    changesMps.push(Math.hypot(getChangeMps('x'), getChangeMps('y')));
+  }
+  const [quartileMps] = changesMps.length > 0 ? computeQuantiles(changesMps, [0.25]) : [0];
+  return clamp(quartileMps / NOISE_QUARTILE_SIGMAS, SPEED_NOISE_RANGE_MPS.min, SPEED_NOISE_RANGE_MPS.max);
+}
+
 /**
- * Estimates the speed at each fix from positions. At a run it is the fourth-order central difference of the
- * path length, which keeps the peaks of short sprints. At a walk, where noise would lengthen the path, it
- * is the net displacement over two seconds. In between the two are blended.
+ * Estimates the speed at each fix from positions. Well above the noise it is the fourth-order central difference
+ * of the path length, which keeps turns and the peaks of short sprints. Near the noise, which would lengthen
+ * the path, it is the net displacement over two seconds. In between the two are blended.
  */
 function derivePositionSpeeds(fixes: readonly Fix[]): Float64Array {
   const lastIndex = fixes.length - 1;
@@ -33,6 +51,9 @@ function derivePositionSpeeds(fixes: readonly Fix[]): Float64Array {
   stepSpeeds[lastIndex + 1] = stepSpeeds[lastIndex];
 
   const speeds = new Float64Array(fixes.length);
+  const noiseMps = estimateSpeedNoiseMps(fixes);
+  const blendStartMps = SPEED_TO_NOISE_RANGE.min * noiseMps;
+  const blendSpanMps = SPEED_TO_NOISE_RANGE.max * noiseMps - blendStartMps;
   let fromIndex = 0;
   let toIndex = 0;
   for (let index = 0; index <= lastIndex; index++) {
@@ -41,11 +62,11 @@ function derivePositionSpeeds(fixes: readonly Fix[]): Float64Array {
     const pathSpeedMps = clamp(inner / 2 + (inner - outer) / 12, 0, MAX_SPEED_MPS);
 
     const { t } = fixes[index];
-    while (fixes[fromIndex].t < t - WALKING_HALF_WINDOW_MS) fromIndex++;
-    while (toIndex < lastIndex && fixes[toIndex + 1].t <= t + WALKING_HALF_WINDOW_MS) toIndex++;
+    while (fixes[fromIndex].t < t - DISPLACEMENT_HALF_WINDOW_MS) fromIndex++;
+    while (toIndex < lastIndex && fixes[toIndex + 1].t <= t + DISPLACEMENT_HALF_WINDOW_MS) toIndex++;
     const hasWindow = fromIndex < index && toIndex > index;
     const netSpeedMps = hasWindow ? getChordSpeedMps(fixes[fromIndex], fixes[toIndex]) : pathSpeedMps;
-    const pathWeight = clamp((inner / 2 - WALKING_SPEED_MPS) / (RUNNING_SPEED_MPS - WALKING_SPEED_MPS), 0, 1);
+    const pathWeight = clamp((inner / 2 - blendStartMps) / blendSpanMps, 0, 1);
     speeds[index] = netSpeedMps + (pathSpeedMps - netSpeedMps) * pathWeight;
   }
   return speeds;

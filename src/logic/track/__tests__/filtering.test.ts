@@ -139,3 +139,8 @@ test.each([3, 20])('a straight journey at %i m/s has a centroid and is not pitch
   );
   expect(totals).toMatchObject({ centroid: expect.any(Object), isPitchSized: false });
 });
+
+test('slow, tight turns keep their length when the positions are clean', () => {
+  const recording = buildRecording({ hasDeviceSpeed: false, intervalSec: 0.5, speedMps: 1.5, radiusM: 3 });
+  expect(Math.abs(computeTrackTotals(recording, null).distanceM / 900 - 1)).toBeLessThan(0.04);
+});
