@@ -1,0 +1,108 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { StyleSheet, View } from 'react-native';
+import { useGameRead } from '@/hooks/read/useGameRead';
+import { useHasSessionAccess } from '@/hooks/useAccess';
+import type { Session } from '@/logic/session/session';
+import { spacing } from '@/theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { LockedCard } from '../ui/LockedCard';
+import { Skeleton } from '../ui/Skeleton';
+import { ReadText } from './ReadText';
+
+const NOTICES = {
+  offline: { icon: CloudOff, title: "You're offline", message: 'Read will be generated when online.' },
+  awaitingUpload: {
+    icon: CloudUpload,
+    title: 'Waiting for this game',
+    message: 'Read will be generated once this game has uploaded.',
+  },
+  error: { icon: CircleAlert, title: 'Read failed', message: "Couldn't write your read. Your game is safe." },
+  rateLimit: {
+    icon: Hourglass,
+    title: 'Read failed',
+    message: "You've asked for a lot of reads. Try again in an hour.",
+  },
+};
+
+const SKELETON_LINE_WIDTHS = ['100%', '94%', '58%'] as const;
+
+function LockedRead() {
+  return (
+    <LockedCard
+      title="See how your game went"
+      message="Pro explains where you were strongest, when you faded and what to try next time."
+      placeholder={
+        <>
+          <AppText variant="title">The story of the game</AppText>
+          <AppText>
+            This is where your read goes: how the game compared with your usual, what changed after the break,
+            the moments that stood out from the rest, and one thing to take into your next game.
+          </AppText>
+        </>
+      }
+    />
+  );
+}
+
+function PendingRead() {
+  return (
+    <Card>
+      <View accessible role="progressbar" aria-label="Reading your game" style={styles.pending}>
+        <AppText variant="title" color="textSecondary">
+          Reading your game…
+        </AppText>
+        {[0, 1, 2].map((paragraphIndex) => (
+          <View key={paragraphIndex} style={styles.pendingParagraph}>
+            {SKELETON_LINE_WIDTHS.map((width) => (
+              <Skeleton key={width} width={width} height={14} />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function UnlockedRead({ session }: { session: Session }) {
+  const { status, text, retry } = useGameRead(session);
+  if (status === 'loading' || status === 'generating') return <PendingRead />;
+  if (status === 'ready') return text !== null && <ReadText text={text} />;
+
+  const notice = NOTICES[status];
+  const canRetry = status === 'error' || status === 'rateLimit';
+  if (text === null) {
+    return (
+      <Card style={styles.notice}>
+        <EmptyState {...notice}>{canRetry && <Button label="Retry" onPress={retry} />}</EmptyState>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Banner
+        icon={notice.icon}
+        message={`This read is from before your latest changes. ${canRetry ? 'Updating it failed.' : notice.message}`}
+        action={canRetry ? { label: 'Retry', onPress: retry } : undefined}
+      />
+      <ReadText text={text} />
+    </>
+  );
+}
+
+/** The cards of Game Detail's Read tab. The parent scrolls and spaces them. */
+export function ReadTab({ session }: { session: Session }) {
+  return useHasSessionAccess(session) ? <UnlockedRead session={session} /> : <LockedRead />;
+}
+
+const styles = StyleSheet.create({
+  pending: { gap: spacing.lg, paddingVertical: spacing.xs },
+  pendingParagraph: { gap: 10 },
+  notice: { paddingHorizontal: 0, paddingVertical: spacing.lg },
+});

@@ -1,0 +1,51 @@
+import type { CardioProfile } from '@/logic/cardio/cardioStats';
+import { formatLength, joinMeasurement } from '@/logic/format/measurement';
+import type { ProfileSettings, Units } from '@/logic/profile/profile';
+import type { Session } from '@/logic/session/session';
+import type { Direction, Highlight, PaceChange } from './readFacts';
+
+export type ReadGame = Pick<Session, 'id' | 'startedAt' | 'stats'>;
+export type ReadProfile = CardioProfile & Pick<ProfileSettings, 'units'>;
+
+export interface ReadContext {
+  game: ReadGame;
+  profile: ReadProfile;
+  /** The comparable games among the latest earlier ones, newest first. */
+  recentGames: ReadGame[];
+  /** Comparable earlier games that include the holder of each personal best. */
+  earlierGames: ReadGame[];
+}
+
+export interface Candidate {
+  highlight: Highlight;
+  /** A read holds at most one highlight of each topic. */
+  topic:
+    | 'distance'
+    | 'speed'
+    | 'sprintCount'
+    | 'sprintTiming'
+    | 'halves'
+    | 'heartRate'
+    | 'position'
+    | 'time'
+    | 'data';
+  /** Roughly the number of standard deviations from an ordinary game. */
+  score: number;
+  /** True when the highlight shows something that the player could improve. */
+  isWeakness?: boolean;
+}
+
+/** A change smaller than `levelRatio` is within the measurement's error, and counts as level. */
+export function describeChange(changeRatio: number, levelRatio: number): PaceChange {
+  const changePercent = Math.round(Math.abs(changeRatio) * 100);
+  const direction: Direction = changeRatio > 0 ? 'up' : 'down';
+  return { direction: changePercent < levelRatio * 100 ? 'level' : direction, changePercent };
+}
+
+export function formatLengthText(lengthM: number, units: Units): string {
+  return joinMeasurement(formatLength(lengthM, units));
+}
+
+export function convertToMinutes(durationSec: number): number {
+  return Math.round(durationSec / 60);
+}

@@ -1,0 +1,149 @@
+import { computeCardioStats } from '@/logic/cardio/cardioStats';
+import { formatDistance, formatInteger, formatSpeed, joinMeasurement } from '@/logic/format/measurement';
+import { computeDistancePerMinuteM, getPlayingTimeSec } from '@/logic/history/gameMetrics';
+import { computeUsualValue } from '@/logic/history/usual';
+import {
+  type Candidate,
+  convertToMinutes,
+  describeChange,
+  formatLengthText,
+  type ReadContext,
+  type ReadGame,
+} from './candidate';
+import type { Comparison } from './readFacts';
+
+const PERSONAL_BEST_SCORE = 6;
+const SHORT_APPEARANCE_RATIO = 0.6;
+
+interface Metric {
+  getValue(game: ReadGame): number | null;
+  formatValue(value: number): string;
+}
+
+const getDistanceM = ({ stats }: ReadGame) => stats.centroid && stats.distanceM;
+const getPeakSpeedMps = ({ stats }: ReadGame) => stats.centroid && stats.peakSpeedMps;
+const getSprintCount = ({ stats }: ReadGame) => (stats.isSprintCountReliable ? stats.sprintCount : null);
+
+function getAttackingShare({ stats: { zoneDistanceM: zones } }: ReadGame): number | null {
+  const totalM = zones ? zones.def + zones.mid + zones.att : 0;
+  return zones && totalM > 0 ? zones.att / totalM : null;
+}
+
+function createMetrics({ game, profile }: ReadContext) {
+  const { units } = profile;
+  return {
+    distance: {
+      getValue: getDistanceM,
+      formatValue: (value) => joinMeasurement(formatDistance(value, units)),
+    },
+    topSpeed: {
+      getValue: getPeakSpeedMps,
+      formatValue: (value) => joinMeasurement(formatSpeed(value, units)),
+    },
+    sprintCount: { getValue: getSprintCount, formatValue: formatInteger },
+    scaledSprintCount: {
+      getValue(other) {
+        const sprintCount = getSprintCount(other);
+        const timeRatio = getPlayingTimeSec(game.stats) / Math.max(1, getPlayingTimeSec(other.stats));
+        return sprintCount && Math.round(sprintCount * timeRatio);
+      },
+      formatValue: formatInteger,
+    },
+    distancePerMinute: {
+      getValue: ({ stats }) => computeDistancePerMinuteM(stats),
+      formatValue: (value) => formatLengthText(value, units),
+    },
+    effortScore: {
+      getValue: (other) => computeCardioStats(other, profile).effortScore,
+      formatValue: formatInteger,
+    },
+    attackingShare: { getValue: getAttackingShare, formatValue: (value) => `${Math.round(value * 100)}%` },
+  } satisfies Record<string, Metric>;
+}
+
+/**
+ * `getDeviation` returns the ordinary variation of the metric between games, given its baseline.
+ * A difference under half of it is level.
+ */
+function compareWithBaseline(
+  { game, recentGames }: ReadContext,
+  { getValue, formatValue }: Metric,
+  getDeviation: (baselineValue: number) => number,
+) {
+  const value = getValue(game);
+  const usualValue = computeUsualValue(recentGames, getValue);
+  const baselineValue = usualValue ?? (recentGames.length > 0 ? getValue(recentGames[0]) : null);
+  if (value === null || !baselineValue) return null;
+  const deviation = getDeviation(baselineValue);
+  const comparison: Comparison = {
+    value: formatValue(value),
+    baseline: usualValue === null ? 'lastGame' : 'usual',
+    baselineValue: formatValue(baselineValue),
+    ...describeChange(value / baselineValue - 1, deviation / baselineValue / 2),
+  };
+  return { comparison, score: Math.abs(value - baselineValue) / deviation };
+}
+
+function findPersonalBests(context: ReadContext): Candidate[] {
+  const metrics = createMetrics(context);
+  const topics = { distance: 'distance', topSpeed: 'speed', sprintCount: 'sprintCount' } as const;
+  return (['topSpeed', 'distance', 'sprintCount'] as const).flatMap((metric) => {
+    const { getValue, formatValue } = metrics[metric];
+    const value = getValue(context.game);
+    if (value === null || computeUsualValue(context.recentGames, getValue) === null) return [];
+    const bestValue = Math.max(...context.earlierGames.map((game) => getValue(game) ?? 0));
+    const texts = { value: formatValue(value), previousBest: formatValue(bestValue) };
+    if (value <= bestValue || texts.value === texts.previousBest) return [];
+    return {
+      highlight: { kind: 'personalBest', metric, ...texts },
+      topic: topics[metric],
+      score: PERSONAL_BEST_SCORE,
+    };
+  });
+}
+
+function findShortAppearance({ game, recentGames }: ReadContext): Candidate | null {
+  const playingTimeSec = getPlayingTimeSec(game.stats);
+  const usualTimeSec = computeUsualValue(recentGames, ({ stats }) => getPlayingTimeSec(stats));
+  if (usualTimeSec === null || playingTimeSec > usualTimeSec * SHORT_APPEARANCE_RATIO) return null;
+  const times = { minutes: convertToMinutes(playingTimeSec), usualMinutes: convertToMinutes(usualTimeSec) };
+  return { highlight: { kind: 'shortAppearance', ...times }, topic: 'time', score: PERSONAL_BEST_SCORE - 1 };
+}
+
+/** Returns the highlights that compare the game with the player's earlier games. */
+export function findHistoryCandidates(context: ReadContext): Candidate[] {
+  const metrics = createMetrics(context);
+  const shortAppearance = findShortAppearance(context);
+  const candidates = findPersonalBests(context);
+  if (shortAppearance) candidates.push(shortAppearance);
+
+  const comparedMetrics = [
+    ['distancePerMinute', 'distance', metrics.distancePerMinute, (baseline: number) => baseline * 0.05],
+    ['topSpeed', 'speed', metrics.topSpeed, (baseline: number) => baseline * 0.06],
+    // A count varies by about its square root.
+    [
+      'sprintCount',
+      'sprintCount',
+      metrics.scaledSprintCount,
+      (baseline: number) => 1 + 1.5 * Math.sqrt(baseline),
+    ],
+    ['effortScore', 'heartRate', metrics.effortScore, () => 5],
+  ] as const;
+  for (const [kind, topic, metric, getDeviation] of comparedMetrics) {
+    const result = compareWithBaseline(context, metric, getDeviation);
+    if (result === null) continue;
+    const isWeakness = result.comparison.direction === 'down';
+    // A short appearance has fewer chances to reach top speed.
+    if (kind === 'topSpeed' && isWeakness && shortAppearance) continue;
+    const score = Math.min(result.score, PERSONAL_BEST_SCORE - 2);
+    candidates.push({ highlight: { kind, ...result.comparison }, topic, score, isWeakness });
+  }
+
+  const position = compareWithBaseline(context, metrics.attackingShare, () => 0.08);
+  if (position !== null && position.score >= 1) {
+    const { changePercent: _changePercent, ...shares } = position.comparison;
+    const score = Math.min(position.score, PERSONAL_BEST_SCORE - 3);
+    candidates.push({ highlight: { kind: 'attackingThirdShare', ...shares }, topic: 'position', score });
+  }
+  return candidates;
+}

@@ -1,0 +1,98 @@
+import { formatDuration } from '@/logic/format/time';
+import { computeDistancePerMinuteM, getPlayingTimeSec, isComparableGame } from '@/logic/history/gameMetrics';
+import { getRankingExclusion } from '@/logic/ranking/eligibility';
+import { compareNewestFirst } from '@/logic/session/sessionOrder';
+import {
+  type Candidate,
+  formatLengthText,
+  type ReadContext,
+  type ReadGame,
+  type ReadProfile,
+} from './candidate';
+import { findHistoryCandidates } from './historyCandidates';
+import { findInGameCandidates, findTimeInTopZones } from './inGameCandidates';
+import type { HighlightKind, ReadFacts } from './readFacts';
+
+/** The usual values come from this many games before the one that is read. */
+export const RECENT_GAME_COUNT = 20;
+
+const MIN_HIGHLIGHT_COUNT = 2;
+const MAX_HIGHLIGHT_COUNT = 3;
+const LEADING_SCORE = 10;
+const HALF_KINDS: HighlightKind[] = ['distancePerMinuteByHalf', 'sprintsByHalf'];
+
+function compareByScore(first: Candidate, second: Candidate): number {
+  return second.score - first.score;
+}
+
+function describePlayingTime(
+  { game: { stats }, profile }: ReadContext,
+  kind: 'firstGame' | 'playingTime',
+): Candidate {
+  const paceM = computeDistancePerMinuteM(stats);
+  const highlight = {
+    kind,
+    playingTime: formatDuration(getPlayingTimeSec(stats)),
+    distancePerMinute: paceM ? formatLengthText(paceM, profile.units) : null,
+  };
+  return { highlight, topic: 'time', score: kind === 'firstGame' ? LEADING_SCORE : 0.1 };
+}
+
+function findLimitedData({ game: { stats } }: ReadContext): Candidate | null {
+  const exclusion = getRankingExclusion(stats);
+  if (exclusion)
+    return { highlight: { kind: 'limitedData', reason: exclusion }, topic: 'data', score: LEADING_SCORE };
+  if (stats.centroid !== null) return null;
+  const reason = stats.avgHr === null ? 'noGpsOrHeartRate' : 'noGps';
+  return { highlight: { kind: 'limitedData', reason }, topic: 'data', score: 0, isWeakness: true };
+}
+
+/** Takes the best comparison with earlier games and the best between halves, then the best of the rest. */
+function selectCandidates(context: ReadContext): Candidate[] {
+  const isComparable = isComparableGame(context.game.stats);
+  const history = isComparable ? findHistoryCandidates(context).sort(compareByScore) : [];
+  const inGame = isComparable ? findInGameCandidates(context).sort(compareByScore) : [];
+  if (isComparable && context.earlierGames.length === 0)
+    history.push(describePlayingTime(context, 'firstGame'));
+  const limitedData = findLimitedData(context);
+  const prioritized = [
+    limitedData,
+    history[0],
+    inGame.find(({ highlight }) => HALF_KINDS.includes(highlight.kind)),
+    ...[...history, ...inGame, findTimeInTopZones(context)]
+      .filter((candidate) => candidate !== null)
+      .sort(compareByScore),
+  ];
+
+  const selected: Candidate[] = [];
+  for (const candidate of prioritized) {
+    if (!candidate || selected.some(({ topic }) => topic === candidate.topic)) continue;
+    if (selected.length < MAX_HIGHLIGHT_COUNT) selected.push(candidate);
+  }
+  const hasTime = selected.some(({ topic }) => topic === 'time');
+  if (selected.length <= MIN_HIGHLIGHT_COUNT && !hasTime)
+    selected.push(describePlayingTime(context, 'playingTime'));
+  return selected.sort(compareByScore);
+}
+
+/**
+ * Selects what is notable about `game`. Only the `games` that started before it count, so a later game never
+ * changes the result. Of those, it needs the latest `RECENT_GAME_COUNT` and the holder of each personal best.
+ */
+export function selectReadFacts(game: ReadGame, games: readonly ReadGame[], profile: ReadProfile): ReadFacts {
+  const priorGames = games.filter(({ startedAt }) => startedAt < game.startedAt).sort(compareNewestFirst);
+  const selectComparable = (list: ReadGame[]) => list.filter(({ stats }) => isComparableGame(stats));
+  const selected = selectCandidates({
+    game,
+    profile,
+    recentGames: selectComparable(priorGames.slice(0, RECENT_GAME_COUNT)),
+    earlierGames: selectComparable(priorGames),
+  });
+  return {
+    highlights: selected.map(({ highlight }) => highlight),
+    suggestionIndex: Math.max(
+      0,
+      selected.findIndex(({ isWeakness }) => isWeakness),
+    ),
+  };
+}
