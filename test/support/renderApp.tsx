@@ -1,5 +1,6 @@
-import { cleanup, screen, userEvent } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { cleanup, render, screen, userEvent } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { signOut } from 'firebase/auth';
 import { AppProvider } from '@/components/root/AppProvider';
 import type { Profile } from '@/logic/profile/profile';
@@ -32,17 +33,14 @@ export async function createSignedInPhone(uid: string): Promise<FakeServices> {
   return createFakeServices(await createSignedInClient(uid), storage, backendAddress);
 }
 
-/** Renders the real routes against the emulators. */
+/** Renders the real routes. expo-router's `renderRouter` turns on fake timers, under which Firebase never finishes. */
 export function renderApp(phone: FakeServices, initialUrl = '/') {
   renderedPhones.push(phone);
-  const result = renderRouter('./app', {
-    initialUrl,
-    wrapper: ({ children }) => <AppProvider services={phone}>{children}</AppProvider>,
-  });
-  // renderRouter turns on fake timers, under which the Firebase clients never finish.
-  jest.runOnlyPendingTimers();
-  jest.useRealTimers();
-  return result;
+  return render(
+    <AppProvider services={phone}>
+      <ExpoRoot context={getMockContext('./app')} location={initialUrl} />
+    </AppProvider>,
+  );
 }
 
 /** Creates an account, renders the app signed in to it, and waits for Home. */

@@ -10,7 +10,7 @@ interface AvatarProps {
 }
 
 /** Returns the first code point of the first and the last word. */
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const initials = name
     .trim()
     .split(/\s+/)
