@@ -4,6 +4,9 @@ import type { ProfileSettings, Units } from '@/logic/profile/profile';
 import type { Session } from '@/logic/session/session';
 import type { Direction, Highlight, PaceChange } from './readFacts';
 
+/** A change of less than this many standard deviations is level. */
+export const LEVEL_DEVIATIONS = 0.65;
+
 export type ReadGame = Pick<Session, 'id' | 'startedAt' | 'stats'>;
 export type ReadProfile = CardioProfile & Pick<ProfileSettings, 'units'>;
 
@@ -26,6 +29,7 @@ export interface Candidate {
     | 'sprintTiming'
     | 'halves'
     | 'heartRate'
+    | 'heartRateZones'
     | 'position'
     | 'time'
     | 'data';
@@ -35,7 +39,7 @@ export interface Candidate {
   isWeakness?: boolean;
 }
 
-/** A change smaller than `levelRatio` is within the measurement's error, and counts as level. */
+/** A change that rounds to less than `levelRatio` is level. */
 export function describeChange(changeRatio: number, levelRatio: number): PaceChange {
   const changePercent = Math.round(Math.abs(changeRatio) * 100);
   const direction: Direction = changeRatio > 0 ? 'up' : 'down';

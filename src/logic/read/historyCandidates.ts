@@ -7,6 +7,7 @@ import {
   convertToMinutes,
   describeChange,
   formatLengthText,
+  LEVEL_DEVIATIONS,
   type ReadContext,
   type ReadGame,
 } from './candidate';
@@ -61,10 +62,7 @@ function createMetrics({ game, profile }: ReadContext) {
   } satisfies Record<string, Metric>;
 }
 
-/**
- * `getDeviation` returns the ordinary variation of the metric between games, given its baseline.
- * A difference under half of it is level.
- */
+/** `getDeviation` returns the metric's ordinary standard deviation between games, given its baseline. */
 function compareWithBaseline(
   { game, recentGames }: ReadContext,
   { getValue, formatValue }: Metric,
@@ -79,7 +77,7 @@ function compareWithBaseline(
     value: formatValue(value),
     baseline: usualValue === null ? 'lastGame' : 'usual',
     baselineValue: formatValue(baselineValue),
-    ...describeChange(value / baselineValue - 1, deviation / baselineValue / 2),
+    ...describeChange(value / baselineValue - 1, (LEVEL_DEVIATIONS * deviation) / baselineValue),
   };
   return { comparison, score: Math.abs(value - baselineValue) / deviation };
 }

@@ -9,6 +9,7 @@ import {
   convertToMinutes,
   describeChange,
   formatLengthText,
+  LEVEL_DEVIATIONS,
   type ReadContext,
 } from './candidate';
 
@@ -18,6 +19,8 @@ const MAX_HALF_DURATION_RATIO = 1.25;
 const MIN_COMPARED_SPRINT_COUNT = 8;
 const BURST_WINDOW_MS = 5 * MINUTE_MS;
 const MIN_BURST_SPRINT_COUNT = 4;
+/** The busiest of a game's windows exceeds the mean by this much through chance alone. */
+const ORDINARY_BURST_DEVIATIONS = 2.6;
 const MIN_SPELL_MS = 12 * MINUTE_MS;
 const LATE_FRACTION = 0.75;
 
@@ -39,7 +42,7 @@ function compareHalfPaces({ game, recentGames, profile }: ReadContext): Candidat
   if (paces === null) return null;
   const changeRatio = paces.second / paces.first - 1;
   const usualRatio = computeUsualValue(recentGames, ({ stats }) => computeSecondHalfChangeRatio(stats));
-  const levelRatio = HALF_PACE_DEVIATION_RATIO / 2;
+  const levelRatio = HALF_PACE_DEVIATION_RATIO * LEVEL_DEVIATIONS;
   const change = describeChange(changeRatio, levelRatio);
   return {
     highlight: {
@@ -51,7 +54,7 @@ function compareHalfPaces({ game, recentGames, profile }: ReadContext): Candidat
     },
     topic: 'halves',
     score: Math.min(4, 0.4 + Math.abs(changeRatio - (usualRatio ?? 0)) / HALF_PACE_DEVIATION_RATIO),
-    isWeakness: change.direction === 'down',
+    isWeakness: change.direction === 'down' && changeRatio < (usualRatio ?? 0),
   };
 }
 
@@ -88,7 +91,7 @@ function findSprintBurst({ game: { stats } }: ReadContext): Candidate | null {
       toMinute: Math.max(fromMinute + 1, getClockMinute(stats, burst[burst.length - 1].endT)),
     },
     topic: 'sprintTiming',
-    score: Math.min(2, burst.length / expectedCount / 3.5),
+    score: Math.min(2, (burst.length - expectedCount) / Math.sqrt(expectedCount) - ORDINARY_BURST_DEVIATIONS),
   };
 }
 
@@ -148,7 +151,9 @@ export function findTimeInTopZones({ game, profile }: ReadContext): Candidate | 
     percent,
     isHigh,
   } as const;
-  return { highlight, topic: 'heartRate', score: isHigh ? 0.55 : 0.3 };
+  // Without GPS, heart rate is all that there is to read, so the zones may appear beside the effort score.
+  const topic = game.stats.centroid === null ? 'heartRateZones' : 'heartRate';
+  return { highlight, topic, score: isHigh ? 0.55 : 0.3 };
 }
 
 /** Returns the highlights that compare one part of the game with another. */

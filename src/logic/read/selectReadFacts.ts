@@ -44,7 +44,7 @@ function findLimitedData({ game: { stats } }: ReadContext): Candidate | null {
     return { highlight: { kind: 'limitedData', reason: exclusion }, topic: 'data', score: LEADING_SCORE };
   if (stats.centroid !== null) return null;
   const reason = stats.avgHr === null ? 'noGpsOrHeartRate' : 'noGps';
-  return { highlight: { kind: 'limitedData', reason }, topic: 'data', score: 0, isWeakness: true };
+  return { highlight: { kind: 'limitedData', reason }, topic: 'data', score: 0.6, isWeakness: true };
 }
 
 /** Takes the best comparison with earlier games and the best between halves, then the best of the rest. */
@@ -69,9 +69,7 @@ function selectCandidates(context: ReadContext): Candidate[] {
     if (!candidate || selected.some(({ topic }) => topic === candidate.topic)) continue;
     if (selected.length < MAX_HIGHLIGHT_COUNT) selected.push(candidate);
   }
-  const hasTime = selected.some(({ topic }) => topic === 'time');
-  if (selected.length <= MIN_HIGHLIGHT_COUNT && !hasTime)
-    selected.push(describePlayingTime(context, 'playingTime'));
+  if (selected.length < MIN_HIGHLIGHT_COUNT) selected.push(describePlayingTime(context, 'playingTime'));
   return selected.sort(compareByScore);
 }
 
