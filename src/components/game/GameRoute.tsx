@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { PitchIllustration } from '@/components/turf/PitchIllustration';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,12 +11,18 @@ import { useIsOnline, useSessionStore, useSyncStatusStore } from '@/hooks/useAcc
 import { useSession } from '@/hooks/useSession';
 import type { Session } from '@/logic/session/session';
 
-function MissingGame() {
+function MissingGame({ wasDeleted }: { wasDeleted: boolean }) {
   const areSessionsLoaded = useSessionStore((state) => state.loadStatus === 'complete');
   const hasCompletedFirstPull = useSyncStatusStore((state) => state.hasCompletedFirstPull);
   const isOnline = useIsOnline();
   const homeButton = <Button label="See your games" onPress={() => router.dismissTo('/')} />;
 
+  if (wasDeleted)
+    return (
+      <EmptyState illustration={<PitchIllustration />} title="Game deleted">
+        {homeButton}
+      </EmptyState>
+    );
   if (!areSessionsLoaded || (!hasCompletedFirstPull && isOnline)) {
     return <SkeletonList label="Loading game" heights={[44, 240, 80]} />;
   }
@@ -46,12 +52,14 @@ function MissingGame() {
 export function GameRoute({ children }: { children(session: Session): ReactNode }) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const session = useSession(id);
+  const [shownSessionId, setShownSessionId] = useState(session?.id);
+  if (session && session.id !== shownSessionId) setShownSessionId(session.id);
   if (session) return <Fragment key={session.id}>{children(session)}</Fragment>;
   return (
     <Screen>
       <ScreenHeader />
       <ScreenScroll>
-        <MissingGame />
+        <MissingGame wasDeleted={shownSessionId === id} />
       </ScreenScroll>
     </Screen>
   );

@@ -1,0 +1,146 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { clamp } from '@/logic/math/statistics';
+import { createStylesHook } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+import { HorizontalTouchArea } from './HorizontalTouchArea';
+
+const SELECTION_TIMEOUT_MS = 5000;
+const MIDDLE_LABEL_WIDTH = 120;
+/** Keeps the middle label clear of the labels at the ends. */
+const MIDDLE_FRACTION_RANGE = { min: 0.3, max: 0.7 };
+
+export interface ChartPoint {
+  /** Null where nothing was measured. */
+  value: number | null;
+  /** `valueText` and `label` are shown on touch, for example "612 m" and "40–45'". */
+  valueText: string;
+  label: string;
+}
+
+export interface ChartAxis {
+  start: string;
+  end: string;
+  /** `fraction` is the position from 0 to 1. */
+  middle?: { text: string; fraction: number };
+}
+
+export interface ChartProps {
+  /** What a screen reader says in place of the chart. State its main finding. */
+  label: string;
+  /** Evenly spaced, from left to right. */
+  points: readonly ChartPoint[];
+  axis?: ChartAxis;
+  height?: number;
+}
+
+interface ChartFrameProps extends ChartProps {
+  children(plot: { width: number; selectedIndex: number | null }): ReactNode;
+}
+
+/** Returns the horizontal centre of a point's column, from 0 to 1. */
+export function getPointFraction(index: number, pointCount: number): number {
+  return (index + 0.5) / pointCount;
+}
+
+function AxisLabels({ start, middle, end }: ChartAxis) {
+  const styles = useStyles();
+  const middleFraction = clamp(middle?.fraction ?? 0, MIDDLE_FRACTION_RANGE.min, MIDDLE_FRACTION_RANGE.max);
+  const textProps = { variant: 'caption', color: 'textSecondary' } as const;
+  return (
+    <View aria-hidden style={styles.axis}>
+      <AppText {...textProps}>{start}</AppText>
+      {middle && (
+        <AppText
+          {...textProps}
+          align="center"
+          style={[styles.middleLabel, { left: `${middleFraction * 100}%` }]}
+        >
+          {middle.text}
+        </AppText>
+      )}
+      <AppText {...textProps}>{end}</AppText>
+    </View>
+  );
+}
+
+/** The spacers share the free width, so the tooltip follows `fraction` and never leaves the chart. */
+function Tooltip({ point, fraction }: { point: ChartPoint; fraction: number }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.tooltipRow}>
+      <View style={{ flex: fraction }} />
+      <View testID="chart-tooltip" style={styles.tooltip}>
+        <AppText variant="labelStrong">{point.valueText}</AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.tooltipLabel}>
+          {point.label}
+        </AppText>
+      </View>
+      <View style={{ flex: 1 - fraction }} />
+    </View>
+  );
+}
+
+/** The parts that all charts share: the spoken label, the value on touch and the axis labels. */
+export function ChartFrame({ label, points, axis, height, children }: ChartFrameProps) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
+  const selectedIndex = touchedIndex !== null && points[touchedIndex] ? touchedIndex : null;
+
+  useEffect(() => {
+    if (touchedIndex === null) return;
+    const timer = setTimeout(() => setTouchedIndex(null), SELECTION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [touchedIndex]);
+
+  return (
+    <View style={styles.chart}>
+      <HorizontalTouchArea
+        accessible
+        role="img"
+        aria-label={label}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onTouchFraction={(fraction) =>
+          setTouchedIndex(Math.min(points.length - 1, Math.floor(fraction * points.length)))
+        }
+        style={{ height }}
+      >
+        {children({ width, selectedIndex })}
+        {selectedIndex !== null && (
+          <Tooltip point={points[selectedIndex]} fraction={getPointFraction(selectedIndex, points.length)} />
+        )}
+      </HorizontalTouchArea>
+      {axis && <AxisLabels {...axis} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chart: { gap: 6 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  middleLabel: { position: 'absolute', width: MIDDLE_LABEL_WIDTH, marginLeft: -MIDDLE_LABEL_WIDTH / 2 },
+  tooltipRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '100%',
+    marginBottom: spacing.xs,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  tooltip: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: colors.accentMuted,
+    backgroundColor: colors.surfaceRaised,
+  },
+  tooltipLabel: { flexShrink: 1 },
+}));

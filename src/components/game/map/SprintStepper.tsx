@@ -1,0 +1,63 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { useUnits } from '@/hooks/useAccount';
+import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
+import { formatCount, formatLength, formatSpeed, joinMeasurement } from '@/logic/format/measurement';
+import { formatGameClock } from '../gameClock';
+import type { SprintPath } from './layers';
+
+interface SprintStepperProps {
+  analysis: GameAnalysis;
+  /** In order of time, and not empty. */
+  paths: readonly SprintPath[];
+  selectedPath?: SprintPath;
+  onSelect(path: SprintPath | undefined): void;
+}
+
+/** The selected sprint's time, length and speed. Stepping past either end clears the selection. */
+export function SprintStepper({ analysis, paths, selectedPath, onSelect }: SprintStepperProps) {
+  const units = useUnits();
+  const index = selectedPath ? paths.indexOf(selectedPath) : -1;
+  const sprint = selectedPath?.sprint;
+  const countPrefix = analysis.stats.isSprintCountReliable ? '' : 'About ';
+  const title = sprint
+    ? [formatLength(sprint.distanceM, units), formatSpeed(sprint.peakSpeedMps, units)]
+        .map(joinMeasurement)
+        .join(' · ')
+    : countPrefix + formatCount(paths.length, 'sprint');
+  const description = sprint
+    ? `Sprint ${index + 1} of ${paths.length}, at ${formatGameClock(analysis, sprint.startT)}`
+    : 'Tap one for its length and speed';
+  return (
+    <View style={styles.row}>
+      <View accessible aria-live="polite" style={styles.texts}>
+        <AppText variant="bodyStrong" color={sprint ? 'accent' : 'textPrimary'}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {description}
+        </AppText>
+      </View>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous sprint"
+        color="accent"
+        onPress={() => onSelect(paths[(sprint ? index : paths.length) - 1])}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label="Next sprint"
+        color="accent"
+        onPress={() => onSelect(paths[index + 1])}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6 },
+  texts: { flex: 1 },
+});

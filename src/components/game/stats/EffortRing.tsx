@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { AppText } from '@/components/ui/AppText';
+import { Figure } from '@/components/ui/Stat';
+import { useTheme } from '@/theme/theme';
+
+const SIZE = 102;
+const STROKE_WIDTH = 9;
+const CENTER = SIZE / 2;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+
+/** `score` is from 0 to 100, or null without heart rate. */
+export function EffortRing({ score }: { score: number | null }) {
+  const { colors } = useTheme();
+  const ring = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Effort: ${score === null ? 'not recorded' : `${score} out of 100`}`}
+      style={styles.ring}
+    >
+      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+        <Circle {...ring} stroke={colors.surfaceRaised} />
+        {score !== null && score > 0 && (
+          <Circle
+            {...ring}
+            stroke={colors.accent}
+            strokeLinecap="round"
+            strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
+            transform={`rotate(-90 ${CENTER} ${CENTER})`}
+          />
+        )}
+      </Svg>
+      <Figure value={score?.toString() ?? null} size="large" />
+      <AppText variant="caption" color="textSecondary" style={styles.label}>
+        Effort
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  label: { marginTop: -4 },
+});

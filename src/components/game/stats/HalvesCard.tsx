@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Figure } from '@/components/ui/Stat';
+import { useUnits } from '@/hooks/useAccount';
+import { formatDistance, formatLength, formatSpeed } from '@/logic/format/measurement';
+import type { HalfComparison, RangeSummary } from '@/logic/movement/movement';
+import type { Units } from '@/logic/profile/profile';
+import { Note } from '../Note';
+
+interface Metric {
+  label: string;
+  formatValue(half: RangeSummary, units: Units): { value: string | null; unit?: string };
+}
+
+const METRICS: Metric[] = [
+  { label: 'Distance', formatValue: (half, units) => formatDistance(half.distanceM, units) },
+  { label: 'Per minute', formatValue: (half, units) => formatLength(half.distancePerMinuteM, units) },
+  { label: 'Top speed', formatValue: (half, units) => formatSpeed(half.peakSpeedMps, units) },
+  { label: 'Sprints', formatValue: (half) => ({ value: String(half.sprints.length) }) },
+  { label: 'Heart rate', formatValue: (half) => ({ value: half.avgHr?.toString() ?? null, unit: 'bpm' }) },
+];
+const HALF_NAMES = ['1st half', '2nd half'];
+
+function MetricRow({ metric, halves }: { metric: Metric; halves: HalfComparison }) {
+  const units = useUnits();
+  const figures = [halves.first, halves.second].map((half) => metric.formatValue(half, units));
+  if (figures.every(({ value }) => value === null)) return null;
+  const spokenValues = figures.map(({ value, unit }, index) =>
+    [HALF_NAMES[index], value ?? 'not recorded', value && unit].filter(Boolean).join(' '),
+  );
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${metric.label}: ${spokenValues.join(', ')}`}
+      style={styles.row}
+    >
+      <AppText variant="label" style={styles.label}>
+        {metric.label}
+      </AppText>
+      {figures.map((figure, index) => (
+        <View key={index} style={styles.cell}>
+          <Figure size="small" {...figure} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function HalvesCard({ halves }: { halves: HalfComparison }) {
+  return (
+    <Card>
+      <View style={styles.row}>
+        <SectionLabel style={styles.label}>Halves</SectionLabel>
+        {HALF_NAMES.map((name) => (
+          <View key={name} aria-hidden style={styles.cell}>
+            <AppText variant="caption" color="textSecondary">
+              {name}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {METRICS.map((metric) => (
+        <MetricRow key={metric.label} metric={metric} halves={halves} />
+      ))}
+      {!halves.hasBreak && <Note>This game had no break, so it is split in the middle.</Note>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
+  cell: { width: '35%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,113 @@
+import { expect, type Page } from '@playwright/test';
+import { parseRecording } from '@/logic/recording/parseRecording';
+import { generateMatch } from '@dev/generator/generateMatch';
+import { createAccount } from '@test/support/accounts';
+import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
+import { checkScreen } from '@test/support/browser/checkScreen';
+import { buildRecording } from '@test/support/recordings';
+import { storeGame } from '@test/support/storeGame';
+
+const LONGEST_TITLE = 'Quarter-final replay against the old lot from across the way';
+
+async function openMatch(page: Page, profile: Parameters<typeof createAccount>[0]) {
+  const uid = await createAccount(profile);
+  const { recording, corners } = generateMatch({ seed: 4 });
+  const path = await storeGame(uid, parseRecording(recording, 'watch'), { title: 'Sunday league', corners });
+  await openSignedInApp(page, uid, path);
+}
+
+test('shows every tab of an unlocked game', async ({ page }) => {
+  await openMatch(page, { isPro: true });
+  await expect(page.getByRole('img', { name: /^Pitch heatmap with \d+ sprints/ })).toBeVisible();
+  await checkScreen(page, 'game-pitch');
+
+  const endDot = (await page.getByTestId('sprint-line').last().locator('circle').boundingBox())!;
+  await page.mouse.click(endDot.x + endDot.width / 2, endDot.y + endDot.height / 2);
+  await expect(page.getByText(/^Sprint \d+ of \d+, at \d+:\d\d$/)).toBeVisible();
+  await checkScreen(page, 'game-sprint');
+
+  await press(page, '2nd half', 'radio');
+  const scrubber = page.getByRole('slider', { name: 'Replay position' });
+  await scrubber.click();
+  await expect(scrubber).toHaveAttribute('aria-valuenow', '50');
+  await press(page, 'Play replay');
+  await expect(scrubber).not.toHaveAttribute('aria-valuenow', '50');
+  await expect(page.getByTestId('replay-marker')).toBeVisible();
+  await checkScreen(page, 'game-replay');
+
+  await press(page, 'Satellite', 'radio');
+  await expect(page.getByTestId('map-polyline').first()).toBeAttached();
+  await checkScreen(page, 'game-satellite');
+
+  await press(page, 'Stats', 'tab');
+  await checkScreen(page, 'game-stats');
+  await page
+    .getByRole('img', { name: /^Distance in each five minutes/ })
+    .click({ position: { x: 2, y: 30 } });
+  await expect(page.getByTestId('chart-tooltip')).toHaveText(/^\d+ m0–5'$/);
+
+  await press(page, 'Cardio', 'tab');
+  await page.getByRole('img', { name: /^Heart rate through the game/ }).click();
+  await expect(page.getByTestId('chart-tooltip')).toContainText('bpm');
+  await checkScreen(page, 'game-cardio');
+
+  await press(page, 'Game options');
+  await checkScreen(page, 'game-menu');
+});
+
+test('locks the Pro parts of a later game', async ({ page }) => {
+  await openMatch(page, { freeSessionUsed: true, units: 'mi' });
+  await expect(page.getByRole('img', { name: /^Satellite map/ })).toBeVisible();
+  await checkScreen(page, 'game-free-map');
+  for (const [name, role] of [
+    ['Pitch', 'radio'],
+    ['Stats', 'tab'],
+    ['Cardio', 'tab'],
+  ] as const) {
+    await press(page, name, role);
+    await expect(page.getByRole('button', { name: 'Upgrade' })).toBeVisible();
+    await checkScreen(page, `game-locked-${name.toLowerCase()}`);
+  }
+});
+
+test('shows a cage game without a pitch, heart rate or dense GPS', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  const { recording } = generateMatch({
+    seed: 2,
+    lengthM: 32,
+    widthM: 20,
+    halfDurationSec: 900,
+    hasHeartRate: false,
+  });
+  const locations = recording.locations.filter((_, index) => index % 3 === 0);
+  const path = await storeGame(uid, parseRecording({ ...recording, locations }, 'watch'), {
+    title: LONGEST_TITLE,
+  });
+  await openSignedInApp(page, uid, path);
+  await expect(page.getByText(/^Played in a cage/)).toBeVisible();
+  await checkScreen(page, 'game-no-pitch');
+  await press(page, 'Stats', 'tab');
+  await checkScreen(page, 'game-rough-stats');
+  await press(page, 'Cardio', 'tab');
+  await checkScreen(page, 'game-no-heart-rate');
+});
+
+test('shows a game without GPS, one whose track does not load, and a missing one', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  const noGpsPath = await storeGame(uid, buildRecording({ hasGps: false, durationSec: 200 }));
+  const damagedPath = await storeGame(uid, buildRecording(), { track: 'AAAA' });
+  await openSignedInApp(page, uid, noGpsPath);
+  await expect(page.getByText('No GPS for this session.')).toBeVisible();
+  await checkScreen(page, 'game-no-gps');
+
+  await page.goto('/game/unknown');
+  await expect(page.getByText('Game not found')).toBeVisible();
+  await checkScreen(page, 'game-not-found');
+
+  await page.goto(damagedPath);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await checkScreen(page, 'game-failed');
+  await setOnline(page, false);
+  await expect(page.getByText(/^The rest of this game will download/)).toBeVisible();
+  await checkScreen(page, 'game-offline');
+});
