@@ -151,7 +151,7 @@ function writeSprintCount({ value, baseline, baselineValue, direction }: Compari
     },
     level: {
       headlines: ['Your normal share of runs'],
-      paragraphs: [`You made ${sprints}, much as expected: ${expected}.`],
+      paragraphs: [`You made ${sprints}, close to the ${baselineValue} or so you'd expect in that time.`],
       suggestions: addSprints,
     },
   }[direction];

@@ -30,7 +30,7 @@ function writeHalves(halves: Halves): Phrases {
         : ['Faded after the break', 'A game of two halves', 'Your best came early', 'Heavier legs late on'],
       paragraphs: [
         `You slowed by ${changePercent}% after the break, from ${firstHalf} a minute to ${secondHalf}.`,
-        `Your work rate went from ${firstHalf} a minute to ${secondHalf} after half-time, a drop of ${changePercent}%.`,
+        `You went from ${firstHalf} a minute to ${secondHalf} after half-time, a drop of ${changePercent}%.`,
         `The first half was your busier one, at ${firstHalf} a minute. The second fell ${changePercent}% to ${secondHalf}.`,
       ],
       suggestions: [

@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCheckout } from '@/hooks/billing/useCheckout';
+import { useIsPro } from '@/hooks/useAccess';
+import { spacing } from '@/theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { playCommitHaptic } from '../ui/haptics';
+import { navigateBack } from '../ui/navigateBack';
+import { Screen, ScreenFooter, ScreenScroll } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { CheckoutFooter } from './CheckoutFooter';
+import { ProBenefits } from './ProBenefits';
+
+function Introduction({
+  title,
+  accentTitle,
+  message,
+}: {
+  title: string;
+  accentTitle: string;
+  message: string;
+}) {
+  return (
+    <View aria-live="polite" style={styles.introduction}>
+      <AppText role="heading" variant="title" align="center">
+        {`${title} `}
+        <AppText variant="title" color="accent">
+          {accentTitle}
+        </AppText>
+      </AppText>
+      <AppText variant="label" color="textSecondary" align="center">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+export function PaywallScreen() {
+  const checkout = useCheckout();
+  const hasJustUnlocked = checkout.result?.status === 'unlocked';
+  const isPro = useIsPro() || hasJustUnlocked;
+  useEffect(() => {
+    if (hasJustUnlocked) playCommitHaptic();
+  }, [hasJustUnlocked]);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Turfprint Pro" />
+      {/* The key scrolls back to the top, where the confirmation is. */}
+      <ScreenScroll key={String(isPro)} contentContainerStyle={styles.content}>
+        {isPro ? (
+          <Introduction title="You're" accentTitle="Pro" message="All of this is unlocked, for every game." />
+        ) : (
+          <Introduction
+            title="See the"
+            accentTitle="whole game"
+            message="For every game you play, past ones too."
+          />
+        )}
+        <ProBenefits />
+        <AppText variant="caption" color="textSecondary" align="center">
+          Your first game keeps all of its detail for free. Your app store takes the payment, and you can
+          cancel there before the next renewal.
+        </AppText>
+      </ScreenScroll>
+      {isPro ? (
+        <ScreenFooter>
+          <Button label="Continue" icon={Check} onPress={navigateBack} />
+        </ScreenFooter>
+      ) : (
+        <CheckoutFooter checkout={checkout} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs },
+  introduction: { gap: 2, marginBottom: spacing.xs },
+});
