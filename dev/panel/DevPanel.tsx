@@ -7,6 +7,7 @@ import type { BackendAddress } from '@dev/backend/addresses';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { HealthPanel } from '@dev/fakes/HealthPanel';
 import { WatchPanel } from '@dev/watch/WatchPanel';
+import { BillingPanel } from './BillingPanel';
 import { InboxPanel } from './InboxPanel';
 
 const NETWORK_OPTIONS = [
@@ -64,6 +65,7 @@ export function DevPanel({ fakes, address }: { fakes: FakeServices; address: Bac
       <PhonePanel fakes={fakes} />
       <WatchPanel watch={fakes.watch} />
       <HealthPanel health={fakes.health} />
+      <BillingPanel billing={fakes.billing} />
       <NotificationsPanel fakes={fakes} />
     </>
   );

@@ -1,4 +1,6 @@
+import { useEntitlementRefresh } from '@/hooks/billing/useEntitlementRefresh';
 import { useHealthAutoImport } from '@/hooks/imports/useHealthAutoImport';
+import { useQueuedReads } from '@/hooks/read/useQueuedReads';
 import { useNotificationRouting } from '@/hooks/useNotificationRouting';
 import { useWatchInbox } from '@/hooks/watch/useWatchInbox';
 
@@ -6,6 +8,8 @@ import { useWatchInbox } from '@/hooks/watch/useWatchInbox';
 export function BackgroundTasks() {
   useNotificationRouting();
   useWatchInbox();
+  useEntitlementRefresh();
+  useQueuedReads();
   useHealthAutoImport();
   return null;
 }
