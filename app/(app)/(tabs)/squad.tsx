@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/root/StatusScreens';
+export { SquadScreen as default } from '@/components/squad/SquadScreen';

@@ -14,7 +14,7 @@ import { renameSquad, replaceInviteCode } from './squadSettings';
 /** A preview and a join each count as one attempt. */
 export const JOIN_ATTEMPT_LIMIT: RateLimit = { name: 'joinAttempts', maxCount: 20, windowMs: HOUR_MS };
 export const SQUAD_CREATION_LIMIT: RateLimit = { name: 'squadCreations', maxCount: 20, windowMs: DAY_MS };
-export const TEAMMATE_LIMIT: RateLimit = { name: 'teammateRequests', maxCount: 120, windowMs: HOUR_MS };
+export const TEAMMATE_LIMIT: RateLimit = { name: 'teammateRequests', maxCount: 300, windowMs: HOUR_MS };
 
 export interface SquadDependencies {
   /** Returns the address of the `invite` function. */

@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ServerValue } from '@/hooks/squad/useServerValue';
+import { useSquads } from '@/hooks/squad/useSquads';
+import { useTeammates } from '@/hooks/squad/useTeammates';
+import { useUnits } from '@/hooks/useAccount';
+import { formatDistance, joinMeasurement } from '@/logic/format/measurement';
+import type { Session } from '@/logic/session/session';
+import { canHaveTeammates, type Teammate } from '@/logic/squad/teammates';
+import { useTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+function Notice({ children }: { children: ReactNode }) {
+  return (
+    <AppText variant="label" color="textSecondary">
+      {children}
+    </AppText>
+  );
+}
+
+function LoadStatus({ state }: { state: ServerValue<unknown> }) {
+  if (state.status === 'offline') return <Notice>{"Teammates will show when you're back online."}</Notice>;
+  if (state.status !== 'failed') return <SkeletonList label="Looking for teammates" heights={[44]} />;
+  return (
+    <>
+      <Notice>{"Couldn't load your teammates."}</Notice>
+      <Button label="Try again" variant="secondary" onPress={state.refresh} />
+    </>
+  );
+}
+
+function TeammateButton({ sessionId, teammate }: { sessionId: string; teammate: Teammate }) {
+  const { colors } = useTheme();
+  const distance = joinMeasurement(formatDistance(teammate.totals.distanceM, useUnits()));
+  return (
+    <Touchable
+      label={`Head-to-head with ${teammate.displayName}`}
+      onPress={() => router.push(`/game/${sessionId}/head-to-head/${teammate.uid}`)}
+      style={styles.teammate}
+    >
+      <Avatar name={teammate.displayName} size={48} ringColor={colors.comparison} />
+      <AppText variant="labelStrong" numberOfLines={1} style={styles.name}>
+        {teammate.displayName}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {distance}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function TeammateList({ session }: { session: Session }) {
+  const teammates = useTeammates(session, { includeTracks: false });
+  if (teammates.isWaitingForUpload) return <Notice>Teammates will show once this game has uploaded.</Notice>;
+  if (!teammates.value) return <LoadStatus state={teammates} />;
+  if (teammates.value.length === 0)
+    return <Notice>Nobody else in your squad has added this game yet.</Notice>;
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      >
+        {teammates.value.map((teammate) => (
+          <TeammateButton key={teammate.uid} sessionId={session.id} teammate={teammate} />
+        ))}
+      </ScrollView>
+      <Button
+        label="Squad replay"
+        icon={CirclePlay}
+        variant="secondary"
+        onPress={() => router.push(`/game/${session.id}/squad-replay`)}
+      />
+    </>
+  );
+}
+
+function TeammatesContent({ session }: { session: Session }) {
+  const squads = useSquads();
+  if (!squads.value) return <LoadStatus state={squads} />;
+  if (squads.value.length > 0) return <TeammateList session={session} />;
+  return (
+    <>
+      <Notice>Start a squad to compare this game with the people who played it.</Notice>
+      <Button
+        label="Go to Squad"
+        icon={Users}
+        variant="secondary"
+        onPress={() => router.dismissTo('/squad')}
+      />
+    </>
+  );
+}
+
+/** Renders nothing for a game that can match no other. */
+export function TeammatesSection({ session }: { session: Session }) {
+  if (!canHaveTeammates(session.stats)) return null;
+  return (
+    <Card title="Teammates in this game">
+      <TeammatesContent session={session} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -spacing.md },
+  listContent: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+  teammate: { width: 76, alignItems: 'center' },
+  name: { maxWidth: '100%', marginTop: spacing.xs },
+});
