@@ -106,10 +106,12 @@ export function computeDensityGrid(
     const row = y[index] * rowsPerM + (MARGIN_CELL_COUNT - 0.5);
     if (!(weight > 0 && column >= 1 && column < columnCount - 2 && row >= 1 && row < rowCount - 2)) continue;
     // Linear binning: the four nearest cells share the sample.
-    const right = column % 1;
-    const lowerWeight = weight * (row % 1);
+    const leftColumn = column | 0;
+    const upperRow = row | 0;
+    const right = column - leftColumn;
+    const lowerWeight = weight * (row - upperRow);
     const upperWeight = weight - lowerWeight;
-    const cell = (row | 0) * columnCount + (column | 0);
+    const cell = upperRow * columnCount + leftColumn;
     sums[cell] += upperWeight * (1 - right);
     sums[cell + 1] += upperWeight * right;
     sums[cell + columnCount] += lowerWeight * (1 - right);
