@@ -29,6 +29,7 @@ export interface Changes<Value> {
 export interface ChangeFeed<Value> {
   /** Resolves to null when the document is missing or unreadable. */
   fetchValue(id: string): Promise<Value | null>;
+  /** When `hasMore` is false, the remaining changes come from `subscribe(after)`. */
   fetchPage(after: Cursor | null): Promise<Changes<Value> & { hasMore: boolean }>;
   subscribe(
     after: Cursor | null,

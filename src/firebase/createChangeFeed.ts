@@ -60,8 +60,11 @@ export function createChangeFeed<Value>(
       const page = await client.runRequest(() =>
         getDocsFromServer(query(createQuery(after), limit(PAGE_SIZE))),
       );
-      const changes = parseChanges(page.docs);
-      return { ...changes, hasMore: page.size === PAGE_SIZE && changes.cursor !== null };
+      // An unacknowledged write hides its document from the page, so the listener takes over from here.
+      return {
+        ...parseChanges(page.docs),
+        hasMore: page.size === PAGE_SIZE && !page.metadata.hasPendingWrites,
+      };
     },
 
     subscribe(after, onChanges, onError) {

@@ -1,7 +1,8 @@
+import { disableNetwork } from 'firebase/firestore';
+import { waitUntil } from '@test/support/waitUntil';
 import { EmulatorPhone } from './support/EmulatorPhone';
 import { buildGame, buildPitch } from './support/games';
 import { createRemoteAccount, readCollection } from './support/remoteAccount';
-import { waitUntil } from '@test/support/waitUntil';
 
 const game = buildGame();
 let uid: string;
@@ -137,4 +138,20 @@ test('a saved pitch, then its removal, reach the stats on both phones and the se
   await waitForPitchId(null);
 
   expect(phone.pitchState.pitches).toEqual([]);
+});
+
+test('an upload that is in flight when the connection drops is stored once', async () => {
+  await phone.waitUntilSynced();
+  await disableNetwork(phone.client.firestore);
+  await phone.sessionState.addRecording(game, 'watch');
+  await waitUntil(() => expect(phone.findSession(game.id).syncState).toBe('uploading'));
+  await phone.setOnline(false);
+  expect(phone.findSession(game.id).syncState).toBe('local');
+
+  await phone.setOnline(true);
+
+  await waitUntil(() =>
+    expect(phone.findSession(game.id)).toMatchObject({ syncState: 'synced', isFreeUnlocked: true }),
+  );
+  expect(Object.keys(await readCollection(uid, 'sessions'))).toEqual([game.id]);
 });

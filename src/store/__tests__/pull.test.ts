@@ -42,6 +42,18 @@ test('changes that did not fit on the disk are pulled again', async () => {
   expect(phone.sessionState.sessions).toHaveLength(3);
 });
 
+test('a write that commits just after a pull, with a timestamp inside that pull, is received', async () => {
+  addRemoteGames(2);
+  const { sessions } = getRemoteAccount();
+  const phone = await MemoryPhone.start(getServer(), UID);
+  await advanceTime(500);
+
+  sessions.set({ ...sessions.get('game-0'), placeName: 'Venue B' }, 1);
+  await advanceTime(500);
+
+  expect(phone.findSession('game-0').placeName).toBe('Venue B');
+});
+
 test('a failed pull keeps the games on the phone, and is retried', async () => {
   addRemoteGames(1);
   const phone = await startPhone();

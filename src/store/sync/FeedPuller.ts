@@ -40,8 +40,9 @@ export class FeedPuller<Value> {
     this.cursor = await this.database.storage.readValue(this.cursorPath, cursorSchema);
     for (let hasMore = true; hasMore && !this.stopSignal.aborted;) {
       const page = await this.collection.feed.fetchPage(this.cursor);
-      await this.applyChanges(page);
       hasMore = page.hasMore;
+      // The listener reads the last page again, and so receives a late write that belongs inside it.
+      await this.applyChanges({ values: page.values, cursor: hasMore ? page.cursor : null });
     }
     for (const id of this.collection.getUnreadableIds()) {
       const value = await this.collection.feed.fetchValue(id);

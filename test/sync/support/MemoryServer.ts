@@ -24,8 +24,8 @@ export class MemoryCollection<Value extends { id: string }> {
       .sort((first, second) => compareCursors(first.cursor, second.cursor));
   }
 
-  set(value: Value) {
-    const cursor = { seconds: ++this.writeCount, nanoseconds: 0, id: value.id };
+  set(value: Value, timestampSec = ++this.writeCount) {
+    const cursor = { seconds: timestampSec, nanoseconds: 0, id: value.id };
     this.entriesById.set(value.id, { value, cursor });
     this.listeners.forEach((listener) => listener(value, cursor));
   }

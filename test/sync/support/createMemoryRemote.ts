@@ -1,6 +1,6 @@
+import { type AccountRemote, compareCursors, type WriteResult } from '@/firebase/accountRemote';
 import type { MemoryAccount, MemoryCollection } from './MemoryServer';
 import { sleep } from './virtualTime';
-import type { AccountRemote, WriteResult } from '@/firebase/accountRemote';
 
 const PAGE_SIZE = 100;
 const ONE_WAY_DELAY_MS = 10;
@@ -60,7 +60,9 @@ export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): Ac
       subscribe(
         collection.listeners,
         collection.getEntriesAfter(after).map(({ value, cursor }) => [value, cursor]),
-        (value, cursor) => onChanges({ values: [value], cursor }),
+        (value, cursor) => {
+          if (after === null || compareCursors(cursor, after) > 0) onChanges({ values: [value], cursor });
+        },
       ),
   });
 
