@@ -18,11 +18,14 @@ function getSegments(recording: Recording) {
   );
 }
 
-const formatOptional = (value, format) => (value === undefined ? '' : format(value));
+type TimedLocation = ReturnType<typeof getSegments>[number][number];
+
+const formatOptional = (value: number | undefined, format: (value: number) => string) =>
+  value === undefined ? '' : format(value);
 
 /** GPX as Strava writes it: positions, times and heart rates. */
 export function buildGpx(recording: Recording): string {
-  const formatPoint = ({ lat, lon, time, bpm }) =>
+  const formatPoint = ({ lat, lon, time, bpm }: TimedLocation) =>
     `<trkpt lat="${lat}" lon="${lon}"><ele>12</ele><time>${time}</time>${formatOptional(
       bpm,
       () =>
@@ -42,7 +45,7 @@ ${getSegments(recording)
 
 /** TCX as a Garmin watch writes it: one lap, with a new Track after each pause. */
 export function buildTcx(recording: Recording): string {
-  const formatPoint = ({ lat, lon, time, bpm, distanceM, speedMps }) =>
+  const formatPoint = ({ lat, lon, time, bpm, distanceM, speedMps }: TimedLocation) =>
     [
       `<Trackpoint><Time>${time}</Time>`,
       `<Position><LatitudeDegrees>${lat}</LatitudeDegrees><LongitudeDegrees>${lon}</LongitudeDegrees></Position>`,
@@ -55,7 +58,10 @@ export function buildTcx(recording: Recording): string {
       '</Trackpoint>',
     ].join('');
   const segments = getSegments(recording);
-  const timerSec = segments.reduce((total, points) => total + (points.at(-1).t - points[0].t) / 1000, 0);
+  const timerSec = segments.reduce(
+    (total, points) => total + (points[points.length - 1].t - points[0].t) / 1000,
+    0,
+  );
   return `<?xml version="1.0" encoding="UTF-8"?>
 <TrainingCenterDatabase xmlns="http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2" xmlns:ns3="http://www.garmin.com/xmlschemas/ActivityExtension/v2">
 <Activities><Activity Sport="Other"><Id>${recording.startedAt}</Id><Lap StartTime="${recording.startedAt}">
@@ -66,12 +72,13 @@ ${segments.map((points) => `<Track>\n${points.map(formatPoint).join('\n')}\n</Tr
 `;
 }
 
-const createField = (baseType, size, invalidValue) => (number, value) => ({
-  number,
-  size,
-  baseType,
-  value: value === undefined || Number.isNaN(value) ? invalidValue : Math.round(value),
-});
+const createField =
+  (baseType: FitBaseType, size: number, invalidValue: number) => (number: number, value?: number) => ({
+    number,
+    size,
+    baseType,
+    value: value === undefined || Number.isNaN(value) ? invalidValue : Math.round(value),
+  });
 const uint8 = createField(FitBaseType.Uint8, 1, 0xff);
 const uint16 = createField(FitBaseType.Uint16, 2, 0xffff);
 const uint32 = createField(FitBaseType.Uint32, 4, 0xffffffff);
@@ -83,8 +90,8 @@ export function buildFit(
   { fileType = 4, hasSession = true, saveDelayMs = 0 } = {},
 ): Uint8Array {
   const encoder = new FitEncoder();
-  const toTimestamp = (t) => FitEncoder.toFitTimestamp(new Date(Date.parse(recording.startedAt) + t));
-  const writeTimerEvent = (t, eventType) =>
+  const toTimestamp = (t: number) => FitEncoder.toFitTimestamp(new Date(Date.parse(recording.startedAt) + t));
+  const writeTimerEvent = (t: number, eventType: number) =>
     encoder.writeMessage(21, [uint32(253, toTimestamp(t)), uint8(0, 0), uint8(1, eventType)], 1);
   const locationsByT = new Map(recording.locations.map((location) => [location.t, location]));
   const bpmByT = new Map(recording.heartRates.map(({ t, bpm }) => [t, bpm]));
@@ -97,7 +104,7 @@ export function buildFit(
   for (const { startT, endT } of subtractRanges(range, recording.pauses)) {
     writeTimerEvent(startT, 0);
     for (const t of sampleTimes.filter((sampleT) => sampleT >= startT && sampleT <= endT)) {
-      const { lat, lon, distanceM, speedMps, accuracyM } = locationsByT.get(t) ?? {};
+      const { lat = NaN, lon = NaN, distanceM = NaN, speedMps = NaN, accuracyM } = locationsByT.get(t) ?? {};
       const position = [sint32(0, (lat * 2 ** 31) / 180), sint32(1, (lon * 2 ** 31) / 180)];
       const motion = [uint32(5, distanceM * 100), uint32(73, speedMps * 1000), uint8(31, accuracyM)];
       encoder.writeMessage(
