@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: 28,
     backgroundColor: darkColors.background,
   },
-  coveringPanel: { position: 'absolute', inset: 0, backgroundColor: darkColors.background },
+  coveringPanel: { position: 'absolute', inset: 0, paddingTop: 48, backgroundColor: darkColors.background },
   hidden: { display: 'none' },
   header: {
     minHeight: 64,

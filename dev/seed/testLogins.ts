@@ -1,9 +1,9 @@
-export const NEW_PLAYER_EMAIL = 'new@turfprint.test';
-export const PRO_PLAYER_EMAIL = 'a@turfprint.test';
-export const FREE_PLAYER_EMAIL = 'b@turfprint.test';
+export function getSeedPlayerEmail(letter: string): string {
+  return `${letter.toLowerCase()}@turfprint.test`;
+}
 
 export const TEST_LOGINS = [
-  { email: NEW_PLAYER_EMAIL, description: 'a new account' },
-  { email: PRO_PLAYER_EMAIL, description: 'Pro, with months of games and a squad' },
-  { email: FREE_PLAYER_EMAIL, description: 'a squad mate without Pro' },
+  { email: 'new@turfprint.test', description: 'a new account' },
+  { email: getSeedPlayerEmail('A'), description: 'Pro, with months of games and a squad' },
+  { email: getSeedPlayerEmail('B'), description: 'a squad mate without Pro' },
 ];

@@ -5,7 +5,7 @@ module.exports = {
   displayName: 'Turfprint',
   bundleIdentifier: '.watch',
   deploymentTarget: '10.0',
-  icon: '../../assets/watch-icon.png',
+  icon: '../../assets/icon.png',
   colors: { $accent: '#F5C84C' },
   frameworks: ['CoreLocation', 'HealthKit', 'WatchConnectivity'],
   entitlements: { 'com.apple.developer.healthkit': true },
