@@ -62,7 +62,7 @@ export function WatchInboxNotices() {
             key={fileName}
             icon={FileWarning}
             tone="negative"
-            title="Couldn't open a game from your watch"
+            title="Couldn't open a watch game"
             message={`${userMessage} We've kept the file.`}
             action={{ label: 'Export file', onPress: () => inbox.exportFile(fileName) }}
             onDelete={() => inbox.discardFile(fileName)}
@@ -71,7 +71,7 @@ export function WatchInboxNotices() {
       {otherAccountCount > 0 && (
         <Banner
           icon={Watch}
-          message={`We're keeping ${formatCount(otherAccountCount, 'game')} from the watch for another account, until it signs in here.`}
+          message={`We're keeping ${formatCount(otherAccountCount, 'watch game')} for another account until it signs in here.`}
           action={{ label: 'OK', onPress: dismissOtherAccountFiles }}
         />
       )}
