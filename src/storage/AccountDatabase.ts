@@ -152,13 +152,8 @@ export class AccountDatabase {
   }
 
   private async loadSessionSlice(size: number): Promise<void> {
-    const paths = this.unloadedSessionPaths.splice(0, size);
-    try {
-      await this.sessions.load(paths);
-    } catch (error) {
-      this.unloadedSessionPaths.unshift(...paths);
-      throw error;
-    }
+    await this.sessions.load(this.unloadedSessionPaths.slice(0, size));
+    this.unloadedSessionPaths.splice(0, size);
   }
 
   private async loadRemainingRecords(): Promise<void> {
@@ -172,5 +167,6 @@ export class AccountDatabase {
       const orphanTrackIds = this.tracks.getIds().filter((id) => !this.sessions.hasId(id));
       await this.removeLeftovers(this.deletedSessionPaths, orphanTrackIds);
     });
+    this.sessions.notifyListeners();
   }
 }

@@ -50,6 +50,10 @@ export class SyncedRepository<Value extends object> {
     this.listeners.add(listener);
   }
 
+  notifyListeners(): void {
+    this.listeners.forEach((listener) => listener());
+  }
+
   getRecord(id: string): SyncedRecord<Value> | undefined {
     return this.recordsById.get(id);
   }
@@ -82,6 +86,7 @@ export class SyncedRepository<Value extends object> {
     return paths.filter((path) => path.startsWith(pathPrefix));
   }
 
+  /** Does not notify the listeners, so that a load in many slices causes one render. */
   async load(paths: string[]): Promise<void> {
     const texts = await this.storage.readTexts(paths);
     paths.forEach((path, index) => {
@@ -91,7 +96,6 @@ export class SyncedRepository<Value extends object> {
       if (record && this.getPath(record.value) === path) this.setInMemory(getIdOfPath(path), record);
       else this.unreadablePathsById.set(getIdOfPath(path), path);
     });
-    this.notifyListeners();
   }
 
   queueCreate(value: Value): Promise<void> {
@@ -181,9 +185,5 @@ export class SyncedRepository<Value extends object> {
     const value = previous ? shareUnchangedFields(previous.value, record.value) : record.value;
     this.setInMemory(id, { ...record, value });
     return true;
-  }
-
-  private notifyListeners(): void {
-    this.listeners.forEach((listener) => listener());
   }
 }

@@ -86,6 +86,16 @@ describe('a launch with 500 games', () => {
     expect(phone.storage.readKeys.filter((key) => key.includes('/sessions/'))).toHaveLength(20);
   });
 
+  test('publishes the rest in one update', async () => {
+    const phone = await relaunchWithGames();
+    const listener = jest.fn();
+    phone.account.sessionStore.subscribe(listener);
+
+    await finishBackgroundWork();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test('loads the rest without reading a track from storage or a session from the server', async () => {
     const phone = await relaunchWithGames();
 
