@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import type { ReadGame, ReadProfile } from '@/logic/read/candidate';
-import { generateMatch, type MatchOptions } from '@dev/generator/generateMatch';
+import { buildRecording } from './recordings';
 
 export const READ_PROFILE: ReadProfile = {
   birthYear: null,
@@ -10,10 +10,65 @@ export const READ_PROFILE: ReadProfile = {
   units: 'km',
 };
 
-/** Generates and analyses the game of week `weekIndex`, on a mapped pitch. */
-export function createWeeklyGame(weekIndex: number, options: Partial<MatchOptions> = {}): ReadGame {
-  const startedAt = addDays('2026-01-04T10:00:00Z', 7 * weekIndex).toISOString();
-  const { recording, corners } = generateMatch({ seed: 10 * weekIndex + 1, startedAt, ...options });
-  const pitch: any = { id: 'pitch', corners, lengthM: 100, widthM: 64, mappedSessionIds: [recording.id] };
-  return { id: recording.id, startedAt, stats: analyzeRecording(recording, { pitches: [pitch] }).stats };
+const BREAK_MS = 10 * 60_000;
+const BASE_STATS = analyzeRecording(buildRecording()).stats;
+
+export interface WeeklyGameOptions {
+  /** Metres per minute in each period. */
+  pacesM?: number[];
+  periodMinutes?: number;
+  peakSpeedMps?: number;
+  /** The minutes on the clock at which a sprint starts. */
+  sprintMinutes?: number[];
+  /** Null omits heart rate. */
+  bpm?: number | null;
+  hasGps?: boolean;
+  stats?: Partial<ReadGame['stats']>;
+}
+
+/** Returns the game of week `weekIndex`. The default is two halves of 45 minutes at 100 m a minute and 140 bpm. */
+export function createWeeklyGame(weekIndex: number, options: WeeklyGameOptions = {}): ReadGame {
+  const { periodMinutes = 45, peakSpeedMps = 7.5, bpm = 140, hasGps = true } = options;
+  const { pacesM = hasGps ? [100, 100] : [0], sprintMinutes = hasGps ? [10, 30, 60, 70] : [] } = options;
+  const periodMs = periodMinutes * 60_000;
+  const periods = pacesM.map((paceM, index) => {
+    const startT = index * (periodMs + BREAK_MS);
+    return {
+      startT,
+      endT: startT + periodMs,
+      isRotated: false,
+      distanceM: paceM * periodMinutes,
+      durationSec: periodMs / 1000,
+    };
+  });
+  const durationSec = periods.at(-1).endT / 1000;
+  const sprints = sprintMinutes.map((minute) => ({
+    startT: minute * 60_000,
+    endT: minute * 60_000 + 3000,
+    distanceM: 20,
+    peakSpeedMps,
+  }));
+  return {
+    id: `game-${weekIndex}`,
+    startedAt: addDays('2020-01-05T10:00:00Z', 7 * weekIndex).toISOString(),
+    stats: {
+      ...BASE_STATS,
+      durationSec,
+      periods,
+      sprints,
+      sprintCount: sprints.length,
+      distanceM: periods.reduce((sum, period) => sum + period.distanceM, 0),
+      peakSpeedMps: hasGps ? peakSpeedMps : 0,
+      avgHr: bpm,
+      maxHr: bpm,
+      heartRateHistogram: bpm && { minBpm: bpm, seconds: [durationSec] },
+      ...(hasGps ? {} : { centroid: null, isPitchSized: false, isSprintCountReliable: false }),
+      ...options.stats,
+    },
+  };
+}
+
+/** Returns the games of the first `gameCount` weeks. */
+export function createSeason(gameCount: number, options?: WeeklyGameOptions): ReadGame[] {
+  return Array.from({ length: gameCount }, (_, weekIndex) => createWeeklyGame(weekIndex, options));
 }

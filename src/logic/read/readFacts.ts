@@ -34,7 +34,7 @@ export interface HighlightFields {
   timeInTopHeartRateZones: { minutes: number; percent: number; isHigh: boolean };
   firstGame: { playingTime: string; distancePerMinute: string | null };
   playingTime: { playingTime: string; distancePerMinute: string | null };
-  limitedData: { reason: 'noGps' | 'noGpsOrHeartRate' | 'tooShort' | 'notPitchSized' };
+  limitedData: { reason: 'noGps' | 'noGpsOrHeartRate' | 'tooShort' | 'notPitchSized' | 'fewDetails' };
 }
 
 export type HighlightKind = keyof HighlightFields;

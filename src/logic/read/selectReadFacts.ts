@@ -21,6 +21,12 @@ const MAX_HIGHLIGHT_COUNT = 3;
 const LEADING_SCORE = 10;
 const HALF_KINDS: HighlightKind[] = ['distancePerMinuteByHalf', 'sprintsByHalf'];
 
+const FEW_DETAILS: Candidate = {
+  highlight: { kind: 'limitedData', reason: 'fewDetails' },
+  topic: 'data',
+  score: 0,
+};
+
 function compareByScore(first: Candidate, second: Candidate): number {
   return second.score - first.score;
 }
@@ -47,6 +53,17 @@ function findLimitedData({ game: { stats } }: ReadContext): Candidate | null {
   return { highlight: { kind: 'limitedData', reason }, topic: 'data', score: 0.6, isWeakness: true };
 }
 
+function addDistinctTopics(
+  selected: Candidate[],
+  candidates: (Candidate | null | undefined)[],
+  maxCount: number,
+): void {
+  for (const candidate of candidates) {
+    if (!candidate || selected.some(({ topic }) => topic === candidate.topic)) continue;
+    if (selected.length < maxCount) selected.push(candidate);
+  }
+}
+
 /** Takes the best comparison with earlier games and the best between halves, then the best of the rest. */
 function selectCandidates(context: ReadContext): Candidate[] {
   const isComparable = isComparableGame(context.game.stats);
@@ -65,11 +82,12 @@ function selectCandidates(context: ReadContext): Candidate[] {
   ];
 
   const selected: Candidate[] = [];
-  for (const candidate of prioritized) {
-    if (!candidate || selected.some(({ topic }) => topic === candidate.topic)) continue;
-    if (selected.length < MAX_HIGHLIGHT_COUNT) selected.push(candidate);
-  }
-  if (selected.length < MIN_HIGHLIGHT_COUNT) selected.push(describePlayingTime(context, 'playingTime'));
+  addDistinctTopics(selected, prioritized, MAX_HIGHLIGHT_COUNT);
+  addDistinctTopics(
+    selected,
+    [describePlayingTime(context, 'playingTime'), FEW_DETAILS],
+    MIN_HIGHLIGHT_COUNT,
+  );
   return selected.sort(compareByScore);
 }
 

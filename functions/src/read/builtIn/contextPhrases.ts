@@ -2,19 +2,28 @@ import type { HighlightFields } from '@/logic/read/readFacts';
 import type { Phrases, PhraseWriters } from './phrases';
 
 const MAX_CAMEO_MINUTES = 35;
-const ENABLE_LOCATION =
-  'Allow location on your watch and start it in the open, and the next read will cover your running too.';
+const RECORD_BOTH_HALVES =
+  'Record from kick-off to the final whistle, so that the next read can compare your halves.';
 
 const LIMITED_DATA_PHRASES: Record<HighlightFields['limitedData']['reason'], Phrases> = {
   noGps: {
     headlines: ['A game without a map'],
     paragraphs: ['There was no GPS for this game, so this read goes on your heart rate and time alone.'],
-    suggestions: [ENABLE_LOCATION],
+    suggestions: [
+      'Allow location on your watch and start it in the open, and the next read will cover your running too.',
+    ],
   },
   noGpsOrHeartRate: {
     headlines: ['Only the clock was running'],
     paragraphs: ['Your watch recorded neither GPS nor heart rate, so there is no running or effort to read.'],
     suggestions: ['Allow location and health access on your watch, and wear it snugly above the wrist bone.'],
+  },
+  fewDetails: {
+    headlines: ['A sketch of a game'],
+    paragraphs: [
+      'This recording shows no half-time break and few sprints, so there is little to compare within it.',
+    ],
+    suggestions: [RECORD_BOTH_HALVES],
   },
   tooShort: {
     headlines: ['Over before it began'],
