@@ -1,6 +1,6 @@
-import { SimulatedWatch } from '../SimulatedWatch';
 import { MemoryStorage } from '@dev/fakes/MemoryStorage';
 import { buildRecording } from '@test/support/recordings';
+import { SimulatedWatch } from '../SimulatedWatch';
 
 const recording = buildRecording({ durationSec: 10 });
 const fileName = `${recording.id}.json`;

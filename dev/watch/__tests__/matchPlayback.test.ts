@@ -1,3 +1,4 @@
+import { buildRecording } from '@test/support/recordings';
 import {
   advancePlayback,
   createPlayedRecording,
@@ -7,7 +8,6 @@ import {
   resumePlayback,
   startPlayback,
 } from '../matchPlayback';
-import { buildRecording } from '@test/support/recordings';
 
 const ENDED_AT_MS = Date.parse('2026-09-06T12:00:00.000Z');
 const match = buildRecording({ durationSec: 600, speedMps: 3, bpm: 150 });
