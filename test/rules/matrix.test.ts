@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { sessionClientFieldsSchema } from '@/logic/session/session';
 import { accessCases } from './accessCases';
 import { SESSION_FIELDS } from './documents';
 import { openRulesProject } from './openRulesProject';
 import { valueCases } from './valueCases';
-import { sessionClientFieldsSchema } from '@/logic/session/session';
 
 let project: Awaited<ReturnType<typeof openRulesProject>>;
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { deleteApp, type FirebaseApp, initializeApp } from 'firebase/app';
 import * as lite from 'firebase/firestore/lite';
-import { STORED_DOCUMENTS } from './documents';
-import { type RulesCase, type RulesRequest, setDocument } from './requests';
 import { getPorts } from '@dev/backend/addresses';
 import { backendAddress } from '@test/support/backendAddress';
+import { STORED_DOCUMENTS } from './documents';
+import { type RulesCase, type RulesRequest, setDocument } from './requests';
 
 /** The emulator skips the rules for this bearer token. */
 const ADMIN_TOKEN = 'owner';

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
+import { runScript } from '@dev/backend/childProcesses';
+import { startBackend } from '@dev/backend/startBackend';
+import { backendAddress } from '@test/support/backendAddress';
 import { accessCases } from './accessCases';
 import { createMutants } from './createMutants';
 import { openRulesProject } from './openRulesProject';
 import { valueCases } from './valueCases';
-import { runScript } from '@dev/backend/childProcesses';
-import { startBackend } from '@dev/backend/startBackend';
-import { backendAddress } from '@test/support/backendAddress';
 
 const deniedCases = [...valueCases, ...accessCases].filter(({ isAllowed }) => !isAllowed);
 

@@ -1,5 +1,14 @@
 import { inspect } from 'node:util';
 import { deleteField, Timestamp } from 'firebase/firestore/lite';
+import { MAX_MAPPED_SESSION_COUNT } from '@/logic/pitch/pitch';
+import {
+  BIRTH_YEAR_RANGE,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_HR_RANGE,
+  WEIGHT_KG_RANGE,
+} from '@/logic/profile/profile';
+import { MAX_TITLE_LENGTH } from '@/logic/session/session';
+import { MAX_VENUE_NAME_LENGTH } from '@/logic/venue/venue';
 import { PERIOD, PITCH, POINTS, REMOVED_PITCH, SESSION, TIMESTAMP_FIELDS } from './documents';
 import {
   createDeleteBatch,
@@ -10,15 +19,6 @@ import {
   updateDocument,
   type Write,
 } from './requests';
-import { MAX_MAPPED_SESSION_COUNT } from '@/logic/pitch/pitch';
-import {
-  BIRTH_YEAR_RANGE,
-  MAX_DISPLAY_NAME_LENGTH,
-  MAX_HR_RANGE,
-  WEIGHT_KG_RANGE,
-} from '@/logic/profile/profile';
-import { MAX_TITLE_LENGTH } from '@/logic/session/session';
-import { MAX_VENUE_NAME_LENGTH } from '@/logic/venue/venue';
 
 /** The values to try for each field, by its dotted path. `undefined` omits the field. */
 type FieldValues = Record<string, { allowed?: unknown[]; denied?: unknown[] }>;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { backendAddress } from './backendAddress';
 import { fetchInbox, findLoginCode } from '@dev/backend/inbox';
+import { backendAddress } from './backendAddress';
 
 export function createUniqueEmail(): string {
   return `${randomUUID()}@turfprint.test`;

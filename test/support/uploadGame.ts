@@ -1,12 +1,12 @@
 import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore';
-import type { Player } from './players';
-import { waitUntil } from './waitUntil';
 import { computeMonthlyStat } from '@/logic/ranking/computeMonthlyStat';
 import type { Recording } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { getAdminClients } from '@dev/backend/admin';
 import { createGameDocuments, type GameOptions } from '@dev/seed/createGameDocuments';
 import { hasCurrentServerFields, type SessionDocument } from '@functions/sessions/sessionDocument';
+import type { Player } from './players';
+import { waitUntil } from './waitUntil';
 
 type Client = Pick<Player, 'uid' | 'firestore'>;
 

@@ -1,6 +1,6 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
-import { LOGIN_CODE_LENGTH, LOGIN_CODE_LIFETIME_MINUTES } from '@/logic/auth/login';
 import { Timestamp } from 'firebase-admin/firestore';
+import { LOGIN_CODE_LENGTH, LOGIN_CODE_LIFETIME_MINUTES } from '@/logic/auth/login';
 import { checkRateLimit, DAY_MS, HOUR_MS, type RateLimit } from '../platform/rateLimit';
 import { runTransaction } from '../platform/runTransaction';
 import { getLoginCodeReference } from './references';

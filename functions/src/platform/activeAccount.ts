@@ -1,6 +1,6 @@
-import { type Profile, profileSchema } from '@/logic/profile/profile';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { type Profile, profileSchema } from '@/logic/profile/profile';
 import { getUserReference } from './references';
 import { runTransaction } from './runTransaction';
 

@@ -1,10 +1,10 @@
+import { TZDate } from '@date-fns/tz';
+import { format, isValid } from 'date-fns';
 import { computeTrackTotals } from '@/logic/analysis/trackTotals';
 import type { RankedValues } from '@/logic/ranking/ranking';
 import type { Recording } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { getTrimmedRange } from '@/logic/recording/timeRanges';
-import { TZDate } from '@date-fns/tz';
-import { format, isValid } from 'date-fns';
 
 /** Rules cannot check the name of a time zone, so an unknown one is read as UTC. */
 export function getMonthInTimeZone(epochMs: number, timeZone: string): string {

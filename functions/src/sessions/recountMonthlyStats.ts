@@ -1,9 +1,9 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { computeMonthlyStat } from '@/logic/ranking/computeMonthlyStat';
 import type { RankingCandidate } from '@/logic/ranking/eligibility';
 import { hasSameGameOverlap } from '@/logic/ranking/overlap';
 import type { RankedValues } from '@/logic/ranking/ranking';
 import { MAX_RECORDING_DURATION_MS } from '@/logic/recording/recording';
-import type { Transaction } from 'firebase-admin/firestore';
 import { runAccountTransaction } from '../platform/activeAccount';
 import { getUserCollection } from '../platform/references';
 

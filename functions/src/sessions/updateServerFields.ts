@@ -1,10 +1,10 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions';
 import { deriveGameKey } from '@/logic/ranking/gameKey';
 import type { Recording } from '@/logic/recording/recording';
 import { decodeRecording } from '@/logic/recording/recordingCodec';
 import { RecordingError } from '@/logic/recording/RecordingError';
 import { UNNAMED_PLACE } from '@/logic/session/session';
-import { FieldValue } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions';
 import { runAccountTransaction } from '../platform/activeAccount';
 import { getUserCollection } from '../platform/references';
 import { findOrCreateVenue } from '../venues/findOrCreateVenue';

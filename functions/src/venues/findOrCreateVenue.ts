@@ -1,7 +1,7 @@
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { LatLon } from '@/logic/geo/latLon';
 import { findNearest, getLatitudeBounds } from '@/logic/venue/findNearest';
 import { type Venue, VENUE_RADIUS_M, venueSchema } from '@/logic/venue/venue';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { getUserCollection } from '../platform/references';
 import { getDefaultVenueName } from './getDefaultVenueName';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { SimulatedAccount } from './SimulatedAccount';
 import { openIsolatedProject } from '@test/support/isolatedProject';
 import { buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
+import { SimulatedAccount } from './SimulatedAccount';
 
 const games = [
   buildRecording({ startedAt: '2026-08-20T10:00:00.000Z' }),

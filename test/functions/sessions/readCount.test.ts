@@ -1,10 +1,10 @@
 import { subWeeks } from 'date-fns';
 import { getFirestore } from 'firebase-admin/firestore';
-import { SimulatedAccount } from './SimulatedAccount';
 import { handleSessionChange } from '@functions/sessions/handleSessionChange';
 import { countDocumentReads } from '@test/support/countDocumentReads';
 import { openIsolatedProject } from '@test/support/isolatedProject';
 import { buildRecording } from '@test/support/recordings';
+import { SimulatedAccount } from './SimulatedAccount';
 
 openIsolatedProject();
 

@@ -1,7 +1,7 @@
 import { logger } from 'firebase-functions';
-import { SimulatedAccount } from './SimulatedAccount';
 import { openIsolatedProject } from '@test/support/isolatedProject';
 import { buildRecording } from '@test/support/recordings';
+import { SimulatedAccount } from './SimulatedAccount';
 
 const firstGame = buildRecording({ startedAt: '2026-09-06T10:00:00.000Z' });
 const secondGame = buildRecording({ startedAt: '2026-09-13T10:00:00.000Z' });

@@ -1,6 +1,6 @@
-import { SimulatedAccount } from './SimulatedAccount';
 import { openIsolatedProject } from '@test/support/isolatedProject';
 import { buildRecording, offsetPosition } from '@test/support/recordings';
+import { SimulatedAccount } from './SimulatedAccount';
 
 const HACKNEY_MARSHES = { lat: 51.557, lon: -0.03 };
 let account: SimulatedAccount;

@@ -1,5 +1,5 @@
-import { findNearest } from '../findNearest';
 import { DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
+import { findNearest } from '../findNearest';
 
 test('returns the nearest of the candidates in range', () => {
   const candidates = [200, 100, 250].map((eastM) => offsetPosition(DEFAULT_CENTER, eastM, 0));
