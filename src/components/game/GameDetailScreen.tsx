@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ReadTab } from '@/components/read/ReadTab';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SectionTabs } from '@/components/ui/SectionTabs';
@@ -44,6 +45,7 @@ export function GameDetailScreen({ session }: { session: Session }) {
         {tab === 'map' && <MapTab {...tabProps} options={mapOptions} />}
         {tab === 'stats' && <StatsTab {...tabProps} onShowSprint={showSprint} />}
         {tab === 'cardio' && <CardioTab {...tabProps} />}
+        {tab === 'read' && <ReadTab session={session} />}
       </ScreenScroll>
     </Screen>
   );

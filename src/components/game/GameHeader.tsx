@@ -15,6 +15,8 @@ import { formatDuration, formatGameDate } from '@/logic/format/time';
 import type { Session } from '@/logic/session/session';
 import { GameMenu } from './GameMenu';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The title row of Game Detail, with its ⋯ menu and the sheets that the menu opens. */
 export function GameHeader({ session }: { session: Session }) {
   const { id, startedAt, stats } = session;
@@ -29,7 +31,7 @@ export function GameHeader({ session }: { session: Session }) {
   const subtitle = [
     formatGameDate(startedAt),
     placeName !== title && placeName,
-    formatDuration(stats.durationSec),
+    formatDuration(stats.durationSec).replaceAll(' ', NO_BREAK_SPACE),
   ]
     .filter(Boolean)
     .join(' · ');

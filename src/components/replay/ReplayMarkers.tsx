@@ -1,6 +1,7 @@
 import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { useStore } from 'zustand';
 import { createPathData } from '@/components/turf/turfScene';
+import type { Point } from '@/logic/geo/projection';
 import { getPeriodAt } from '@/logic/periods/periods';
 import { getFramePath, getFramePositionAt } from '@/logic/pitch/paths';
 import type { TrackView } from '@/logic/pitch/trackView';
@@ -27,23 +28,16 @@ function getTrailStartT({ track, periods }: TrackView, t: number): number {
   return Math.min(t, Math.max(t - TRAIL_DURATION_MS, segmentStartT, getPeriodAt(periods, t).startT));
 }
 
-/** `unitM` is a hundredth of the frame's width, so that a marker has one size on every pitch. */
-function PlayerMarker({ player, t, unitM }: { player: ReplayPlayer; t: number; unitM: number }) {
-  const { view, color, initials } = player;
-  const position = getFramePositionAt(view, t);
-  if (!position) return null;
-  const [x, y] = position;
+interface PlayerDotProps {
+  player: Pick<ReplayPlayer, 'color' | 'initials'>;
+  position: Point;
+  /** A hundredth of the frame's width, so that a dot has one size on every pitch. */
+  unitM: number;
+}
+
+export function PlayerDot({ player: { color, initials }, position: [x, y], unitM }: PlayerDotProps) {
   return (
-    <G testID="replay-marker">
-      <Path
-        d={createPathData(getFramePath(view, { startT: getTrailStartT(view, t), endT: t }))}
-        fill="none"
-        stroke={color}
-        strokeOpacity={0.75}
-        strokeWidth={0.8 * unitM}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+    <>
       <Circle
         cx={x}
         cy={y}
@@ -64,6 +58,26 @@ function PlayerMarker({ player, t, unitM }: { player: ReplayPlayer; t: number; u
           {initials}
         </SvgText>
       )}
+    </>
+  );
+}
+
+function PlayerMarker({ player, t, unitM }: { player: ReplayPlayer; t: number; unitM: number }) {
+  const { view, color } = player;
+  const position = getFramePositionAt(view, t);
+  if (!position) return null;
+  return (
+    <G testID="replay-marker">
+      <Path
+        d={createPathData(getFramePath(view, { startT: getTrailStartT(view, t), endT: t }))}
+        fill="none"
+        stroke={color}
+        strokeOpacity={0.75}
+        strokeWidth={0.8 * unitM}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <PlayerDot player={player} position={position} unitM={unitM} />
     </G>
   );
 }

@@ -1,3 +1,4 @@
+import { interpolateRgb } from 'd3-interpolate';
 import { useMemo } from 'react';
 import { LineChart } from '@/components/charts/LineChart';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
@@ -9,10 +10,12 @@ import { createGameAxis, formatGameClock } from '../gameClock';
 
 export const HEART_RATE_CHART_HEIGHT = 150;
 const MIN_SPAN_BPM = 40;
+/** A thin line in the zone colours is too faint on a light card. */
+const DARKENING_RATIOS = { dark: 0, light: 0.3 };
 
 /** The heart rate through the game, in the colour of its zone. */
 export function HeartRateChart({ analysis, maxHrSetting }: { analysis: GameAnalysis; maxHrSetting: number }) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const points = useMemo(
     () =>
       computeHeartRateSeries(analysis).map(({ startT, bpm }) => ({
@@ -32,7 +35,7 @@ export function HeartRateChart({ analysis, maxHrSetting }: { analysis: GameAnaly
       color={colors.textPrimary}
       colorStops={lowerBounds.map((bpm, index) => ({
         value: bpm + halfZoneBpm,
-        color: intensityColors[index],
+        color: interpolateRgb(intensityColors[index], colors.textPrimary)(DARKENING_RATIOS[scheme]),
       }))}
       minValueSpan={MIN_SPAN_BPM}
       axis={createGameAxis(analysis)}

@@ -6,24 +6,19 @@ import { Card } from '@/components/ui/Card';
 import { useUnits } from '@/hooks/useAccount';
 import { formatLength, joinMeasurement } from '@/logic/format/measurement';
 import { PITCH_LENGTH_RANGE_M } from '@/logic/pitch/pitchCorners';
-import type { GameTabProps } from '../gameTab';
 
-export function MapPitchPrompt({ session, analysisState }: GameTabProps) {
+export function MapPitchPrompt({ sessionId }: { sessionId: string }) {
   const minLength = joinMeasurement(formatLength(PITCH_LENGTH_RANGE_M.min, useUnits()));
-  const isSmallArea =
-    analysisState.status === 'ready' && analysisState.analysis.frame.width < PITCH_LENGTH_RANGE_M.min;
   return (
     <Card>
       <AppText variant="label" color="textSecondary">
-        {isSmallArea
-          ? `Played in a cage? Under ${minLength} long, it stays as plain turf. On a bigger pitch, mark its corners to see the lines.`
-          : 'Mark the four corners once to see pitch lines and your distance by zone, for every game here.'}
+        {`Mark the corners once to see pitch lines and distance by zone. A cage under ${minLength} long stays as plain turf.`}
       </AppText>
       <Button
         label="Map pitch"
         icon={Scan}
         variant="secondary"
-        onPress={() => router.push(`/game/${session.id}/pitch`)}
+        onPress={() => router.push(`/game/${sessionId}/pitch`)}
       />
     </Card>
   );

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { StyleSheet, View } from 'react-native';
+import { TeammatesSection } from '@/components/teammates/TeammatesSection';
 import { HeatmapThumbnail } from '@/components/turf/HeatmapThumbnail';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { type Option, Pill, PillGroup } from '@/components/ui/Pill';
@@ -81,7 +82,7 @@ function MapContent({ session, analysisState, options, hasAccess }: MapTabProps 
 }
 
 export function MapTab(props: MapTabProps) {
-  const { session, analysisState, options } = props;
+  const { session, options } = props;
   const { centroid, pitchId, isPitchSized, sprintCount } = session.stats;
   const hasAccess = useHasSessionAccess(session);
   if (centroid === null) {
@@ -102,8 +103,9 @@ export function MapTab(props: MapTabProps) {
       <MapToolbar options={options} hasAccess={hasAccess} hasSprints={sprintCount > 0} />
       <MapContent {...props} hasAccess={hasAccess} />
       {pitchId === null && (isPitchSized || options.mode === 'pitch') && (
-        <MapPitchPrompt session={session} analysisState={analysisState} />
+        <MapPitchPrompt sessionId={session.id} />
       )}
+      <TeammatesSection session={session} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle } from 'react-native-svg';
 import { useStore } from 'zustand';
+import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import type { ReplayClock } from '@/components/replay/replayClock';
 import { ReplayMarkers } from '@/components/replay/ReplayMarkers';
 import { TurfOverlay } from '@/components/replay/TurfOverlay';
@@ -64,10 +65,9 @@ export function PitchCanvas({ analysis, layers, selectedPath, clock, onTapSprint
   const [viewWidth, setViewWidth] = useState(1);
   const isPlaying = useStore(clock, (state) => state.isPlaying);
   const hasReplayStarted = useStore(clock, ({ t, startT }) => t > startT);
-  const { width, height } = analysis.frame;
-  const area = { frame: { width, height, isPitch: analysis.pitch !== null }, aspectRatio: ASPECT_RATIO };
+  const area = { frame: getTurfFrame(analysis), aspectRatio: ASPECT_RATIO };
   const viewBox = getTurfViewBox(area.frame, ASPECT_RATIO);
-  const unitM = viewBox.width / 110;
+  const unitM = area.frame.width / 100;
 
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
@@ -109,5 +109,5 @@ export function PitchCanvas({ analysis, layers, selectedPath, clock, onTapSprint
 
 const styles = StyleSheet.create({
   canvas: { overflow: 'hidden', borderRadius: radius.picture },
-  scrim: { position: 'absolute', inset: 0, opacity: 0.5, backgroundColor: turfColors.turf },
+  scrim: { position: 'absolute', inset: 0, opacity: 0.3, backgroundColor: turfColors.turf },
 });

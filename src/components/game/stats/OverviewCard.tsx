@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: 20,
+    columnGap: spacing.md,
     rowGap: 12,
   },
   columns: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
