@@ -4,16 +4,9 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runChildProcess, runScript } from '../backend/childProcesses';
+import { PLACEHOLDER_BUILD_ENVIRONMENT } from './placeholderBuildEnvironment';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
-const PREBUILD_ENVIRONMENT = {
-  CI: '1',
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  APPLE_TEAM_ID: 'TEAMID0000',
-  GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-key',
-  GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-key',
-};
 const HEALTHKIT_ENTITLEMENT = /<key>com\.apple\.developer\.healthkit<\/key>\s*<true\/>/;
 
 const matchUsageDescription = (name: string) =>
@@ -80,7 +73,7 @@ runScript(async () => {
     copyProject(outputDirectory);
     await runChildProcess('npx', ['expo', 'prebuild', '--no-install'], {
       cwd: outputDirectory,
-      env: { ...process.env, ...PREBUILD_ENVIRONMENT },
+      env: { ...process.env, ...PLACEHOLDER_BUILD_ENVIRONMENT },
     });
     const mismatches = listMismatches(outputDirectory);
     assert(mismatches.length === 0, mismatches.join('\n'));

@@ -21,3 +21,14 @@ export function useAppStage(): AppStage {
   if (!hasDisplayName) return 'name';
   return hasCompletedPermissionSetup ? 'ready' : 'permissions';
 }
+
+const START_PATHS: Partial<Record<AppStage, string>> = {
+  signIn: '/welcome',
+  name: '/setup/name',
+  permissions: '/setup/permissions',
+};
+
+/** Returns the first route of the current stage. Navigation to another stage's route is ignored. */
+export function useStartPath(): string {
+  return START_PATHS[useAppStage()] ?? '/';
+}

@@ -38,20 +38,19 @@ export function CodeScreen({ email }: { email: string }) {
       accentTitle="inbox"
       message={`Enter the code we sent to ${email}. It works for 10 minutes.`}
       footer={
-        <>
-          <Button
-            label="Sign in"
-            isDisabled={code.length < LOGIN_CODE_LENGTH}
-            isLoading={verify.isPending}
-            onPress={() => verify.run(code)}
-          />
-          <Button label="Send a new code" variant="plain" isLoading={resend.isPending} onPress={resend.run} />
-        </>
+        <Button
+          label="Sign in"
+          isDisabled={code.length < LOGIN_CODE_LENGTH}
+          isLoading={verify.isPending}
+          onPress={() => verify.run(code)}
+        />
       }
     >
       <View style={styles.field}>
         <LoginCodeField value={code} isInvalid={Boolean(verify.error)} onChange={handleChange} />
         <FieldError message={getSignInErrorMessage(verify.error ?? resend.error)} />
+
+        <Button label="Send a new code" variant="plain" isLoading={resend.isPending} onPress={resend.run} />
       </View>
     </OnboardingStep>
   );

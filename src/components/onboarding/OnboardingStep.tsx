@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/theme/tokens';
 
 interface OnboardingStepProps {
@@ -10,7 +11,7 @@ interface OnboardingStepProps {
   accentTitle: string;
   message: string;
   canGoBack?: boolean;
-  illustration?: ReactNode;
+  eyebrow?: string;
   footer: ReactNode;
   children?: ReactNode;
 }
@@ -20,7 +21,7 @@ export function OnboardingStep({
   accentTitle,
   message,
   canGoBack,
-  illustration,
+  eyebrow,
   footer,
   children,
 }: OnboardingStepProps) {
@@ -28,8 +29,8 @@ export function OnboardingStep({
     <Screen>
       {canGoBack ? <ScreenHeader /> : <View style={styles.headerSpace} />}
       <ScreenScroll contentContainerStyle={styles.content}>
-        {illustration}
         <View style={styles.introduction}>
+          {eyebrow !== undefined && <SectionLabel>{eyebrow}</SectionLabel>}
           <AppText role="heading" variant="title" style={styles.title}>
             {`${title} `}
             <AppText variant="title" color="accent" style={styles.title}>

@@ -1,18 +1,15 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { IconCircle } from '@/components/ui/IconCircle';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { usePreferencesStore, useServices } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { spacing } from '@/theme/tokens';
 import { OnboardingStep } from './OnboardingStep';
+import { PermissionIllustration } from './PermissionIllustration';
 import { PERMISSION_TEXTS } from './permissionTexts';
 
 function PermissionStep({ stepIndex, onDone }: { stepIndex: number; onDone(): void }) {
-  const { kind, icon, title, accentTitle, reason, consequence } = PERMISSION_TEXTS[stepIndex];
+  const { kind, title, accentTitle, reason, consequence } = PERMISSION_TEXTS[stepIndex];
   const { permissions } = useServices();
   const [isRefused, setIsRefused] = useState(false);
   const request = useAsyncAction(async () => {
@@ -26,12 +23,7 @@ function PermissionStep({ stepIndex, onDone }: { stepIndex: number; onDone(): vo
       title={title}
       accentTitle={accentTitle}
       message={reason}
-      illustration={
-        <View style={styles.illustration}>
-          <SectionLabel>{`Step ${stepIndex + 1} of ${PERMISSION_TEXTS.length}`}</SectionLabel>
-          <IconCircle icon={icon} size={88} />
-        </View>
-      }
+      eyebrow={`Step ${stepIndex + 1} of ${PERMISSION_TEXTS.length}`}
       footer={
         isMissing ? (
           <Button label="Carry on without it" onPress={onDone} />
@@ -43,7 +35,11 @@ function PermissionStep({ stepIndex, onDone }: { stepIndex: number; onDone(): vo
         )
       }
     >
-      {isMissing && <Banner icon={Info} message={`${consequence} You can change this in Settings.`} />}
+      {isMissing ? (
+        <Banner icon={Info} message={`${consequence} You can change this in Settings.`} />
+      ) : (
+        <PermissionIllustration kind={kind} />
+      )}
     </OnboardingStep>
   );
 }
@@ -60,5 +56,3 @@ export function PermissionsScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({ illustration: { gap: spacing.xl } });

@@ -1,23 +1,26 @@
 import { router } from 'expo-router';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { spacing } from '@/theme/tokens';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
+const SHORT_SCREEN_HEIGHT = 700;
+
 export function WelcomeScreen() {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const watchNote =
     Platform.OS === 'android'
-      ? 'Works with Wear OS and other watches through Health Connect.'
-      : 'Works with Apple Watch, and with files from any GPS watch.';
+      ? 'For Wear OS and other GPS watches.'
+      : 'For Apple Watch and other GPS watches.';
   return (
     <Screen>
       <ScreenScroll contentContainerStyle={styles.content}>
         <AppText variant="overline" color="accent" style={styles.wordmark}>
           Turfprint
         </AppText>
-        <View style={styles.illustration}>
+        <View style={[styles.illustration, isShortScreen && styles.smallIllustration]}>
           <WelcomeIllustration />
         </View>
         <AppText role="heading" variant="display" maxFontSizeMultiplier={1.2}>
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     transform: [{ rotate: '-3deg' }, { scale: 0.96 }],
   },
+  smallIllustration: { width: '74%', alignSelf: 'center', paddingVertical: 0 },
   note: { marginTop: spacing.sm },
 });

@@ -13,7 +13,7 @@ export function AppProvider({ services, children }: { services: Services; childr
     authStore: createAuthStore(services),
     preferencesStore: createPreferencesStore(services.storage),
   }));
-  useEffect(() => () => app.authStore.getState().dispose(), [app]);
+  useEffect(() => () => void app.authStore.getState().dispose(), [app]);
   const theme = useStore(app.preferencesStore, (state) => state.theme);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   return (

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useAuthStore } from '@/hooks/useApp';
+import { useStartPath } from '@/hooks/useAppStage';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 export function LoadingScreen() {
@@ -58,6 +59,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
 }
 
 export function NotFoundScreen() {
+  const startPath = useStartPath();
   return (
     <Screen>
       <ScreenScroll>
@@ -66,7 +68,7 @@ export function NotFoundScreen() {
           title="That link goes nowhere"
           message="It may be old or mistyped."
         >
-          <Button label="Open Turfprint" onPress={() => router.replace('/')} />
+          <Button label="Open Turfprint" onPress={() => router.replace(startPath)} />
         </EmptyState>
       </ScreenScroll>
     </Screen>

@@ -1,0 +1,80 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Watch from 'lucide-react-native/icons/watch';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { PitchIllustration } from '@/components/turf/PitchIllustration';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Stat } from '@/components/ui/Stat';
+import type { PermissionKind } from '@/services/permissions/permissions';
+import { intensityColors, spacing } from '@/theme/tokens';
+
+const HEART_RATE_PATH =
+  'M2 92 C14 90 16 46 28 44 S40 62 50 54 S60 20 72 24 S82 56 94 48 S106 12 118 16 S128 50 138 46 S146 88 158 88 ' +
+  'S170 40 182 38 S192 56 202 46 S214 6 226 10 S238 52 250 44 S262 24 274 30 S288 58 298 54';
+
+function HeartRateIllustration() {
+  return (
+    <Card>
+      <View style={styles.figures}>
+        <Stat label="Average" value="158" unit="bpm" />
+        <Stat label="Max" value="189" unit="bpm" />
+      </View>
+      <Svg width="100%" height={110} viewBox="0 0 300 100" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id="heartRateZones" x1={0} y1={1} x2={0} y2={0}>
+            {intensityColors.map((color, index) => (
+              <Stop key={color} offset={index / (intensityColors.length - 1)} stopColor={color} />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Path
+          d={HEART_RATE_PATH}
+          fill="none"
+          stroke="url(#heartRateZones)"
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </Card>
+  );
+}
+
+function NotificationsIllustration() {
+  return (
+    <View style={styles.notifications}>
+      <Card style={styles.notification}>
+        <ListRow icon={Watch} label="Your game is ready" description="See your heatmap and stats." />
+      </Card>
+      <Card style={styles.notification}>
+        <ListRow
+          icon={CalendarDays}
+          label="Your recap is here"
+          description="Your best game and your squad rank."
+        />
+      </Card>
+    </View>
+  );
+}
+
+const ILLUSTRATIONS = {
+  health: HeartRateIllustration,
+  location: PitchIllustration,
+  notifications: NotificationsIllustration,
+};
+
+/** An example of what the permission gives. */
+export function PermissionIllustration({ kind }: { kind: PermissionKind }) {
+  const Illustration = ILLUSTRATIONS[kind];
+  return (
+    <View aria-hidden>
+      <Illustration />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', gap: spacing.xl },
+  notifications: { gap: 12 },
+  notification: { paddingVertical: spacing.sm },
+});
