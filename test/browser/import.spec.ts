@@ -94,3 +94,28 @@ test('shows each state of Health import', async ({ page }) => {
   await expect(page.getByText('Add without a map?')).toBeVisible();
   await checkScreen(page, 'import-health-no-route');
 });
+
+test('imports a new workout on foreground, and points to one that needs consent', async ({ page }) => {
+  await openSignedInApp(page, await createAccount());
+  await expect(page.getByRole('button', { name: 'Import a game' })).toBeVisible();
+  await page.evaluate(
+    async (json) => {
+      const { health } = turfprintDev.services;
+      const [workout, consentWorkout] = JSON.parse(json);
+      await health.requestAuthorization();
+      health.addWorkout(workout);
+      health.addWorkout(consentWorkout, 'consentRequired');
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    JSON.stringify([2, 1].map(buildGame)),
+  );
+  await expect(page.getByRole('button', { name: /Distance 1.8 km/ })).toBeVisible();
+  await expect(page.getByText('1 game waiting in Health')).toBeVisible();
+  await checkScreen(page, 'import-health-waiting');
+
+  await press(page, 'Review');
+  await press(page, /^Add Yesterday/);
+  await expect(page.getByText('Added · 1.8 km')).toHaveCount(2);
+  await press(page, 'Back');
+  await expect(page.getByText('1 game waiting in Health')).toBeHidden();
+});

@@ -30,7 +30,7 @@ test('shows a result for each file, and the game on Home', async () => {
   await screen.findByRole('heading', { name: '1 game added' });
   expect(screen.getByRole('button', { name: /^game.fit, Added .* 1.8 km/ })).toBeOnTheScreen();
   expect(screen.getByText("This isn't a FIT, GPX or TCX file.")).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^game.gpx, You already have this game/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^game.gpx, Already here/ })).toBeOnTheScreen();
   await press('Back');
   expect(await screen.findByRole('button', { name: /Distance 1.8 km/ })).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ export function FileImportGuide() {
       <EmptyState
         icon={FileUp}
         title="Bring your games in"
-        message="Choose FIT, GPX or TCX files, one game or a whole season. Games you already have are skipped."
+        message="Choose FIT, GPX or TCX files: one game or a whole season. We skip the games you already have."
       />
       <SectionLabel>Where to find your files</SectionLabel>
       <ListCard>

@@ -3,23 +3,27 @@ import Watch from 'lucide-react-native/icons/watch';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFeatureStore } from '@/hooks/useAccount';
-import { useSession } from '@/hooks/useSession';
+import { useFeatureStore, useSessionStore } from '@/hooks/useAccount';
 import { formatDuration, formatRelativeGameDate } from '@/logic/format/time';
+import { findOverlappingSession } from '@/logic/session/findOverlappingSession';
 import type { HealthWorkout } from '@/services/health/healthSource';
 import { createHealthListStore } from '@/store/imports/createHealthListStore';
+import { createHealthScanStore } from '@/store/imports/createHealthScanStore';
 import type { ImportResult } from '@/store/imports/importResult';
 import { ImportRow } from './ImportRow';
 
 export function HealthWorkoutRow({ workout, onImport }: { workout: HealthWorkout; onImport(): void }) {
-  const session = useSession(workout.id);
+  const session = useSessionStore((state) => findOverlappingSession(state.sessions, workout));
+  const isPending = useFeatureStore(createHealthScanStore, (state) =>
+    state.pendingWorkoutIds.includes(workout.id),
+  );
   const latestResult = useFeatureStore(
     createHealthListStore,
     (state) => state.resultsByWorkoutId[workout.id],
   );
   const importingWorkoutId = useFeatureStore(createHealthListStore, (state) => state.importingWorkoutId);
   const result: ImportResult | undefined = session
-    ? { status: 'added', sessionId: session.id }
+    ? { status: session.id === workout.id ? 'added' : 'overlapping', sessionId: session.id }
     : latestResult;
   const title = formatRelativeGameDate(workout.startedAt);
   const duration = formatDuration(differenceInSeconds(workout.endedAt, workout.startedAt));
@@ -31,7 +35,10 @@ export function HealthWorkoutRow({ workout, onImport }: { workout: HealthWorkout
     <ImportRow
       title={title}
       result={result}
-      pendingStatus={{ icon: Watch, description: [duration, workout.sourceName].filter(Boolean).join(' · ') }}
+      pendingStatus={{
+        icon: Watch,
+        description: [isPending && 'Waiting', duration, workout.sourceName].filter(Boolean).join(' · '),
+      }}
       isImporting={importingWorkoutId === workout.id}
       action={
         canImport && (

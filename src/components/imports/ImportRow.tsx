@@ -52,7 +52,7 @@ function getResultStatus(result: ImportResult, sessionDescription: string | unde
     return { icon: CircleMinus, color: 'textSecondary', description: 'You deleted this game' };
   return result.status === 'added'
     ? { icon: CircleCheck, color: 'positive', description: `Added · ${sessionDescription}` }
-    : { icon: CopyCheck, color: 'accent', description: `You already have this game · ${sessionDescription}` };
+    : { icon: CopyCheck, color: 'accent', description: `Already here · ${sessionDescription}` };
 }
 
 /** One file or workout with its result. It opens the game when there is one. */
@@ -89,7 +89,7 @@ export function ImportRow({
         )}
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="caption" color={color === 'negative' ? color : 'textSecondary'}>

@@ -5,12 +5,19 @@ import { createDamagedFileError } from './fileErrors';
 const CRC_SIZE_BYTES = 2;
 const TIMESTAMP_FIELD_NUMBER = 253;
 const INVALID_SINT32 = 0x7fffffff;
+const DEGREES_PER_SEMICIRCLE = 180 / 2 ** 31;
 
 export interface FitMessage {
   globalMessageNumber: number;
   littleEndian: boolean;
   compressedTimestamp?: number;
   fields: { fieldNumber: number; bytes: ArrayLike<number> }[];
+}
+
+/** A message's unsigned values, unscaled. An absent or invalid one is undefined. */
+interface FitValues {
+  timestamp: number | undefined;
+  byFieldNumber: (number | undefined)[];
 }
 
 /** The library's general parser. It is three times slower than its strict reader and accepts more definitions. */
@@ -47,26 +54,36 @@ export function decodeFitMessages(bytes: Uint8Array, messageNumbers: number[]): 
   }
 }
 
-/** Returns undefined for an absent field and for the invalid value, in which every bit is set. */
-export function readUnsigned({ fields, littleEndian }: FitMessage, fieldNumber: number): number | undefined {
-  for (let fieldIndex = 0; fieldIndex < fields.length; fieldIndex++) {
-    if (fields[fieldIndex].fieldNumber !== fieldNumber) continue;
-    const { bytes } = fields[fieldIndex];
-    const size = bytes.length;
-    let value = 0;
-    for (let index = 0; index < size; index++)
-      value = value * 256 + bytes[littleEndian ? size - 1 - index : index];
-    return size > 4 || value === 256 ** size - 1 ? undefined : value;
+/** Returns undefined for the invalid value, in which every bit is set, and for a field that is no integer. */
+function decodeUnsigned(bytes: ArrayLike<number>, littleEndian: boolean): number | undefined {
+  let value: number;
+  switch (bytes.length) {
+    case 1:
+      return bytes[0] === 0xff ? undefined : bytes[0];
+    case 2:
+      value = littleEndian ? bytes[0] | (bytes[1] << 8) : bytes[1] | (bytes[0] << 8);
+      return value === 0xffff ? undefined : value;
+    case 4:
+      value = littleEndian
+        ? bytes[0] | (bytes[1] << 8) | (bytes[2] << 16) | (bytes[3] << 24)
+        : bytes[3] | (bytes[2] << 8) | (bytes[1] << 16) | (bytes[0] << 24);
+      return value === -1 ? undefined : value >>> 0;
+    default:
+      return undefined;
   }
-  return undefined;
+}
+
+export function readFitValues({ fields, littleEndian, compressedTimestamp }: FitMessage): FitValues {
+  const values: FitValues = { timestamp: compressedTimestamp, byFieldNumber: [] };
+  for (let index = 0; index < fields.length; index++) {
+    const { fieldNumber, bytes } = fields[index];
+    if (fieldNumber === TIMESTAMP_FIELD_NUMBER) values.timestamp ??= decodeUnsigned(bytes, littleEndian);
+    else values.byFieldNumber[fieldNumber] = decodeUnsigned(bytes, littleEndian);
+  }
+  return values;
 }
 
 /** Converts a position from signed 32-bit semicircles. */
-export function readDegrees(message: FitMessage, fieldNumber: number): number | undefined {
-  const value = readUnsigned(message, fieldNumber);
-  return value === undefined || value === INVALID_SINT32 ? undefined : ((value | 0) * 180) / 2 ** 31;
-}
-
-export function readTimestamp(message: FitMessage): number | undefined {
-  return message.compressedTimestamp ?? readUnsigned(message, TIMESTAMP_FIELD_NUMBER);
+export function toDegrees(value: number | undefined): number | undefined {
+  return value === undefined || value === INVALID_SINT32 ? undefined : (value | 0) * DEGREES_PER_SEMICIRCLE;
 }

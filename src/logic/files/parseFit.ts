@@ -1,9 +1,9 @@
 import { fitTimestampToUnixMilliseconds } from 'fit-file-parser/raw';
+import { RecordingError } from '@/logic/recording/RecordingError';
 import { findTimerPauses, type Activity, type TimerEvent } from './activity';
 import { createPlannedRouteError } from './fileErrors';
-import { decodeFitMessages, readDegrees, readTimestamp, readUnsigned, type FitMessage } from './fitMessages';
+import { decodeFitMessages, readFitValues, toDegrees, type FitMessage } from './fitMessages';
 import { getTimeRange, splitTrackPoints, type TrackPoint } from './trackPoints';
-import { RecordingError } from '@/logic/recording/RecordingError';
 
 // Message numbers, field numbers and scales of the FIT profile.
 const MESSAGE = { fileId: 0, session: 18, record: 20, event: 21 };
@@ -37,19 +37,19 @@ function toEpochMs(timestamp: number | undefined): number | undefined {
 function readTrackPoints(records: FitMessage[]): TrackPoint[] {
   const points: TrackPoint[] = [];
   for (const record of records) {
-    const t = toEpochMs(readTimestamp(record));
+    const { timestamp, byFieldNumber: values } = readFitValues(record);
+    const t = toEpochMs(timestamp);
     if (t === undefined) continue;
-    const speed =
-      readUnsigned(record, RECORD_FIELD.enhancedSpeed) ?? readUnsigned(record, RECORD_FIELD.speed);
-    const distance = readUnsigned(record, RECORD_FIELD.distance);
+    const speed = values[RECORD_FIELD.enhancedSpeed] ?? values[RECORD_FIELD.speed];
+    const distance = values[RECORD_FIELD.distance];
     points.push({
       t,
-      lat: readDegrees(record, RECORD_FIELD.lat),
-      lon: readDegrees(record, RECORD_FIELD.lon),
+      lat: toDegrees(values[RECORD_FIELD.lat]),
+      lon: toDegrees(values[RECORD_FIELD.lon]),
       speedMps: speed && speed / SPEED_SCALE,
       distanceM: distance && distance / DISTANCE_SCALE,
-      accuracyM: readUnsigned(record, RECORD_FIELD.gpsAccuracy),
-      bpm: readUnsigned(record, RECORD_FIELD.heartRate),
+      accuracyM: values[RECORD_FIELD.gpsAccuracy],
+      bpm: values[RECORD_FIELD.heartRate],
     });
   }
   return points;
@@ -57,9 +57,10 @@ function readTrackPoints(records: FitMessage[]): TrackPoint[] {
 
 function readTimerEvents(events: FitMessage[]): TimerEvent[] {
   return events.flatMap((event) => {
-    const t = toEpochMs(readTimestamp(event));
-    const eventType = readUnsigned(event, EVENT_FIELD.eventType) ?? -1;
-    if (t === undefined || readUnsigned(event, EVENT_FIELD.event) !== TIMER_EVENT) return [];
+    const { timestamp, byFieldNumber: values } = readFitValues(event);
+    const t = toEpochMs(timestamp);
+    const eventType = values[EVENT_FIELD.eventType] ?? -1;
+    if (t === undefined || values[EVENT_FIELD.event] !== TIMER_EVENT) return [];
     const isRunning = eventType === START_EVENT_TYPE;
     return isRunning || STOP_EVENT_TYPES.includes(eventType) ? [{ t, isRunning }] : [];
   });
@@ -68,8 +69,8 @@ function readTimerEvents(events: FitMessage[]): TimerEvent[] {
 /** Returns the start and the end of each session. A session's own timestamp is one or the other, by vendor. */
 function readSessionBounds(sessions: FitMessage[]): TrackPoint[] {
   return sessions.flatMap((session) => {
-    const startT = toEpochMs(readUnsigned(session, SESSION_FIELD.startTime));
-    const elapsedMs = readUnsigned(session, SESSION_FIELD.totalElapsedTime);
+    const startT = toEpochMs(readFitValues(session).byFieldNumber[SESSION_FIELD.startTime]);
+    const elapsedMs = readFitValues(session).byFieldNumber[SESSION_FIELD.totalElapsedTime];
     return startT && elapsedMs ? [{ t: startT }, { t: startT + elapsedMs }] : [];
   });
 }
@@ -80,7 +81,7 @@ export function parseFit(bytes: Uint8Array): Activity {
     messages.filter((message) => message.globalMessageNumber === number);
 
   const [fileId] = selectMessages(MESSAGE.fileId);
-  const fileType = fileId && readUnsigned(fileId, FILE_ID_FIELD.type);
+  const fileType = fileId && readFitValues(fileId).byFieldNumber[FILE_ID_FIELD.type];
   if (fileType && PLAN_FILE_TYPES.includes(fileType)) {
     throw createPlannedRouteError(`file_id.type must be an activity, received ${fileType}`);
   }
@@ -106,7 +107,7 @@ export function parseFit(bytes: Uint8Array): Activity {
     startT: range.startT,
     endT,
     calories: sessions.reduce(
-      (total, session) => total + (readUnsigned(session, SESSION_FIELD.totalCalories) ?? 0),
+      (total, session) => total + (readFitValues(session).byFieldNumber[SESSION_FIELD.totalCalories] ?? 0),
       0,
     ),
     pauses: findTimerPauses(timerEvents, endT),

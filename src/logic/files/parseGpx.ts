@@ -6,7 +6,7 @@ import {
   splitTrackPoints,
   type TrackPoint,
 } from './trackPoints';
-import { collectFields, findElements, parseNumber, parseTime, type XmlElement } from './xml';
+import { collectFields, findElements, parseNumber, parseTime, parseXmlRoot, type XmlElement } from './xml';
 
 function readSegment(segment: XmlElement): TrackPoint[] {
   const points: TrackPoint[] = [];
@@ -45,7 +45,8 @@ function readGameExtension(game: XmlElement): Omit<Activity, 'locations'> {
   };
 }
 
-export function parseGpx(root: XmlElement): Activity {
+export function parseGpx(text: string): Activity {
+  const root = parseXmlRoot(text);
   const segments = findElements(root, 'trk', 'trkseg').map(readSegment);
   const points = segments.flat();
   const samples = splitTrackPoints(points);

@@ -8,7 +8,6 @@ import { assertFileSize, createDamagedFileError } from './fileErrors';
 import { parseFit } from './parseFit';
 import { parseGpx } from './parseGpx';
 import { parseTcx } from './parseTcx';
-import { getLocalName, parseXmlRoot } from './xml';
 
 export interface RecordingFile {
   name: string;
@@ -23,7 +22,7 @@ export interface RecordingFileContext {
 
 const FIT_SIGNATURE_OFFSET = 8;
 const RECORDING_FILE_NAME_PATTERN = /\.(fit|gpx|tcx)(\.gz)?$/i;
-const XML_FORMAT_PATTERN = /<([\w.-]+:)?(gpx|TrainingCenterDatabase)[\s/>]/;
+const XML_FORMAT_PATTERN = /<(?:[\w.-]+:)?(gpx|TrainingCenterDatabase)[\s/>]/;
 
 function hasSignature(bytes: Uint8Array, signature: string, offset = 0): boolean {
   return String.fromCharCode(...bytes.subarray(offset, offset + signature.length)) === signature;
@@ -52,11 +51,8 @@ function parseContent(file: RecordingFile, { createId, timeZone }: RecordingFile
 
   const text = new TextDecoder().decode(file.bytes).trimStart();
   if (text.startsWith('{')) return parseRecording({ ...JSON.parse(text), id: createId() }, 'file');
-  if (text.startsWith('<') && XML_FORMAT_PATTERN.test(text)) {
-    const root = parseXmlRoot(text);
-    if (getLocalName(root) === 'gpx') return convert(parseGpx(root));
-    if (getLocalName(root) === 'TrainingCenterDatabase') return convert(parseTcx(root));
-  }
+  const rootName = text.startsWith('<') && XML_FORMAT_PATTERN.exec(text)?.[1];
+  if (rootName) return convert(rootName === 'gpx' ? parseGpx(text) : parseTcx(text));
   throw createUnknownFormatError(file);
 }
 

@@ -1,3 +1,4 @@
+import type { TimeRange } from '@/logic/recording/timeRange';
 import type { Activity } from './activity';
 import { createPlannedRouteError } from './fileErrors';
 import {
@@ -7,8 +8,15 @@ import {
   splitTrackPoints,
   type TrackPoint,
 } from './trackPoints';
-import { collectFields, findElements, parseNumber, parseTime, type XmlElement } from './xml';
-import type { TimeRange } from '@/logic/recording/timeRange';
+import {
+  deferElementContent,
+  findElements,
+  parseNumber,
+  parseTime,
+  parseXmlRoot,
+  scanFields,
+  type XmlElement,
+} from './xml';
 
 /** Watches write a point at least this often while their timer runs. */
 const MAX_SAMPLE_INTERVAL_MS = 15_000;
@@ -22,7 +30,7 @@ interface Lap {
 function readTrack(track: XmlElement): TrackPoint[] {
   const points: TrackPoint[] = [];
   for (const element of findElements(track, 'Trackpoint')) {
-    const fields = collectFields(element);
+    const fields = scanFields(element);
     if (!fields.Time) continue;
     points.push({
       t: parseTime(fields.Time),
@@ -38,10 +46,7 @@ function readTrack(track: XmlElement): TrackPoint[] {
 }
 
 function readLap(lap: XmlElement): Lap {
-  const readTotal = (name: string) => {
-    const [element] = findElements(lap, name);
-    return (element && parseNumber(collectFields(element)[name])) ?? 0;
-  };
+  const readTotal = (name: string) => parseNumber(findElements(lap, name)[0]?.children.join('')) ?? 0;
   return {
     tracks: findElements(lap, 'Track').map(readTrack),
     timerDurationMs: readTotal('TotalTimeSeconds') * 1000,
@@ -77,7 +82,8 @@ function findPauses(laps: Lap[]): TimeRange[] {
   return pauses;
 }
 
-export function parseTcx(root: XmlElement): Activity {
+export function parseTcx(text: string): Activity {
+  const root = parseXmlRoot(deferElementContent(text, 'Trackpoint'));
   const lapsByActivity = findElements(root, 'Activities', 'Activity').map((activity) =>
     findElements(activity, 'Lap').map(readLap),
   );

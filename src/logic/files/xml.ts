@@ -1,6 +1,6 @@
 import { parse, type TNode } from 'txml/txml';
-import { createDamagedFileError } from './fileErrors';
 import { RecordingError } from '@/logic/recording/RecordingError';
+import { createDamagedFileError } from './fileErrors';
 
 export type XmlElement = TNode;
 
@@ -10,9 +10,10 @@ export type XmlFields = Record<string, string | undefined>;
 const UTC_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/;
 const ISO_TIME_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d)?)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+const COMMENT_OR_LEAF_PATTERN = /<!--[^]*?(?:-->|$)|<(?:[\w.-]+:)?(\w+)(?:\s[^<>]*)?>([^<]+)<\//g;
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
-export function getLocalName({ tagName }: XmlElement): string {
+function getLocalName({ tagName }: XmlElement): string {
   return tagName.slice(tagName.indexOf(':') + 1);
 }
 
@@ -64,8 +65,31 @@ export function collectFields(element: XmlElement, fields: XmlFields = {}): XmlF
   const { children } = element;
   for (let index = 0; index < children.length; index++) {
     const child = children[index];
-    if (typeof child === 'string') fields[getLocalName(element)] = child;
+    if (typeof child === 'string') continue;
+    const content = child.children[0];
+    if (typeof content === 'string') fields[getLocalName(child)] = content;
     else collectFields(child, fields);
+  }
+  return fields;
+}
+
+/**
+ * Makes the parser keep the content of each `localName` element as text, for `scanFields`. Building nodes for the
+ * ten or so descendants of every TCX trackpoint takes four times as long without a JIT.
+ */
+export function deferElementContent(text: string, localName: string): string {
+  const name = `(?:[\\w.-]+:)?${localName}`;
+  return text
+    .replace(new RegExp(`<${name}(?:\\s(?:[^<>]*[^<>/])?)?>`, 'g'), '$&<![CDATA[')
+    .replace(new RegExp(`</${name}\\s*>`, 'g'), ']]>$&');
+}
+
+/** The counterpart of `collectFields` for an element that went through `deferElementContent`. */
+export function scanFields(element: XmlElement): XmlFields {
+  const content = element.children.join('');
+  const fields: XmlFields = {};
+  for (let match; (match = COMMENT_OR_LEAF_PATTERN.exec(content));) {
+    if (match[1]) fields[match[1]] = match[2].trim();
   }
   return fields;
 }

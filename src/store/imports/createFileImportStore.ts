@@ -20,6 +20,8 @@ export interface FileImportState {
   importFiles(files: PickedFile[]): Promise<void>;
   /** Stops before the next file is saved. The games that were added stay. */
   cancelImport(): void;
+  /** Discards the results of a finished batch. */
+  clearResults(): void;
 }
 
 /** Lets the screen render and receive taps between two long synchronous steps. */
@@ -83,6 +85,10 @@ export function createFileImportStore({ services, sessionStore, closeSignal }: A
 
     cancelImport() {
       isCancelRequested = true;
+    },
+
+    clearResults() {
+      if (!get().isImporting) set({ fileImports: [] });
     },
   }));
 }

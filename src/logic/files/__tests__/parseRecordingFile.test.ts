@@ -110,6 +110,20 @@ describe('TCX', () => {
     expect(parse(lapTcx)).toMatchObject({ calories: 100, pauses: [] });
   });
 
+  test.each([
+    ['a comment in a trackpoint', '</Trackpoint>', '<!-- <Value>99</Value> --></Trackpoint>'],
+    [
+      'a commented-out trackpoint',
+      '<Track>',
+      '<Track><!-- <Trackpoint><Time>2020-01-01T00:00:00Z</Time></Trackpoint> -->',
+    ],
+    ['empty trackpoints', '<Track>', '<Track><Trackpoint /><Trackpoint></Trackpoint>'],
+    ['a namespace on a trackpoint', '<Trackpoint>', '<Trackpoint xmlns="http://www.garmin.com/v2">'],
+    ['a namespace on a value', '<ns3:Speed>', '<ns3:Speed xmlns:ns3="http://www.garmin.com/v2">'],
+  ])('with %s gives the same recording', (_, searchText, replacementText) => {
+    expect(parse(tcx.replaceAll(searchText, replacementText))).toEqual(parse(tcx));
+  });
+
   test('starts at its first trackpoint', () => {
     expect(parse(tcx.replace(/StartTime="[^"]+"/, 'StartTime="2026-09-06T09:00:00Z"')).startedAt).toBe(
       recording.startedAt,
