@@ -27,7 +27,7 @@ const NOTICES = {
   rateLimit: {
     icon: Hourglass,
     title: 'Read failed',
-    message: "You've asked for a lot of reads. Try again in an hour.",
+    message: "You've asked for a lot of reads. Please try again later.",
   },
 };
 

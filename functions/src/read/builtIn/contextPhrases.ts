@@ -75,9 +75,7 @@ export const contextPhrases: PhraseWriters<'shortAppearance' | 'firstGame' | 'pl
     playingTime: (fields) => ({
       headlines: ['Minutes in the legs'],
       paragraphs: [describePlayingTime(fields)],
-      suggestions: [
-        'Record from kick-off to the final whistle, so that the next read can compare your halves.',
-      ],
+      suggestions: [RECORD_BOTH_HALVES],
     }),
 
     limitedData: ({ reason }) => LIMITED_DATA_PHRASES[reason],

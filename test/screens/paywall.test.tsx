@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { createBilling } from '@/services/billing/createBilling';
+import { getAdminClients } from '@dev/backend/admin';
+import { createAccount } from '@test/support/accounts';
+import { createPlayer } from '@test/support/players';
+import { createSignedInPhone, press, renderApp } from '@test/support/renderApp';
+
+const PURCHASE_LABEL = /^Get Pro for/;
+
+async function openPaywall(preparePhone: (phone: any) => unknown = () => undefined) {
+  const uid = await createAccount();
+  const phone = await createSignedInPhone(uid);
+  await preparePhone(phone);
+  renderApp(phone, '/paywall');
+  await screen.findByRole('heading', { name: 'Turfprint Pro' });
+  const readIsPro = async () => (await getAdminClients().firestore.doc(`users/${uid}`).get()).get('isPro');
+  return { phone, readIsPro };
+}
+
+const findConfirmation = () => screen.findByRole('heading', { name: "You're Pro" });
+
+test("a purchase at the store's price unlocks Pro", async () => {
+  const { readIsPro } = await openPaywall(({ billing }) =>
+    billing.configure({ offer: { priceText: '29,99 €', period: 'year' } }),
+  );
+  await press('Get Pro for 29,99 € a year');
+  await findConfirmation();
+  expect(await readIsPro()).toBe(true);
+});
+
+test('a purchase that is cancelled, refused or fails shows its message and leaves Pro locked', async () => {
+  const { phone, readIsPro } = await openPaywall();
+  await screen.findByRole('button', { name: PURCHASE_LABEL });
+  for (const [outcome, expectedMessage] of [
+    ['cancel', /^Purchase cancelled/],
+    ['deny', 'The store declined the payment.'],
+    ['error', /^Couldn't reach the store/],
+  ] as const) {
+    phone.billing.configure({ outcome });
+    await press(PURCHASE_LABEL);
+    await screen.findByText(expectedMessage);
+  }
+  expect(await readIsPro()).toBe(false);
+});
+
+test('a deferred purchase unlocks Pro when the store approves it', async () => {
+  const { phone } = await openPaywall(({ billing }) => billing.configure({ outcome: 'defer' }));
+  await press(PURCHASE_LABEL);
+  await screen.findByText(/waiting for approval/);
+  await phone.billing.renewSubscription();
+  expect(await findConfirmation()).toBeOnTheScreen();
+});
+
+test('a purchase is confirmed later when the connection drops after the payment', async () => {
+  const { phone } = await openPaywall();
+  const purchase = phone.billing.purchase.bind(phone.billing);
+  phone.billing.purchase = () => purchase().finally(() => phone.connectivity.setOnline(false));
+  await press(PURCHASE_LABEL);
+  await screen.findByText(/^The store has your purchase/);
+  await phone.connectivity.setOnline(true);
+  expect(await findConfirmation()).toBeOnTheScreen();
+});
+
+test('restore reports a missing purchase, and one of another account', async () => {
+  const { phone, readIsPro } = await openPaywall();
+  await press('Restore purchase');
+  await screen.findByText(/didn't find a Pro purchase/);
+
+  const otherPlayer = await createPlayer();
+  await otherPlayer.callFunction('setEntitlement', { proof: await phone.billing.purchaseOnOtherPhone() });
+  await press('Restore purchase');
+  await screen.findByText(/belongs to another Turfprint account/);
+  expect(await readIsPro()).toBe(false);
+});
+
+test('the production billing says that Pro is not on sale', async () => {
+  await openPaywall((phone) => Object.assign(phone, { billing: createBilling() }));
+  await screen.findByText("Pro isn't on sale yet.");
+  expect(screen.getByRole('button', { name: 'Get Pro' })).toBeDisabled();
+});
