@@ -3,7 +3,7 @@ import type { Point } from '@/logic/geo/projection';
 import { MARGIN_CELL_COUNT } from './densityGrid';
 import type { DensityGrid, FrameSize } from './densityGrid';
 
-export const CONTOUR_LEVEL_COUNT = 24;
+export const CONTOUR_LEVEL_COUNT = 40;
 
 /** A polygon is an outer ring followed by its holes. */
 export interface ContourLevel<Vertex> {
@@ -16,18 +16,26 @@ export interface HeatmapContours extends FrameSize {
   levels: ContourLevel<Point>[];
 }
 
-/** Rounds the corners of a closed ring with one pass of Chaikin's algorithm, and scales it to metres. */
+/** The weights of a vertex's predecessor, itself and its two successors in the point a quarter of the way on. */
+const [WEIGHT_0, WEIGHT_1, WEIGHT_2, WEIGHT_3] = [3, 7, 5, 1].map((weight) => weight / 16);
+
+/**
+ * Scales a closed ring to metres and hides the grid's corners. The weights combine a 1-2-1 average of the
+ * vertices with one pass of Chaikin's algorithm, which doubles their number.
+ */
 function smoothRing(ring: readonly number[][], cellWidthM: number, cellHeightM: number): Point[] {
+  const vertexCount = ring.length - 1;
+  const blend = (a: number[], b: number[], c: number[], d: number[]): Point => [
+    (a[0] * WEIGHT_0 + b[0] * WEIGHT_1 + c[0] * WEIGHT_2 + d[0] * WEIGHT_3 - MARGIN_CELL_COUNT) * cellWidthM,
+    (a[1] * WEIGHT_0 + b[1] * WEIGHT_1 + c[1] * WEIGHT_2 + d[1] * WEIGHT_3 - MARGIN_CELL_COUNT) * cellHeightM,
+  ];
   const smoothed: Point[] = [];
-  for (let index = 1; index < ring.length; index++) {
-    const fromX = (ring[index - 1][0] - MARGIN_CELL_COUNT) * cellWidthM;
-    const fromY = (ring[index - 1][1] - MARGIN_CELL_COUNT) * cellHeightM;
-    const toX = (ring[index][0] - MARGIN_CELL_COUNT) * cellWidthM;
-    const toY = (ring[index][1] - MARGIN_CELL_COUNT) * cellHeightM;
-    smoothed.push(
-      [0.75 * fromX + 0.25 * toX, 0.75 * fromY + 0.25 * toY],
-      [0.25 * fromX + 0.75 * toX, 0.25 * fromY + 0.75 * toY],
-    );
+  for (let index = 0; index < vertexCount; index++) {
+    const previous = ring[index];
+    const from = ring[(index + 1) % vertexCount];
+    const to = ring[(index + 2) % vertexCount];
+    const next = ring[(index + 3) % vertexCount];
+    smoothed.push(blend(previous, from, to, next), blend(next, to, from, previous));
   }
   smoothed.push(smoothed[0]);
   return smoothed;

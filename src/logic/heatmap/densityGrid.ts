@@ -13,7 +13,7 @@ const MAX_SAMPLE_WEIGHT_MS = 10_000;
 /** The standard deviation of the Gaussian kernel, as a share of the frame's width: 3.5 m on a full pitch. */
 const BANDWIDTH_RATIO = 1 / 30;
 /** Below 1, this lifts the areas of occasional play, which a linear scale hides beside the peak. */
-const DENSITY_EXPONENT = 0.8;
+const DENSITY_EXPONENT = 0.9;
 
 /** Row-major values in 0..1 at the centres of cells that tile the frame and its margin. */
 export interface DensityGrid {

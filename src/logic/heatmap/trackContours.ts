@@ -8,7 +8,7 @@ import type { ContourLevel, HeatmapContours } from './contours';
 import { computeContours } from './contours';
 import { computeDensityGrid, computeSampleWeights } from './densityGrid';
 
-const INNER_COLUMN_COUNT = 40;
+const INNER_COLUMN_COUNT = 34;
 
 /** Computes the heatmap of the play in `range` (default: all of it) in the view's frame. The break is left out. */
 export function computeFrameContours(view: TrackView, range?: TimeRange): HeatmapContours {

@@ -10,7 +10,7 @@ import { createFrame, getFrameCorners } from './frame';
 import { PITCH_LENGTH_RANGE_M, PITCH_WIDTH_RANGE_M } from './pitchCorners';
 
 const UNMARKED_ASPECT_RATIO = 3 / 2;
-const UNMARKED_MARGIN_RATIO = 1.1;
+const UNMARKED_MARGIN_RATIO = 1.35;
 const UNMARKED_TAIL_FRACTION = 0.01;
 const MIN_UNMARKED_WIDTH_M = 24;
 /** Players reach the lines only a few times in a game, so the pitch takes almost every position. */
