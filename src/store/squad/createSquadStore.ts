@@ -30,6 +30,7 @@ export function createSquadStore({ services, records }: Account) {
   const client = createSquadClient(services.firebase.functions);
   /** A reply to a request that started before the latest change is out of date. */
   let changeCount = 0;
+  let teammateRequestCount = 0;
 
   const store = createStore<SquadState>((_set, get) => ({
     ...EMPTY_SQUAD_CACHE,
@@ -49,7 +50,9 @@ export function createSquadStore({ services, records }: Account) {
     },
 
     async loadTeammates(sessionId, includeTracks) {
+      const requestNumber = ++teammateRequestCount;
       const { teammates } = await fetchCurrent(() => client.getTeammates(sessionId, includeTracks));
+      if (requestNumber !== teammateRequestCount) return;
       const current = get().teammateList;
       const getUids = (list: Teammate[]) => list.map(({ uid }) => uid).join();
       const isSameList =

@@ -1,0 +1,1 @@
+export { HeadToHeadScreen as default } from '@/components/teammates/HeadToHeadScreen';

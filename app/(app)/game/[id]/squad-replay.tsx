@@ -1,0 +1,1 @@
+export { SquadReplayScreen as default } from '@/components/teammates/SquadReplayScreen';

@@ -1,0 +1,107 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GameRoute } from '@/components/game/GameRoute';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { type Option, PillGroup } from '@/components/ui/Pill';
+import type { SharedGame } from '@/hooks/squad/useSharedGame';
+import { useProfileStore } from '@/hooks/useAccount';
+import type { GameTotals } from '@/logic/squad/teammates';
+import { useTheme } from '@/theme/theme';
+import { spacing, turfColors } from '@/theme/tokens';
+import { PlayerHeatmap } from './PlayerHeatmap';
+import { SharedGameScreen } from './SharedGameScreen';
+import { SharedReplay } from './SharedReplay';
+import { StatComparison } from './StatComparison';
+import { TrackComparison } from './TrackComparison';
+
+type ViewMode = 'tracks' | 'replay' | 'heatmaps';
+
+const VIEW_OPTIONS: Option<ViewMode>[] = [
+  { value: 'tracks', label: 'Tracks' },
+  { value: 'replay', label: 'Replay' },
+  { value: 'heatmaps', label: 'Heatmaps' },
+];
+
+function PlayerNames({ teammateName }: { teammateName: string }) {
+  const { colors } = useTheme();
+  const ownName = useProfileStore((state) => state.profile.displayName) ?? 'You';
+  return (
+    <View accessible role="group" aria-label={`You against ${teammateName}`} style={styles.names}>
+      <View style={styles.player}>
+        <Avatar name={ownName} size={44} ringColor={colors.accent} />
+        <AppText variant="bodyStrong">You</AppText>
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        vs
+      </AppText>
+      <View style={styles.player}>
+        <AppText variant="bodyStrong" align="right" numberOfLines={2} style={styles.teammateName}>
+          {teammateName}
+        </AppText>
+        <Avatar name={teammateName} size={44} ringColor={colors.comparison} />
+      </View>
+    </View>
+  );
+}
+
+function HeadToHead({ game, ownTotals }: { game: SharedGame; ownTotals: GameTotals }) {
+  const [viewMode, setViewMode] = useState<ViewMode>('tracks');
+  const { ownView } = game;
+  const [{ displayName, totals, view }] = game.teammates;
+  const players = useMemo(
+    () => [
+      { id: 'teammate', view, color: turfColors.teammate },
+      { id: 'own', view: ownView, color: turfColors.player },
+    ],
+    [view, ownView],
+  );
+  return (
+    <>
+      <PlayerNames teammateName={displayName} />
+      <PillGroup label="Compare" options={VIEW_OPTIONS} value={viewMode} onChange={setViewMode} />
+      {viewMode === 'tracks' && (
+        <TrackComparison label={`Your track and ${displayName}'s`} players={players} />
+      )}
+      {viewMode === 'replay' && (
+        <SharedReplay
+          label={`Replay of you and ${displayName}`}
+          ownPlayer={players[1]}
+          teammates={[players[0]]}
+        />
+      )}
+      {viewMode === 'heatmaps' && (
+        <>
+          <PlayerHeatmap name="You" view={ownView} />
+          <PlayerHeatmap name={displayName} view={view} />
+        </>
+      )}
+      <StatComparison ownTotals={ownTotals} teammateTotals={totals} teammateName={displayName} />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {view.track.t.length > 0
+          ? "Stats cover each player's whole game. A teammate's track covers your time together on the pitch."
+          : `${displayName} has no track on this pitch during your game.`}
+      </AppText>
+    </>
+  );
+}
+
+export function HeadToHeadScreen() {
+  const { uid } = useLocalSearchParams<{ uid: string }>();
+  return (
+    <GameRoute>
+      {(session) => (
+        <SharedGameScreen title="Head-to-head" session={session} teammateUid={uid}>
+          {(game) => <HeadToHead game={game} ownTotals={session.stats} />}
+        </SharedGameScreen>
+      )}
+    </GameRoute>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  teammateName: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { TurfView } from '@/components/turf/TurfView';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { computeFrameContours } from '@/logic/heatmap/trackContours';
+import type { TrackView } from '@/logic/pitch/trackView';
+import { getTurfFrame } from './getTurfFrame';
+
+export function PlayerHeatmap({ name, view }: { name: string; view: TrackView }) {
+  const contours = useMemo(() => computeFrameContours(view), [view]);
+  return (
+    <>
+      <SectionLabel>{name}</SectionLabel>
+      <TurfView label={`Heatmap: ${name}`} frame={getTurfFrame(view)} contours={contours} />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { ReplayControls } from '@/components/replay/ReplayControls';
+import { ReplayMarkers, type ReplayPlayer } from '@/components/replay/ReplayMarkers';
+import { useReplayClock } from '@/components/replay/useReplayClock';
+import { TurfView } from '@/components/turf/TurfView';
+import { getSharedReplayRanges } from '@/logic/squad/replayRanges';
+import { getTurfFrame } from './getTurfFrame';
+
+interface SharedReplayProps {
+  label: string;
+  ownPlayer: ReplayPlayer;
+  teammates: readonly ReplayPlayer[];
+}
+
+export function SharedReplay({ label, ownPlayer, teammates }: SharedReplayProps) {
+  const teammateViews = teammates.map(({ view }) => view);
+  const clock = useReplayClock(getSharedReplayRanges(ownPlayer.view, teammateViews));
+  const frame = getTurfFrame(ownPlayer.view);
+  return (
+    <>
+      <View>
+        <TurfView label={label} frame={frame} />
+        <ReplayMarkers clock={clock} players={[...teammates, ownPlayer]} frame={frame} />
+      </View>
+      <ReplayControls clock={clock} originT={ownPlayer.view.periods[0].startT} />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
+import { createTeammateView } from '@/logic/analysis/teammateView';
+import { isInsideFrame, projectToFrame } from '@/logic/pitch/frame';
+import { buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
+import { getSharedReplayRanges } from '../replayRanges';
+import { fitSharedFrame } from '../sharedFrame';
+
+const ownRecording = buildRecording();
+const analysis = analyzeRecording(ownRecording);
+
+test('unmarked turf grows to hold a teammate who played at the other end', () => {
+  const recording = buildRecording({ center: offsetPosition(DEFAULT_CENTER, 50, 30) });
+  const frame = fitSharedFrame(analysis, [createTeammateView(analysis, recording)]);
+  const outsideSamples = [...ownRecording.locations, ...recording.locations].filter(
+    (sample) => !isInsideFrame(frame, ...projectToFrame(frame, sample), 0),
+  );
+  expect(outsideSamples).toEqual([]);
+});
+
+test('a replay covers the time that the player shares with a teammate', () => {
+  const view = createTeammateView(analysis, buildRecording({ startedAt: '2026-09-06T10:02:00.000Z' }));
+  expect(getSharedReplayRanges(analysis, [view])).toMatchObject([{ startT: 120_000, endT: 600_000 }]);
+});
+
+test("a teammate without a track leaves the player's whole game in the replay", () => {
+  const view = createTeammateView(analysis, buildRecording({ hasGps: false }));
+  expect(getSharedReplayRanges(analysis, [view])).toEqual(analysis.periods);
+});
