@@ -1,0 +1,70 @@
+import { act, screen } from '@testing-library/react-native';
+import { findLoginCode } from '@dev/backend/inbox';
+import { createSeedSquad } from '@dev/seed/createSeedSquad';
+import { removeMember } from '@functions/squad/membership';
+import { createAccount } from '@test/support/accounts';
+import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
+import { createNewPhone, createSignedInPhone, enterText, press, renderApp } from '@test/support/renderApp';
+
+async function renderSquadAsMember() {
+  const [ownerUid, uid] = await Promise.all(['Player B', 'Player A'].map((displayName) => createAccount({ displayName })));
+  const squad = await createSeedSquad('Sunday Rovers', ownerUid, [uid]);
+  const phone = await createSignedInPhone(uid);
+  renderApp(phone, '/squad');
+  await screen.findByLabelText('Player B, not ranked');
+  return { squad, phone, uid, ownerUid };
+}
+
+test('the shared invite holds the code and the link', async () => {
+  const { squad, phone } = await renderSquadAsMember();
+  await press('Invite players');
+  await press('Share invite link');
+  expect(phone.shareSheet.texts).toEqual([
+    expect.stringMatching(new RegExp(`^Join Sunday Rovers .* ${squad.inviteCode}\nhttp.*=${squad.inviteCode}$`)),
+  ]);
+});
+
+test('after an offline restart the squad still shows, and leaving is disabled', async () => {
+  const { phone } = await renderSquadAsMember();
+  screen.unmount();
+  await phone.connectivity.setOnline(false);
+  renderApp(phone, '/squad');
+  expect(await screen.findByLabelText('Player B, not ranked')).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. Squads will update later.")).toBeOnTheScreen();
+  await press('Members', 'tab');
+  expect(screen.getByRole('button', { name: 'Leave squad' })).toBeDisabled();
+});
+
+test('the squad of a removed member leaves the screen and the phone', async () => {
+  const { squad, phone, uid, ownerUid } = await renderSquadAsMember();
+  await act(() => removeMember(ownerUid, squad.id, uid));
+  await press('Previous month');
+  await screen.findByText('Bring your team in');
+  const entries = await phone.storage.multiGet(await phone.storage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain('Player B');
+});
+
+test('an invite link opens the join screen after sign-up, also when the app restarts meanwhile', async () => {
+  const { inviteCode } = await createSeedSquad('Sunday Rovers', await createAccount({ displayName: 'Player B' }));
+  const phone = createNewPhone();
+  renderApp(phone, `/join/${inviteCode}`);
+  await press('Continue');
+  await screen.findByRole('button', { name: 'Get started' });
+  screen.unmount();
+
+  renderApp(phone);
+  const email = createUniqueEmail();
+  await press('Get started');
+  await enterText('E-mail address', email);
+  await press('Send code');
+  await screen.findByLabelText('Six-digit code');
+  await enterText('Six-digit code', findLoginCode(await readLatestMail(email)));
+  await enterText('Your name', 'Player A');
+  await press('Continue');
+  for (const stepNumber of [1, 2, 3]) {
+    await screen.findByText(`Step ${stepNumber} of 3`);
+    await press('Continue');
+  }
+  await press('Join squad');
+  expect(await screen.findByLabelText('Player B, not ranked')).toBeOnTheScreen();
+});
