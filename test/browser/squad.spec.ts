@@ -143,7 +143,7 @@ test('joins a second squad, and shows the loading, error and offline states', as
   const [uid, otherUid] = await Promise.all([createAccount(), createAccount({ displayName: 'Player B' })]);
   await createSeedSquad('Sunday Rovers', uid);
   const { inviteCode } = await createSeedSquad('Tuesday Fives', otherUid);
-  const { promise: failure, resolve: failRequests } = createDeferred<void>();
+  const { promise: failure, resolve: failRequests } = createDeferred();
   await page.route('**/getLeaderboard', (route) => failure.then(() => route.abort()));
   await openSignedInApp(page, uid, '/join/AAAAAA');
   await expect(page.getByText(/^No squad has this code/)).toBeVisible();
