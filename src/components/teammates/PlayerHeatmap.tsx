@@ -3,7 +3,7 @@ import { TurfView } from '@/components/turf/TurfView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { computeFrameContours } from '@/logic/heatmap/trackContours';
 import type { TrackView } from '@/logic/pitch/trackView';
-import { getTurfFrame } from './getTurfFrame';
+import { getTurfFrame } from '@/components/replay/getTurfFrame';
 
 export function PlayerHeatmap({ name, view }: { name: string; view: TrackView }) {
   const contours = useMemo(() => computeFrameContours(view), [view]);

@@ -4,7 +4,7 @@ import { ReplayMarkers, type ReplayPlayer } from '@/components/replay/ReplayMark
 import { useReplayClock } from '@/components/replay/useReplayClock';
 import { TurfView } from '@/components/turf/TurfView';
 import { getSharedReplayRanges } from '@/logic/squad/replayRanges';
-import { getTurfFrame } from './getTurfFrame';
+import { getTurfFrame } from '@/components/replay/getTurfFrame';
 
 interface SharedReplayProps {
   label: string;

@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useApp';
 import { getFrameCorners } from '@/logic/pitch/frame';
 import { getSimplifiedFramePaths, getSimplifiedMapPaths } from '@/logic/pitch/paths';
 import { radius } from '@/theme/tokens';
-import { getTurfFrame } from './getTurfFrame';
+import { getTurfFrame } from '@/components/replay/getTurfFrame';
 
 const SURFACE_OPTIONS: Option<'map' | 'pitch'>[] = [
   { value: 'map', label: 'Map' },
