@@ -11,7 +11,9 @@ async function expectSquadMate(name: string) {
 }
 
 test("when B enters A's invite code, both see each other in the squad and on the leaderboard", async () => {
-  const [uidA, uidB] = await Promise.all(['Player A', 'Player B'].map((displayName) => createAccount({ displayName })));
+  const [uidA, uidB] = await Promise.all(
+    ['Player A', 'Player B'].map((displayName) => createAccount({ displayName })),
+  );
   const { inviteCode } = await createSeedSquad('Sunday Rovers', uidA);
 
   renderApp(await createSignedInPhone(uidB), '/squad');

@@ -6,7 +6,9 @@ import { createSignedInPhone, press, renderApp } from '@test/support/renderApp';
 import { uploadGame } from '@test/support/uploadGame';
 
 test('B, whose game overlaps that of A by 80 %, appears under Teammates, and Head-to-head shows both', async () => {
-  const [playerA, playerB] = await Promise.all(['Player A', 'Player B'].map((displayName) => createPlayer({ displayName })));
+  const [playerA, playerB] = await Promise.all(
+    ['Player A', 'Player B'].map((displayName) => createPlayer({ displayName })),
+  );
   await createSeedSquad('Sunday Rovers', playerA.uid, [playerB.uid]);
   const [game] = await Promise.all([
     uploadGame(playerA, buildRecording({ startedAt: '2026-09-06T10:00:00.000Z', speedMps: 3 })),

@@ -37,8 +37,13 @@ async function waitForRankedCount(page: Page, expectedCount: number): Promise<vo
   }).toPass();
 }
 
-test('two players go through invite, join, leaderboard and head-to-head', async ({ page: pageA, browser }) => {
-  const [uidA, uidB] = await Promise.all(['Player A', 'Player B'].map((displayName) => createAccount({ displayName })));
+test('two players go through invite, join, leaderboard and head-to-head', async ({
+  page: pageA,
+  browser,
+}) => {
+  const [uidA, uidB] = await Promise.all(
+    ['Player A', 'Player B'].map((displayName) => createAccount({ displayName })),
+  );
   await openSignedInApp(pageA, uidA, '/squad');
   await expect(pageA.getByText('Bring your team in')).toBeVisible();
   await checkScreen(pageA, 'squad-none');
@@ -75,7 +80,9 @@ test('two players go through invite, join, leaderboard and head-to-head', async 
   await checkScreen(pageA, 'squad-two-ranked');
   await pageA.goto(gamePath);
   await press(pageA, 'Head-to-head with Player B');
-  await expect(pageA.getByRole('group', { name: /^Distance, km: you [\d.]+, Player B [\d.]+$/ })).toBeVisible();
+  await expect(
+    pageA.getByRole('group', { name: /^Distance, km: you [\d.]+, Player B [\d.]+$/ }),
+  ).toBeVisible();
   await checkScreen(pageA, 'head-to-head-no-pitch');
   await press(pageA, 'Heatmaps', 'radio');
   await checkScreen(pageA, 'head-to-head-no-pitch-heatmaps');
@@ -96,7 +103,10 @@ test('a squad of seven ranks, replays and manages its members', async ({ page })
   await page.getByRole('button', { name: 'Squad replay' }).scrollIntoViewIfNeeded();
   await checkScreen(page, 'game-teammates');
   await press(page, 'Squad replay');
-  await page.getByRole('slider', { name: 'Replay position' }).last().click({ position: { x: 30, y: 20 } });
+  await page
+    .getByRole('slider', { name: 'Replay position' })
+    .last()
+    .click({ position: { x: 30, y: 20 } });
   await expect(page.getByTestId('replay-marker')).toHaveCount(names.length);
   await checkScreen(page, 'squad-replay');
   await press(page, 'Average positions', 'radio');

@@ -7,7 +7,9 @@ import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
 import { createNewPhone, createSignedInPhone, enterText, press, renderApp } from '@test/support/renderApp';
 
 async function renderSquadAsMember() {
-  const [ownerUid, uid] = await Promise.all(['Player B', 'Player A'].map((displayName) => createAccount({ displayName })));
+  const [ownerUid, uid] = await Promise.all(
+    ['Player B', 'Player A'].map((displayName) => createAccount({ displayName })),
+  );
   const squad = await createSeedSquad('Sunday Rovers', ownerUid, [uid]);
   const phone = await createSignedInPhone(uid);
   renderApp(phone, '/squad');
@@ -20,7 +22,9 @@ test('the shared invite holds the code and the link', async () => {
   await press('Invite players');
   await press('Share invite link');
   expect(phone.shareSheet.texts).toEqual([
-    expect.stringMatching(new RegExp(`^Join Sunday Rovers .* ${squad.inviteCode}\nhttp.*=${squad.inviteCode}$`)),
+    expect.stringMatching(
+      new RegExp(`^Join Sunday Rovers .* ${squad.inviteCode}\nhttp.*=${squad.inviteCode}$`),
+    ),
   ]);
 });
 
@@ -45,7 +49,10 @@ test('the squad of a removed member leaves the screen and the phone', async () =
 });
 
 test('an invite link opens the join screen after sign-up, also when the app restarts meanwhile', async () => {
-  const { inviteCode } = await createSeedSquad('Sunday Rovers', await createAccount({ displayName: 'Player B' }));
+  const { inviteCode } = await createSeedSquad(
+    'Sunday Rovers',
+    await createAccount({ displayName: 'Player B' }),
+  );
   const phone = createNewPhone();
   renderApp(phone, `/join/${inviteCode}`);
   await press('Continue');

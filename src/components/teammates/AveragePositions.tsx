@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
+import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import { PlayerDot, type ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import { TurfView } from '@/components/turf/TurfView';
 import { AppText } from '@/components/ui/AppText';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import { computeAveragePosition } from '@/logic/pitch/paths';
-import { getTurfFrame } from '@/components/replay/getTurfFrame';
 
 const HALF_OPTIONS: Option<number | null>[] = [
   { value: 0, label: '1st half' },

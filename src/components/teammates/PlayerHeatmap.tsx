@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
+import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import { TurfView } from '@/components/turf/TurfView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { computeFrameContours } from '@/logic/heatmap/trackContours';
 import type { TrackView } from '@/logic/pitch/trackView';
-import { getTurfFrame } from '@/components/replay/getTurfFrame';
 
 export function PlayerHeatmap({ name, view }: { name: string; view: TrackView }) {
   const contours = useMemo(() => computeFrameContours(view), [view]);

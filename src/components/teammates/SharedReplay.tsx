@@ -1,10 +1,10 @@
 import { View } from 'react-native';
+import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import { ReplayControls } from '@/components/replay/ReplayControls';
 import { ReplayMarkers, type ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import { useReplayClock } from '@/components/replay/useReplayClock';
 import { TurfView } from '@/components/turf/TurfView';
 import { getSharedReplayRanges } from '@/logic/squad/replayRanges';
-import { getTurfFrame } from '@/components/replay/getTurfFrame';
 
 interface SharedReplayProps {
   label: string;

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
+import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import type { ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import { createPathData } from '@/components/turf/turfScene';
 import { TurfView } from '@/components/turf/TurfView';
@@ -9,7 +10,6 @@ import { useServices } from '@/hooks/useApp';
 import { getFrameCorners } from '@/logic/pitch/frame';
 import { getSimplifiedFramePaths, getSimplifiedMapPaths } from '@/logic/pitch/paths';
 import { radius } from '@/theme/tokens';
-import { getTurfFrame } from '@/components/replay/getTurfFrame';
 
 const SURFACE_OPTIONS: Option<'map' | 'pitch'>[] = [
   { value: 'map', label: 'Map' },
