@@ -6,7 +6,7 @@ import type { Recording } from '@/logic/recording/recording';
 import { getAdminClients } from '@dev/backend/admin';
 import { createGameDocuments } from '@dev/seed/createGameDocuments';
 
-interface StoredGameOptions {
+export interface StoredGameOptions {
   title?: string;
   /** Also stores a pitch with these corners. */
   corners?: LatLon[];

@@ -1,0 +1,134 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getAdminClients } from '@dev/backend/admin';
+import { createGameDocuments } from '@dev/seed/createGameDocuments';
+import { buildPitchCorners, buildRecording, createSprintProfile } from '@test/support/recordings';
+import { press } from '@test/support/renderApp';
+import { renderGame } from '@test/support/renderGame';
+
+const HIDDEN = { includeHiddenElements: true };
+const corners = buildPitchCorners();
+const buildTwoSprintGame = () => buildRecording({ speedMps: createSprintProfile([60, 400]) });
+
+describe('the Pitch view', () => {
+  test('filters the sprints and figures by half', async () => {
+    const recording = buildRecording({
+      durationSec: 2700,
+      pauses: [{ startT: 1_200_000, endT: 1_500_000 }],
+      speedMps: createSprintProfile([60, 400, 2000]),
+    });
+    await renderGame(recording, { corners });
+    await screen.findByLabelText(/^Pitch heatmap with 3 sprints/);
+    expect(screen.getByLabelText('Distance: 7.2 km')).toBeOnTheScreen();
+
+    await press('2nd half', 'radio');
+
+    expect(await screen.findByLabelText('Distance: 3.6 km')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('sprint-line', HIDDEN)).toHaveLength(1);
+  });
+
+  test('hides the sprints when Sprints is turned off', async () => {
+    await renderGame(buildTwoSprintGame());
+    expect(await screen.findAllByTestId('sprint-line', HIDDEN)).toHaveLength(2);
+    await press('Sprints', 'switch');
+    expect(screen.queryAllByTestId('sprint-line', HIDDEN)).toHaveLength(0);
+  });
+
+  test('opens on the sprint chosen in the Stats list, and steps to the one before', async () => {
+    await renderGame(buildTwoSprintGame());
+    await press('Stats', 'tab');
+    await press(/^Sprint at 6:40/);
+    expect(await screen.findByText('Sprint 2 of 2, at 6:40')).toBeOnTheScreen();
+    await press('Previous sprint');
+    expect(await screen.findByText('Sprint 1 of 2, at 1:00')).toBeOnTheScreen();
+  });
+
+  test('moves the replay by a minute for a screen reader swipe', async () => {
+    await renderGame(buildRecording());
+    const scrubber = await screen.findByRole('slider', { name: 'Replay position' });
+    fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    expect(scrubber).toHaveAccessibilityValue({ text: '1:00 of 10:00' });
+    expect(screen.getByTestId('replay-marker', HIDDEN)).toBeOnTheScreen();
+  });
+});
+
+test('a free player gets the map and the main figures, and none of the Pro values', async () => {
+  await renderGame(buildTwoSprintGame(), { corners, profile: { freeSessionUsed: true } });
+  expect(await screen.findByLabelText('Satellite map of your heatmap with 2 sprints.')).toBeOnTheScreen();
+
+  await press('Pitch', 'radio');
+  expect(await screen.findByText('See it on the pitch')).toBeOnTheScreen();
+  expect(screen.queryAllByTestId('sprint-line', HIDDEN)).toHaveLength(0);
+
+  await press('Stats', 'tab');
+  expect(await screen.findByText('Distance by zone')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Effort: 60 out of 100')).toBeOnTheScreen();
+  expect(screen.getByText('See how you moved')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^(Jogging|Sprint at|Distance in each)/, HIDDEN)).toBeNull();
+
+  await press('Cardio', 'tab');
+  expect(await screen.findByLabelText('Average: 150 bpm')).toBeOnTheScreen();
+  expect(screen.getByText('See how hard you worked')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/Steady|^Heart rate through/, HIDDEN)).toBeNull();
+});
+
+test('Stats marks estimated calories and a rough sprint count, and has no zones without a pitch', async () => {
+  await renderGame(buildRecording({ intervalSec: 5 }));
+  await press('Stats', 'tab');
+  expect(await screen.findByLabelText(/^Est\. calories: \d+$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sprints: 0 roughly')).toBeOnTheScreen();
+  expect(screen.queryByText('Distance by zone')).toBeNull();
+});
+
+test('a game without GPS says so, and shows no distance of 0', async () => {
+  await renderGame(buildRecording({ hasGps: false }));
+  expect(screen.getByText('No GPS for this session.')).toBeOnTheScreen();
+  await press('Stats', 'tab');
+  expect(await screen.findByLabelText('Distance: not recorded')).toBeOnTheScreen();
+});
+
+test('a game without heart rate says so, and shows no effort of 0', async () => {
+  await renderGame(buildRecording({ bpm: null }));
+  await press('Cardio', 'tab');
+  expect(await screen.findByText('No heart rate for this game.')).toBeOnTheScreen();
+  await press('Stats', 'tab');
+  expect(await screen.findByLabelText('Effort: not recorded')).toBeOnTheScreen();
+});
+
+test.each([
+  { options: { durationSec: 200 }, expectedReason: /under 5 minutes/ },
+  { options: { radiusM: 400 }, expectedReason: /much bigger than a pitch/ },
+])('a game with $options says why it is not ranked', async ({ options, expectedReason }) => {
+  await renderGame(buildRecording(options));
+  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+});
+
+test('a track that fails to load leaves the summary, and loads on reconnection', async () => {
+  const recording = buildRecording();
+  const { uid, phone } = await renderGame(recording, { track: 'AAAA' });
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByLabelText('Distance: 1.8 km')).toBeOnTheScreen();
+
+  await act(() => phone.connectivity.setOnline(false));
+  await screen.findByText(/^The rest of this game will download/);
+  const pointsReference = getAdminClients().firestore.doc(`users/${uid}/points/${recording.id}`);
+  await pointsReference.set(createGameDocuments(recording).points);
+  await act(() => phone.connectivity.setOnline(true));
+
+  expect(await screen.findByRole('button', { name: 'Play replay' })).toBeOnTheScreen();
+});
+
+test('Export GPX shares the track', async () => {
+  const { phone } = await renderGame(buildRecording());
+  const shareTextFile = jest.spyOn(phone.shareSheet, 'shareTextFile');
+  await press('Game options');
+  await press('Export GPX');
+  await waitFor(() => expect(shareTextFile.mock.calls[0][0].text).toContain('<trkpt'));
+});
+
+test('deleting the game returns to Home', async () => {
+  await renderGame(buildRecording());
+  await press('Game options');
+  await press('Delete');
+  await press('Delete game');
+  expect(await screen.findByText('Record your first session on your watch.')).toBeOnTheScreen();
+});
