@@ -1,0 +1,98 @@
+import { expect, type Page } from '@playwright/test';
+import { parseRecording } from '@/logic/recording/parseRecording';
+import { getAdminClients } from '@dev/backend/admin';
+import { generateMatch } from '@dev/generator/generateMatch';
+import { createAccount } from '@test/support/accounts';
+import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
+import { checkScreen } from '@test/support/browser/checkScreen';
+import { getFakeOutcomeReference } from '@test/support/FakeTextGenerator';
+import { storeGame } from '@test/support/storeGame';
+
+const PURCHASE_LABEL = /^Get Pro for/;
+
+async function checkScreenWithText(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text)).toBeVisible();
+  await checkScreen(page, name);
+}
+
+function configureBilling(page: Page, settings: object) {
+  return page.evaluate((values) => turfprintDev.services.billing.configure(values), settings);
+}
+
+/** Holds each call of `functionName` until the returned function is called. */
+async function holdCalls(page: Page, functionName: string) {
+  let releaseCalls: () => void;
+  const released = new Promise<void>((resolve) => (releaseCalls = resolve));
+  await page.route(`**/${functionName}`, (route) => released.then(() => route.continue()));
+  return releaseCalls;
+}
+
+function storeMatch(uid: string, day: number, fitness: number) {
+  const { recording } = generateMatch({ seed: day, fitness, startedAt: `2026-09-0${day}T10:00:00.000Z` });
+  return storeGame(uid, parseRecording(recording, 'watch'), { title: 'Sunday league' });
+}
+
+test('shows every state of the Paywall, from a locked read', async ({ page }) => {
+  const uid = await createAccount({ freeSessionUsed: true });
+  await openSignedInApp(page, uid, await storeMatch(uid, 1, 1));
+  await press(page, 'Read', 'tab');
+  await checkScreenWithText(page, 'See how your game went', 'read-locked');
+
+  await configureBilling(page, { outcome: 'error' });
+  await press(page, 'Upgrade');
+  await checkScreenWithText(page, "Couldn't load the price.", 'paywall-no-price');
+  await configureBilling(page, { outcome: 'grant', offer: null });
+  await press(page, 'Try again');
+  await checkScreenWithText(page, "Pro isn't on sale yet.", 'paywall-not-on-sale');
+
+  await configureBilling(page, { offer: { priceText: '£3.99', period: 'month' } });
+  await setOnline(page, false);
+  await checkScreenWithText(page, /Connect to buy or restore/, 'paywall-offline');
+  await setOnline(page, true);
+  await checkScreenWithText(page, /^Renews every month/, 'paywall');
+
+  for (const [outcome, text] of [
+    ['cancel', /^Purchase cancelled/],
+    ['deny', /declined the payment/],
+    ['defer', /waiting for approval/],
+    ['error', /^Couldn't reach the store/],
+  ] as const) {
+    await configureBilling(page, { outcome });
+    await press(page, PURCHASE_LABEL);
+    await checkScreenWithText(page, text, `paywall-${outcome}`);
+  }
+
+  await configureBilling(page, { outcome: 'grant' });
+  const releaseCalls = await holdCalls(page, 'setEntitlement');
+  await press(page, PURCHASE_LABEL);
+  await checkScreenWithText(page, 'Waiting for the store', 'paywall-pending');
+  releaseCalls();
+  await checkScreenWithText(page, /^All of this is unlocked/, 'paywall-success');
+  await press(page, 'Continue');
+  await expect(page.getByTestId('read-headline')).toBeVisible();
+});
+
+test('shows every state of an unlocked read', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  await Promise.all([1, 2, 3].map((day) => storeMatch(uid, day, 1)));
+  await getFakeOutcomeReference(uid).set({ outcome: 'error' });
+  await openSignedInApp(page, uid, await storeMatch(uid, 6, 1.2));
+  await expect(page.getByRole('tab', { name: 'Read' })).toBeVisible();
+  await setOnline(page, false);
+  await press(page, 'Read', 'tab');
+  await checkScreenWithText(page, 'Read will be generated when online.', 'read-offline');
+
+  await setOnline(page, true);
+  await checkScreenWithText(page, 'Read failed', 'read-failed');
+
+  await getFakeOutcomeReference(uid).delete();
+  const releaseCalls = await holdCalls(page, 'generateRead');
+  await press(page, 'Retry');
+  await checkScreenWithText(page, 'Reading your game…', 'read-pending');
+  releaseCalls();
+  await checkScreenWithText(page, 'Try next time', 'read-ready');
+
+  await getFakeOutcomeReference(uid).set({ outcome: 'error' });
+  await getAdminClients().firestore.doc(`users/${uid}`).update({ units: 'mi' });
+  await checkScreenWithText(page, /Updating it failed/, 'read-outdated');
+});
