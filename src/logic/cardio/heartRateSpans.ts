@@ -18,16 +18,17 @@ export function computeHeartRateSpans(
 ): HeartRateSpan[] {
   const spans: HeartRateSpan[] = [];
   let index = 0;
-  for (const range of ranges) {
-    for (; index < samples.length && samples[index].t < range.endT; index++) {
+  const sampleCount = samples.length;
+  for (const { startT, endT } of ranges) {
+    for (; index < sampleCount; index++) {
       const { t, bpm } = samples[index];
-      const holdEndT = Math.min(
-        t + MAX_HOLD_MS,
-        index + 1 < samples.length ? samples[index + 1].t : Infinity,
-      );
-      const startT = t > range.startT ? t : range.startT;
-      if (holdEndT > startT) spans.push({ startT, endT: holdEndT < range.endT ? holdEndT : range.endT, bpm });
-      if (holdEndT > range.endT) break;
+      if (t >= endT) break;
+      const nextT = index + 1 < sampleCount ? samples[index + 1].t : Infinity;
+      const holdEndT = nextT - t < MAX_HOLD_MS ? nextT : t + MAX_HOLD_MS;
+      if (holdEndT <= startT) continue;
+      spans.push({ startT: t > startT ? t : startT, endT: holdEndT < endT ? holdEndT : endT, bpm });
+      // A sample that outlasts this range may also hold into the next.
+      if (holdEndT > endT) break;
     }
   }
   return spans;

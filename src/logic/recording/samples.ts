@@ -29,19 +29,21 @@ function quantize(value: number, scale: number): number {
 
 /** Sorts by time and thins to 2 Hz, or to 1 Hz past three hours, which bounds the encoded size. */
 function sortAndThin<Sample extends { t: number }>(samples: Sample[], durationMs: number): Sample[] {
-  for (let index = 1; index < samples.length; index++) {
-    if (samples[index].t < samples[index - 1].t) {
-      samples.sort((a, b) => a.t - b.t);
-      break;
-    }
-  }
   const intervalMs = durationMs > LONG_RECORDING_MS ? 2 * MIN_INTERVAL_MS : MIN_INTERVAL_MS;
   const thinned: Sample[] = [];
+  let previousT = 0;
   let nextT = 0;
-  for (let index = 0; index < samples.length; index++) {
-    const { t } = samples[index];
+  for (let index = 0, count = samples.length; index < count; index++) {
+    const sample = samples[index];
+    const { t } = sample;
+    if (t < previousT)
+      return sortAndThin(
+        samples.sort((a, b) => a.t - b.t),
+        durationMs,
+      );
+    previousT = t;
     if (t < nextT - INTERVAL_JITTER_MS) continue;
-    thinned.push(samples[index]);
+    thinned.push(sample);
     nextT = (t > nextT ? t : nextT) + intervalMs;
   }
   return thinned;

@@ -69,7 +69,7 @@ function projectFixes(fixes: readonly Fix[]) {
   return projection;
 }
 
-function isReachable(from: Fix, to: Fix, toleranceM: number): boolean {
+function isReachable(from: Fix, to: Fix, toleranceM = 0): boolean {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
   const maxDistanceM = (MAX_SPEED_MPS * (to.t - from.t)) / 1000 + toleranceM;
@@ -78,7 +78,8 @@ function isReachable(from: Fix, to: Fix, toleranceM: number): boolean {
 
 /** Removes each fix that lies further from the line between its neighbours than a player can swerve. */
 function removeSpikes(fixes: readonly Fix[]): Fix[] {
-  const excessRatios = new Float64Array(fixes.length + 1);
+  const excessRatios = new Float64Array(fixes.length);
+  const suspectIndexes: number[] = [];
   for (let index = 1; index < fixes.length - 1; index++) {
     const previous = fixes[index - 1];
     const fix = fixes[index];
@@ -90,11 +91,15 @@ function removeSpikes(fixes: readonly Fix[]): Fix[] {
     const dy = fix.y - previous.y - (next.y - previous.y) * fraction;
     const limitM = POSITION_TOLERANCE_M + (MAX_ACCELERATION_MPS2 * beforeSec * afterSec) / 2;
     excessRatios[index] = (dx * dx + dy * dy) / (limitM * limitM);
+    if (excessRatios[index] > 1) suspectIndexes.push(index);
   }
-  return fixes.filter((_, index) => {
-    const ratio = excessRatios[index];
-    return ratio <= 1 || ratio < excessRatios[index - 1] || ratio < excessRatios[index + 1];
-  });
+  // A spike also moves its neighbours' lines, so only the worst of adjacent suspects is removed.
+  const isSpike = (index: number) =>
+    excessRatios[index] >= Math.max(excessRatios[index - 1], excessRatios[index + 1]);
+  const boundaries = [-1, ...suspectIndexes.filter(isSpike)];
+  return joinChains(
+    boundaries.map((spikeIndex, index) => fixes.slice(spikeIndex + 1, boundaries[index + 1])),
+  );
 }
 
 function splitFixes(fixes: readonly Fix[], isConnected: (from: Fix, to: Fix) => boolean): Fix[][] {
@@ -134,7 +139,7 @@ function joinChains(chains: readonly Fix[][]): Fix[] {
 export function filterFixes(locations: readonly LocationSample[], activeRanges: readonly TimeRange[]) {
   const accurateFixes = selectAccurateFixes(locations, activeRanges);
   let projection = projectFixes(accurateFixes);
-  const chains = splitFixes(removeSpikes(accurateFixes), (from, to) => isReachable(from, to, 0)).filter(
+  const chains = splitFixes(removeSpikes(accurateFixes), isReachable).filter(
     (chain) =>
       chain.length >= MIN_CHAIN_LENGTH && chain[chain.length - 1].t - chain[0].t >= MIN_CHAIN_DURATION_MS,
   );
@@ -148,8 +153,7 @@ export function filterFixes(locations: readonly LocationSample[], activeRanges: 
   }
   const fixGroups = splitFixes(
     fixes,
-    (from, to) =>
-      from.rangeIndex === to.rangeIndex && to.t - from.t <= MAX_GAP_MS && isReachable(from, to, 0),
+    (from, to) => from.rangeIndex === to.rangeIndex && to.t - from.t <= MAX_GAP_MS && isReachable(from, to),
   );
   return { projection, fixGroups };
 }
