@@ -1,11 +1,11 @@
 import { FirebaseError } from 'firebase/app';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { z } from 'zod';
+import type { FirebaseServices } from '@/services/services';
+import type { Unsubscribe } from '@/services/unsubscribe';
 import type { AccountRemote } from './accountRemote';
 import { CallError, callFunction } from './callFunction';
 import { createFirestoreRemote } from './createFirestoreRemote';
-import type { FirebaseServices } from '@/services/services';
-import type { Unsubscribe } from '@/services/unsubscribe';
 
 const DELETE_ACCOUNT_TIMEOUT_MS = 300_000;
 

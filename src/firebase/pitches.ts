@@ -1,9 +1,9 @@
 import { serverTimestamp } from 'firebase/firestore';
 import { z } from 'zod';
+import { pitchSchema } from '@/logic/pitch/pitch';
 import type { AccountClient } from './AccountClient';
 import type { PitchRemote } from './accountRemote';
 import { createChangeFeed } from './createChangeFeed';
-import { pitchSchema } from '@/logic/pitch/pitch';
 
 const pitchFieldsSchema = pitchSchema.omit({ id: true });
 

@@ -1,8 +1,8 @@
 import { serverTimestamp } from 'firebase/firestore';
+import { sessionTombstoneSchema } from '@/logic/session/session';
 import type { AccountClient } from './AccountClient';
 import type { TombstoneRemote } from './accountRemote';
 import { createChangeFeed } from './createChangeFeed';
-import { sessionTombstoneSchema } from '@/logic/session/session';
 
 export function createTombstoneRemote(client: AccountClient): TombstoneRemote {
   return {

@@ -1,12 +1,12 @@
 import { serverTimestamp } from 'firebase/firestore';
-import type { AccountClient } from './AccountClient';
-import type { SessionRemote } from './accountRemote';
-import { createChangeFeed } from './createChangeFeed';
 import {
   pointsDocumentSchema,
   sessionClientFieldsSchema,
   sessionDocumentSchema,
 } from '@/logic/session/session';
+import type { AccountClient } from './AccountClient';
+import type { SessionRemote } from './accountRemote';
+import { createChangeFeed } from './createChangeFeed';
 
 export function createSessionRemote(client: AccountClient): SessionRemote {
   return {

@@ -1,7 +1,7 @@
 import { type DocumentSnapshot, onSnapshot } from 'firebase/firestore';
+import { profileSchema } from '@/logic/profile/profile';
 import type { AccountClient } from './AccountClient';
 import type { ProfileRemote } from './accountRemote';
-import { profileSchema } from '@/logic/profile/profile';
 
 function isActiveAccount(snapshot: DocumentSnapshot): boolean {
   return snapshot.exists() && snapshot.get('deletionStartedAt') === undefined;

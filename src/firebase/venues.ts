@@ -1,8 +1,8 @@
 import { serverTimestamp } from 'firebase/firestore';
+import { venueSchema } from '@/logic/venue/venue';
 import type { AccountClient } from './AccountClient';
 import type { VenueRemote } from './accountRemote';
 import { createChangeFeed } from './createChangeFeed';
-import { venueSchema } from '@/logic/venue/venue';
 
 export function createVenueRemote(client: AccountClient): VenueRemote {
   return {

@@ -1,5 +1,5 @@
-import { RetryTimer } from './RetryTimer';
 import type { SyncState } from '@/logic/session/session';
+import { RetryTimer } from './RetryTimer';
 
 /** The queued writes of one collection. */
 export interface OutboxChannel {

@@ -1,5 +1,5 @@
-import { removeAccountData } from './AccountStorage';
 import type { KeyValueStorage } from '@/services/keyValueStorage/keyValueStorage';
+import { removeAccountData } from './AccountStorage';
 
 const UID_KEY = 'v1/auth/uid';
 const DELETING_UID_KEY = 'v1/auth/deletingUid';

@@ -1,7 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AuthState } from './authState';
-import { createDeferred, type Deferred } from './createDeferred';
-import { openAccount } from './openAccount';
 import { type Backend, createFirebaseBackend } from '@/firebase/backend';
 import { hasCallErrorCode } from '@/firebase/callFunction';
 import type { Services } from '@/services/services';
@@ -9,6 +6,9 @@ import { AccountDatabase } from '@/storage/AccountDatabase';
 import { AccountStorage } from '@/storage/AccountStorage';
 import { SerialQueue } from '@/storage/SerialQueue';
 import { SignInStorage } from '@/storage/SignInStorage';
+import type { AuthState } from './authState';
+import { createDeferred, type Deferred } from './createDeferred';
+import { openAccount } from './openAccount';
 
 /** An account from the start of its opening until it closes. */
 interface ActiveAccount {

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { PitchState } from './accountState';
-import { setChangedState } from './setChangedState';
 import type { Pitch } from '@/logic/pitch/pitch';
 import type { AccountDatabase } from '@/storage/AccountDatabase';
+import type { PitchState } from './accountState';
+import { setChangedState } from './setChangedState';
 
 export function createPitchStore(database: AccountDatabase): StoreApi<PitchState> {
   const writePitch = (id: string, pitch: Pitch | null) =>

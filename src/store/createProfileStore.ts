@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ProfileState } from './accountState';
-import { setChangedState } from './setChangedState';
 import { profileSettingsSchema } from '@/logic/profile/profile';
 import { type AccountDatabase, PROFILE_ID } from '@/storage/AccountDatabase';
+import type { ProfileState } from './accountState';
+import { setChangedState } from './setChangedState';
 
 const settingsChangesSchema = profileSettingsSchema.partial();
 

@@ -1,5 +1,3 @@
-import type { AddRecordingResult, SessionState } from './accountState';
-import type { TrackLoader } from './sync/TrackLoader';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import type { Recording, RecordingSource } from '@/logic/recording/recording';
 import { encodeRecording } from '@/logic/recording/recordingCodec';
@@ -13,6 +11,8 @@ import {
   sessionEditsSchema,
 } from '@/logic/session/session';
 import type { AccountDatabase } from '@/storage/AccountDatabase';
+import type { AddRecordingResult, SessionState } from './accountState';
+import type { TrackLoader } from './sync/TrackLoader';
 
 type SessionActions = Pick<SessionState, 'addRecording' | 'editSession' | 'deleteSession' | 'loadRecording'>;
 

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Session, SessionDocument } from '@/logic/session/session';
+import { compareNewestFirst } from '@/logic/session/sessionOrder';
+import type { AccountDatabase } from '@/storage/AccountDatabase';
 import type { SessionState } from './accountState';
 import { createSessionActions } from './createSessionActions';
 import { setChangedState } from './setChangedState';
 import type { SyncEngine } from './sync/SyncEngine';
-import type { Session, SessionDocument } from '@/logic/session/session';
-import { compareNewestFirst } from '@/logic/session/sessionOrder';
-import type { AccountDatabase } from '@/storage/AccountDatabase';
 
 export function createSessionStore(
   database: AccountDatabase,

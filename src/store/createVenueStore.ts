@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { VenueState } from './accountState';
-import { setChangedState } from './setChangedState';
 import { normalizeTitle } from '@/logic/session/normalizeTitle';
 import type { VenuesById } from '@/logic/session/sessionName';
 import type { AccountDatabase } from '@/storage/AccountDatabase';
+import type { VenueState } from './accountState';
+import { setChangedState } from './setChangedState';
 
 export function createVenueStore({ venues, sessions, storage }: AccountDatabase): StoreApi<VenueState> {
   /** A pull cannot see that the server deleted a venue with its last session, so unused venues are left out. */

@@ -1,10 +1,10 @@
+import type { AccountStorage } from '@/storage/AccountStorage';
 import type { Account, AccountRecords } from './accountState';
 import { createPitchStore } from './createPitchStore';
 import { createProfileStore } from './createProfileStore';
 import { createSessionStore } from './createSessionStore';
 import { createVenueStore } from './createVenueStore';
 import { SyncEngine, type SyncEngineOptions } from './sync/SyncEngine';
-import type { AccountStorage } from '@/storage/AccountStorage';
 
 function createAccountRecords(storage: AccountStorage): AccountRecords {
   const getPath = (name: string) => `records/${name}`;

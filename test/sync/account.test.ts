@@ -1,10 +1,10 @@
-import { EmulatorPhone } from './support/EmulatorPhone';
-import { buildGame } from './support/games';
-import { createRemoteAccount, getUserReference, readCollection } from './support/remoteAccount';
 import { getAdminClients } from '@dev/backend/admin';
 import { findLoginCode } from '@dev/backend/inbox';
 import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
 import { waitUntil } from '@test/support/waitUntil';
+import { EmulatorPhone } from './support/EmulatorPhone';
+import { buildGame } from './support/games';
+import { createRemoteAccount, getUserReference, readCollection } from './support/remoteAccount';
 
 const game = buildGame();
 

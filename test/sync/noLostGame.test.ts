@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
+import { waitForSessionTrigger } from '@test/support/uploadGame';
+import { waitUntil } from '@test/support/waitUntil';
 import { generateCommands } from './support/commands';
 import { EmulatorPhone, stopPhones } from './support/EmulatorPhone';
 import { createRemoteAccount, readCollection } from './support/remoteAccount';
 import { SequenceRunner, type World } from './support/SequenceRunner';
-import { waitForSessionTrigger } from '@test/support/uploadGame';
-import { waitUntil } from '@test/support/waitUntil';
 
 const MAX_DELAY_MS = 200;
 

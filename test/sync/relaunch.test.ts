@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
-import { EmulatorPhone } from './support/EmulatorPhone';
-import { buildGame, getGameStart } from './support/games';
-import { createRemoteAccount, getUserReference } from './support/remoteAccount';
 import { createGameDocuments } from '@dev/seed/createGameDocuments';
 import { getRankedInputKey } from '@functions/sessions/sessionDocument';
 import { waitUntil } from '@test/support/waitUntil';
+import { EmulatorPhone } from './support/EmulatorPhone';
+import { buildGame, getGameStart } from './support/games';
+import { createRemoteAccount, getUserReference } from './support/remoteAccount';
 
 const LISTENER_COUNT = 5;
 /** One page and one listener for each of the four collections, and a read and a listener for the profile. */

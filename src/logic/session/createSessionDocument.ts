@@ -1,7 +1,7 @@
-import { type SessionDocument, sessionDocumentSchema } from './session';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import type { Pitch } from '@/logic/pitch/pitch';
 import type { Recording, RecordingSource } from '@/logic/recording/recording';
+import { type SessionDocument, sessionDocumentSchema } from './session';
 
 /** Analyses `recording` and returns its session, with no edits and the defaults of the server's fields. */
 export function createSessionDocument(

@@ -1,5 +1,5 @@
-import type { SessionDocument } from './session';
 import { type EpochInterval, hasSameGameOverlap } from '@/logic/ranking/overlap';
+import type { SessionDocument } from './session';
 
 type RecordedSpan = Pick<SessionDocument, 'startedAt' | 'endedAt'>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { periodSchema, sessionStatsSchema } from './sessionStats';
 import { timeRangeSchema } from '@/logic/recording/timeRange';
+import { periodSchema, sessionStatsSchema } from './sessionStats';
 
 export const MAX_TITLE_LENGTH = 60;
 export const UNNAMED_PLACE = 'Unnamed pitch';

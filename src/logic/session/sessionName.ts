@@ -1,5 +1,5 @@
-import type { Session } from './session';
 import type { Venue } from '@/logic/venue/venue';
+import type { Session } from './session';
 
 export type VenuesById = Record<string, Venue | undefined>;
 

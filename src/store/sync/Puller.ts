@@ -1,9 +1,9 @@
-import { FeedPuller } from './FeedPuller';
 import type { AccountRemote, ChangeFeed } from '@/firebase/accountRemote';
 import type { Profile } from '@/logic/profile/profile';
 import type { AccountDatabase } from '@/storage/AccountDatabase';
 import { RetryTimer } from '@/storage/RetryTimer';
 import type { SyncedRepository } from '@/storage/SyncedRepository';
+import { FeedPuller } from './FeedPuller';
 
 export interface PullerCallbacks {
   /** `isActive` is false when the account is deleted, or its deletion has started. */

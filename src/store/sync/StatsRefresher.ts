@@ -1,9 +1,9 @@
-import type { TrackLoader } from './TrackLoader';
 import { ANALYSIS_VERSION, getAnalysisInputKey } from '@/logic/analysis/analysisInputs';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import type { SessionDocument } from '@/logic/session/session';
 import { compareNewestFirst } from '@/logic/session/sessionOrder';
 import { type AccountDatabase, yieldToEventLoop } from '@/storage/AccountDatabase';
+import type { TrackLoader } from './TrackLoader';
 
 /** Recomputes the stats that no longer match their trim, periods, pitches or analysis version. */
 export class StatsRefresher {

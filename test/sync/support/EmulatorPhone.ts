@@ -1,10 +1,10 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork, enableNetwork, setLogLevel, terminate } from 'firebase/firestore';
-import { Phone, type PhoneOptions } from './Phone';
 import { createFirebaseBackend } from '@/firebase/backend';
 import { getAdminClients } from '@dev/backend/admin';
 import { createClient } from '@test/support/players';
 import { waitUntil } from '@test/support/waitUntil';
+import { Phone, type PhoneOptions } from './Phone';
 
 // The SDK logs a warning for each refused write, which these tests cause on purpose.
 setLogLevel('silent');

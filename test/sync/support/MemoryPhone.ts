@@ -1,9 +1,9 @@
+import type { Backend } from '@/firebase/backend';
+import { CallError } from '@/firebase/callFunction';
 import { createMemoryRemote, type MemoryLink, sendRequest } from './createMemoryRemote';
 import type { MemoryServer } from './MemoryServer';
 import { Phone, type PhoneOptions } from './Phone';
 import { advanceTime, runToCompletion } from './virtualTime';
-import type { Backend } from '@/firebase/backend';
-import { CallError } from '@/firebase/callFunction';
 
 /** A phone whose backend is a `MemoryServer`. It needs virtual time. A test's e-mail address is its uid. */
 export class MemoryPhone extends Phone {

@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand';
-import { FaultyStorage } from './FaultyStorage';
-import { RemoteMonitor } from './RemoteMonitor';
 import type { Backend } from '@/firebase/backend';
 import type { Session } from '@/logic/session/session';
 import type { AuthState } from '@/store/authState';
 import { createAuthStore } from '@/store/createAuthStore';
+import { FaultyStorage } from './FaultyStorage';
+import { RemoteMonitor } from './RemoteMonitor';
 
 export interface PhoneOptions {
   storage?: FaultyStorage;

@@ -1,10 +1,10 @@
+import { getAnalysisInputKey } from '@/logic/analysis/analysisInputs';
+import { encodeRecording } from '@/logic/recording/recordingCodec';
 import { AccountModel } from './AccountModel';
 import { GAME_COUNT } from './commands';
 import type { EmulatorPhone } from './EmulatorPhone';
 import { buildGame, buildPitch } from './games';
 import type { MemoryPhone } from './MemoryPhone';
-import { getAnalysisInputKey } from '@/logic/analysis/analysisInputs';
-import { encodeRecording } from '@/logic/recording/recordingCodec';
 
 type AnyPhone = MemoryPhone | EmulatorPhone;
 
