@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createPickedFile } from '@dev/fakes/FakeFilePicker';
-import { buildFit, buildGpx } from '@test/support/recordingFiles';
+import { buildFit, buildGpx, parseFileContent } from '@test/support/recordingFiles';
 import { buildRecording } from '@test/support/recordings';
 import { press, renderHome } from '@test/support/renderApp';
 
@@ -73,4 +73,22 @@ test('recovers from a failed read', async () => {
   health.error = null;
   await press('Try again');
   expect(await screen.findByText('No football workouts')).toBeOnTheScreen();
+});
+
+test('exports a game from its menu as a GPX file with the same samples', async () => {
+  const { phone } = await renderHome();
+  const recording = buildWorkout();
+  phone.filePicker.files = [createPickedFile('game.fit', buildFit(recording))];
+  await press('Import games');
+  await press('Choose files');
+  await press(/^game.fit, Added/);
+  await press('Game options');
+  await press('Export GPX');
+  await waitFor(() => expect(phone.shareSheet.files).toHaveLength(1));
+  const [{ name, text }] = phone.shareSheet.files;
+  expect(name).toMatch(/^turfprint-2020-01-0\d-\d{4}\.gpx$/);
+  expect(parseFileContent(text)).toMatchObject({
+    locations: recording.locations,
+    heartRates: recording.heartRates,
+  });
 });

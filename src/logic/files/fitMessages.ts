@@ -10,14 +10,9 @@ const DEGREES_PER_SEMICIRCLE = 180 / 2 ** 31;
 export interface FitMessage {
   globalMessageNumber: number;
   littleEndian: boolean;
-  compressedTimestamp?: number;
+  /** In FIT seconds, from the timestamp field or a compressed header. */
+  timestamp?: number;
   fields: { fieldNumber: number; bytes: ArrayLike<number> }[];
-}
-
-/** A message's unsigned values, unscaled. An absent or invalid one is undefined. */
-interface FitValues {
-  timestamp: number | undefined;
-  byFieldNumber: (number | undefined)[];
 }
 
 /** The library's general parser. It is three times slower than its strict reader and accepts more definitions. */
@@ -26,15 +21,20 @@ function decodeIrregularMessages(bytes: Uint8Array, messageNumbers: number[]): F
   const parser = new FitParser({ includeRawMessages: messageNumbers, rawMessagesOnly: true });
   parser.parse(new Uint8Array(bytes).buffer, (error, fit) => {
     if (error) throw createDamagedFileError(error);
-    messages = (fit?.raw_messages ?? []).map((message) => ({
-      globalMessageNumber: message.global_message_number,
-      littleEndian: message.little_endian,
-      compressedTimestamp: message.compressed_timestamp,
-      fields: message.fields.map((field) => ({
-        fieldNumber: field.field_definition_number,
-        bytes: field.raw_value,
-      })),
-    }));
+    messages = (fit?.raw_messages ?? []).map((rawMessage) => {
+      const message = {
+        globalMessageNumber: rawMessage.global_message_number,
+        littleEndian: rawMessage.little_endian,
+        fields: rawMessage.fields.map((field) => ({
+          fieldNumber: field.field_definition_number,
+          bytes: field.raw_value,
+        })),
+      };
+      return {
+        ...message,
+        timestamp: rawMessage.compressed_timestamp ?? readUnsigned(message, TIMESTAMP_FIELD_NUMBER),
+      };
+    });
   });
   return messages;
 }
@@ -55,7 +55,7 @@ export function decodeFitMessages(bytes: Uint8Array, messageNumbers: number[]): 
 }
 
 /** Returns undefined for the invalid value, in which every bit is set, and for a field that is no integer. */
-function decodeUnsigned(bytes: ArrayLike<number>, littleEndian: boolean): number | undefined {
+export function decodeUnsigned(bytes: ArrayLike<number>, littleEndian: boolean): number | undefined {
   let value: number;
   switch (bytes.length) {
     case 1:
@@ -73,17 +73,12 @@ function decodeUnsigned(bytes: ArrayLike<number>, littleEndian: boolean): number
   }
 }
 
-export function readFitValues({ fields, littleEndian, compressedTimestamp }: FitMessage): FitValues {
-  const values: FitValues = { timestamp: compressedTimestamp, byFieldNumber: [] };
-  for (let index = 0; index < fields.length; index++) {
-    const { fieldNumber, bytes } = fields[index];
-    if (fieldNumber === TIMESTAMP_FIELD_NUMBER) values.timestamp ??= decodeUnsigned(bytes, littleEndian);
-    else values.byFieldNumber[fieldNumber] = decodeUnsigned(bytes, littleEndian);
-  }
-  return values;
+export function readUnsigned({ fields, littleEndian }: FitMessage, fieldNumber: number): number | undefined {
+  const field = fields.find((candidate) => candidate.fieldNumber === fieldNumber);
+  return field && decodeUnsigned(field.bytes, littleEndian);
 }
 
 /** Converts a position from signed 32-bit semicircles. */
-export function toDegrees(value: number | undefined): number | undefined {
-  return value === undefined || value === INVALID_SINT32 ? undefined : (value | 0) * DEGREES_PER_SEMICIRCLE;
+export function toDegrees(value: number): number | undefined {
+  return value === INVALID_SINT32 ? undefined : (value | 0) * DEGREES_PER_SEMICIRCLE;
 }

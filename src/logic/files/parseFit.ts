@@ -2,7 +2,7 @@ import { fitTimestampToUnixMilliseconds } from 'fit-file-parser/raw';
 import { RecordingError } from '@/logic/recording/RecordingError';
 import { findTimerPauses, type Activity, type TimerEvent } from './activity';
 import { createPlannedRouteError } from './fileErrors';
-import { decodeFitMessages, readFitValues, toDegrees, type FitMessage } from './fitMessages';
+import { decodeFitMessages, decodeUnsigned, readUnsigned, toDegrees, type FitMessage } from './fitMessages';
 import { getTimeRange, splitTrackPoints, type TrackPoint } from './trackPoints';
 
 // Message numbers, field numbers and scales of the FIT profile.
@@ -34,33 +34,38 @@ function toEpochMs(timestamp: number | undefined): number | undefined {
     : undefined;
 }
 
+/** Visits each field once: a game has thousands of records, and Hermes has no JIT. */
+function readTrackPoint({ fields, littleEndian }: FitMessage, t: number): TrackPoint {
+  let lat, lon, speedMps, distanceM, accuracyM, bpm;
+  for (let index = 0; index < fields.length; index++) {
+    const { fieldNumber, bytes } = fields[index];
+    const value = decodeUnsigned(bytes, littleEndian);
+    if (value === undefined) continue;
+    if (fieldNumber === RECORD_FIELD.lat) lat = toDegrees(value);
+    else if (fieldNumber === RECORD_FIELD.lon) lon = toDegrees(value);
+    else if (fieldNumber === RECORD_FIELD.heartRate) bpm = value;
+    else if (fieldNumber === RECORD_FIELD.enhancedSpeed) speedMps = value / SPEED_SCALE;
+    else if (fieldNumber === RECORD_FIELD.speed) speedMps ??= value / SPEED_SCALE;
+    else if (fieldNumber === RECORD_FIELD.distance) distanceM = value / DISTANCE_SCALE;
+    else if (fieldNumber === RECORD_FIELD.gpsAccuracy) accuracyM = value;
+  }
+  return { t, lat, lon, speedMps, distanceM, accuracyM, bpm };
+}
+
 function readTrackPoints(records: FitMessage[]): TrackPoint[] {
   const points: TrackPoint[] = [];
   for (const record of records) {
-    const { timestamp, byFieldNumber: values } = readFitValues(record);
-    const t = toEpochMs(timestamp);
-    if (t === undefined) continue;
-    const speed = values[RECORD_FIELD.enhancedSpeed] ?? values[RECORD_FIELD.speed];
-    const distance = values[RECORD_FIELD.distance];
-    points.push({
-      t,
-      lat: toDegrees(values[RECORD_FIELD.lat]),
-      lon: toDegrees(values[RECORD_FIELD.lon]),
-      speedMps: speed && speed / SPEED_SCALE,
-      distanceM: distance && distance / DISTANCE_SCALE,
-      accuracyM: values[RECORD_FIELD.gpsAccuracy],
-      bpm: values[RECORD_FIELD.heartRate],
-    });
+    const t = toEpochMs(record.timestamp);
+    if (t !== undefined) points.push(readTrackPoint(record, t));
   }
   return points;
 }
 
 function readTimerEvents(events: FitMessage[]): TimerEvent[] {
   return events.flatMap((event) => {
-    const { timestamp, byFieldNumber: values } = readFitValues(event);
-    const t = toEpochMs(timestamp);
-    const eventType = values[EVENT_FIELD.eventType] ?? -1;
-    if (t === undefined || values[EVENT_FIELD.event] !== TIMER_EVENT) return [];
+    const t = toEpochMs(event.timestamp);
+    const eventType = readUnsigned(event, EVENT_FIELD.eventType) ?? -1;
+    if (t === undefined || readUnsigned(event, EVENT_FIELD.event) !== TIMER_EVENT) return [];
     const isRunning = eventType === START_EVENT_TYPE;
     return isRunning || STOP_EVENT_TYPES.includes(eventType) ? [{ t, isRunning }] : [];
   });
@@ -69,8 +74,8 @@ function readTimerEvents(events: FitMessage[]): TimerEvent[] {
 /** Returns the start and the end of each session. A session's own timestamp is one or the other, by vendor. */
 function readSessionBounds(sessions: FitMessage[]): TrackPoint[] {
   return sessions.flatMap((session) => {
-    const startT = toEpochMs(readFitValues(session).byFieldNumber[SESSION_FIELD.startTime]);
-    const elapsedMs = readFitValues(session).byFieldNumber[SESSION_FIELD.totalElapsedTime];
+    const startT = toEpochMs(readUnsigned(session, SESSION_FIELD.startTime));
+    const elapsedMs = readUnsigned(session, SESSION_FIELD.totalElapsedTime);
     return startT && elapsedMs ? [{ t: startT }, { t: startT + elapsedMs }] : [];
   });
 }
@@ -81,7 +86,7 @@ export function parseFit(bytes: Uint8Array): Activity {
     messages.filter((message) => message.globalMessageNumber === number);
 
   const [fileId] = selectMessages(MESSAGE.fileId);
-  const fileType = fileId && readFitValues(fileId).byFieldNumber[FILE_ID_FIELD.type];
+  const fileType = fileId && readUnsigned(fileId, FILE_ID_FIELD.type);
   if (fileType && PLAN_FILE_TYPES.includes(fileType)) {
     throw createPlannedRouteError(`file_id.type must be an activity, received ${fileType}`);
   }
@@ -107,7 +112,7 @@ export function parseFit(bytes: Uint8Array): Activity {
     startT: range.startT,
     endT,
     calories: sessions.reduce(
-      (total, session) => total + (readFitValues(session).byFieldNumber[SESSION_FIELD.totalCalories] ?? 0),
+      (total, session) => total + (readUnsigned(session, SESSION_FIELD.totalCalories) ?? 0),
       0,
     ),
     pauses: findTimerPauses(timerEvents, endT),
