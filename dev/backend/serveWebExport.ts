@@ -9,15 +9,9 @@ const OUTPUT_DIRECTORY = path.resolve('dev/.tmp/web');
 
 /** Exports the dev entry point for the browser and serves it at `basePort`. */
 export async function serveWebExport({ host, basePort }: BackendAddress): Promise<void> {
-  await runChildProcess('npx', [
-    'expo',
-    'export',
-    'dev',
-    '--platform',
-    'web',
-    '--output-dir',
-    OUTPUT_DIRECTORY,
-  ]);
+  await runChildProcess('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
+    cwd: 'dev',
+  });
   // Fonts are exported under assets/node_modules.
   const server = createServer(serveStatic(OUTPUT_DIRECTORY, { single: true, dotfiles: true }));
   await once(server.listen(basePort, host), 'listening');

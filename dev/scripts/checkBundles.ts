@@ -15,7 +15,6 @@ async function exportSourceLists(projectRoot: string): Promise<string[][]> {
     [
       'expo',
       'export',
-      projectRoot,
       '-p',
       'ios',
       '-p',
@@ -25,7 +24,11 @@ async function exportSourceLists(projectRoot: string): Promise<string[][]> {
       '--output-dir',
       outputDirectory,
     ],
-    { env: { ...process.env, ...PLACEHOLDER_BUILD_ENVIRONMENT }, stdio: ['ignore', 'ignore', 'inherit'] },
+    {
+      cwd: projectRoot,
+      env: { ...process.env, ...PLACEHOLDER_BUILD_ENVIRONMENT },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
   );
   return ['ios', 'android'].map((platform) => {
     const directory = path.join(outputDirectory, '_expo/static/js', platform);
