@@ -8,6 +8,8 @@ type EligibilityValues = Pick<RankedValues, 'durationSec' | 'centroid' | 'isPitc
 
 export type RankingCandidate = Omit<RankedValues, 'sprintCount'> & { id: string };
 
+type DuplicateValues = Omit<RankingCandidate, 'month' | 'peakSpeedMps'>;
+
 /** Returns why a game is on no leaderboard, or null. A game without GPS is not excluded. */
 export function getRankingExclusion(values: EligibilityValues): RankingExclusion | null {
   if (values.durationSec < MIN_RANKED_DURATION_SEC) return 'tooShort';
@@ -16,7 +18,7 @@ export function getRankingExclusion(values: EligibilityValues): RankingExclusion
 }
 
 /** Orders duplicates from the preferred one: with GPS, then longer, then farther, then by id. */
-function compareDuplicates(first: RankingCandidate, second: RankingCandidate): number {
+function compareDuplicates(first: DuplicateValues, second: DuplicateValues): number {
   return (
     Number(second.centroid !== null) - Number(first.centroid !== null) ||
     second.durationSec - first.durationSec ||
@@ -29,11 +31,16 @@ function compareDuplicates(first: RankingCandidate, second: RankingCandidate): n
  * Returns those of one player's games that are ranked: the games that are not excluded and overlap no
  * preferred game. The result for a game depends only on the games that overlap it.
  */
-export function selectRankedGames<Game extends RankingCandidate>(games: readonly Game[]): Game[] {
+export function selectRankedGames<Game extends DuplicateValues>(games: readonly Game[]): Game[] {
   const eligibleGames = games.filter((game) => getRankingExclusion(game) === null);
-  return eligibleGames.filter((game) =>
-    eligibleGames.every(
-      (other) => other === game || !hasSameGameOverlap(game, other) || compareDuplicates(game, other) < 0,
-    ),
-  );
+  const gamesByStart = [...eligibleGames].sort((first, second) => first.startMs - second.startMs);
+  const duplicates = new Set<Game>();
+  gamesByStart.forEach((game, index) => {
+    for (let laterIndex = index + 1; gamesByStart[laterIndex]?.startMs < game.endMs; laterIndex++) {
+      const laterGame = gamesByStart[laterIndex];
+      if (!hasSameGameOverlap(game, laterGame)) continue;
+      duplicates.add(compareDuplicates(game, laterGame) < 0 ? laterGame : game);
+    }
+  });
+  return eligibleGames.filter((game) => !duplicates.has(game));
 }
