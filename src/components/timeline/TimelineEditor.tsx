@@ -1,0 +1,124 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { usePitchStore, useUnits } from '@/hooks/useAccount';
+import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
+import { formatDistance, joinMeasurement } from '@/logic/format/measurement';
+import { formatDuration } from '@/logic/format/time';
+import { replaceBreak, swapPeriodEnds } from '@/logic/periods/editPeriods';
+import type { Recording } from '@/logic/recording/recording';
+import { getRecordingRange } from '@/logic/recording/timeRanges';
+import { computeActivityLevels } from '@/logic/timeline/activityLevels';
+import {
+  type Boundary,
+  createDefaultBreak,
+  getBoundaries,
+  moveBoundary,
+  type TimelineEdits,
+} from '@/logic/timeline/timeline';
+import { useTheme } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+import { ActivityGraph } from './ActivityGraph';
+import { BoundarySteppers } from './BoundarySteppers';
+import { PeriodPreviews } from './PeriodPreviews';
+
+interface TimelineEditorProps {
+  recording: Recording;
+  edits: TimelineEdits;
+  onChange(changes: Partial<TimelineEdits>): void;
+}
+
+function BreakButton({ hasBreak, onPress }: { hasBreak: boolean; onPress(): void }) {
+  const { colors } = useTheme();
+  const Icon = hasBreak ? Minus : Plus;
+  const label = hasBreak ? 'Remove break' : 'Add break';
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.breakButton}>
+      <Icon size={16} color={colors.accent} />
+      <AppText variant="labelStrong" color="accent">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The game is analysed again when a handle is released, not while it moves. */
+export function TimelineEditor({ recording, edits: { trim, periods }, onChange }: TimelineEditorProps) {
+  const units = useUnits();
+  const pitches = usePitchStore((state) => state.pitches);
+  const analysis = useMemo(
+    () => analyzeRecording(recording, { trim, periods, pitches }),
+    [recording, trim, periods, pitches],
+  );
+  const previewAnalysis = useDeferredValue(analysis, null);
+  const [activity] = useState(() => computeActivityLevels(trim ? analyzeRecording(recording) : analysis));
+  const [draggedBoundary, setDraggedBoundary] = useState<Boundary | null>(null);
+
+  const { stats } = analysis;
+  const recordingEndT = getRecordingRange(recording).endT;
+  const boundaries = getBoundaries(analysis, recordingEndT).map((boundary) =>
+    boundary.name === draggedBoundary?.name ? draggedBoundary : boundary,
+  );
+  const hasBreak = analysis.periods.length > 1;
+  const newBreak = hasBreak ? null : createDefaultBreak(analysis.range);
+  const hasGps = stats.centroid !== null;
+  const distanceText = hasGps ? ` · ${joinMeasurement(formatDistance(stats.distanceM, units))}` : '';
+
+  function commitBoundary({ name, t }: Boundary): void {
+    onChange(moveBoundary(analysis, recordingEndT, name, t));
+  }
+
+  return (
+    <>
+      <AppText variant="label" color="textSecondary">
+        Drag the handles to leave out the warm-up or the way home. You can always undo it.
+      </AppText>
+      <ActivityGraph
+        activity={activity}
+        recordingEndT={recordingEndT}
+        boundaries={boundaries}
+        onDrag={setDraggedBoundary}
+        onDrop={commitBoundary}
+      />
+      <View style={styles.summaryRow}>
+        <AppText variant="figureSmall" aria-live="polite">
+          {`${formatDuration(stats.durationSec)}${distanceText}`}
+        </AppText>
+        {(hasBreak || newBreak) && (
+          <BreakButton
+            hasBreak={hasBreak}
+            onPress={() => onChange({ periods: replaceBreak(analysis, newBreak) })}
+          />
+        )}
+      </View>
+      <BoundarySteppers boundaries={boundaries} onChange={commitBoundary} />
+      {analysis.pitch && (
+        <PeriodPreviews
+          analysis={analysis}
+          previewAnalysis={previewAnalysis}
+          onSwapEnds={(periodIndex) => onChange({ periods: swapPeriodEnds(analysis.periods, periodIndex) })}
+        />
+      )}
+      {hasGps && !analysis.pitch && (
+        <AppText variant="label" color="textSecondary">
+          Map the pitch to choose which end you attacked.
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summaryRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.sm,
+  },
+  breakButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

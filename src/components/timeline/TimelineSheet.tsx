@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { AnalysisFallback } from '@/components/game/AnalysisFallback';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
+import { FieldError } from '@/components/ui/FieldError';
+import { playCommitHaptic } from '@/components/ui/haptics';
+import { useGameAnalysis } from '@/hooks/game/useGameAnalysis';
+import { useSessionStore } from '@/hooks/useAccount';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useToast } from '@/hooks/useToast';
+import type { Session } from '@/logic/session/session';
+import { areEditsEqual, AUTOMATIC_EDITS, type TimelineEdits } from '@/logic/timeline/timeline';
+import { TimelineEditor } from './TimelineEditor';
+
+const SKELETON_HEIGHTS = [130, 130, 130];
+
+/** Edits the trim, the break and the ends of a game. Nothing is stored until Save. */
+export function TimelineSheet({ session, onClose }: { session: Session; onClose(): void }) {
+  const analysisState = useGameAnalysis(session);
+  const editSession = useSessionStore((state) => state.editSession);
+  const showToast = useToast();
+  const [draftEdits, setDraftEdits] = useState<TimelineEdits | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const edits = draftEdits ?? { trim: session.trim, periods: session.periods };
+  const hasChanges = !areEditsEqual(edits, session);
+
+  const save = useAsyncAction(async () => {
+    await editSession(session.id, edits);
+    playCommitHaptic();
+    showToast('Timeline saved. Your stats are up to date.');
+    onClose();
+  });
+
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardChangesSheet
+        message="Your changes to the timeline haven't been saved."
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+  return (
+    <BottomSheet
+      title="Timeline"
+      isDismissible={!hasChanges}
+      onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <AnalysisFallback state={analysisState} skeletonHeights={SKELETON_HEIGHTS} />
+      {analysisState.status === 'ready' && (
+        <>
+          <TimelineEditor
+            recording={analysisState.recording}
+            edits={edits}
+            onChange={(changes) => setDraftEdits({ ...edits, ...changes })}
+          />
+          <FieldError
+            message={save.error ? "Couldn't save. Check your phone's storage and try again." : null}
+          />
+          <Button label="Save" isDisabled={!hasChanges} isLoading={save.isPending} onPress={save.run} />
+          <Button
+            label="Reset to automatic"
+            variant="plain"
+            isDisabled={areEditsEqual(edits, AUTOMATIC_EDITS)}
+            onPress={() => setDraftEdits(AUTOMATIC_EDITS)}
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+}
