@@ -60,6 +60,16 @@ test('locks the Pro parts of a later game', async ({ page }) => {
   await openMatch(page, { freeSessionUsed: true, units: 'mi' });
   await expect(page.getByRole('img', { name: /^Satellite map/ })).toBeVisible();
   await checkScreen(page, 'game-free-map');
+
+  const sprintLine = page.getByTestId('map-polyline').first();
+  const getSprintLeft = async () => (await sprintLine.boundingBox())!.x;
+  const initialLeft = await getSprintLeft();
+  await page.getByRole('img', { name: /^Satellite map/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(340, 330, { steps: 8 });
+  await page.mouse.up();
+  await expect.poll(getSprintLeft).toBeGreaterThan(initialLeft + 80);
+
   for (const [name, role] of [
     ['Pitch', 'radio'],
     ['Stats', 'tab'],

@@ -3,9 +3,6 @@ import { createPathData } from '@/components/turf/turfScene';
 import { turfColors } from '@/theme/tokens';
 import type { SprintPath } from './layers';
 
-/** Only this many of the longest sprints are drawn at full weight, so that the heatmap shows through 40. */
-const PROMINENT_SPRINT_COUNT = 10;
-
 /** Sizes are in hundredths of the frame's width. */
 const APPEARANCES = {
   dimmed: { color: turfColors.sprint, opacity: 0.3, lineWidth: 0.3, dotRadius: 0.55 },
@@ -13,7 +10,8 @@ const APPEARANCES = {
   prominent: { color: turfColors.sprint, opacity: 1, lineWidth: 0.52, dotRadius: 0.95 },
   selected: { color: turfColors.player, opacity: 1, lineWidth: 1, dotRadius: 1.6 },
 };
-const OUTLINE_WIDTH = 0.4;
+/** The dark outline, as a share of the line's width, keeps a sprint visible on the pale part of the heatmap. */
+const OUTLINE_RATIO = 0.4;
 
 interface SprintLineProps {
   path: SprintPath;
@@ -33,7 +31,7 @@ function SprintLine({ path: { points }, appearance, unitM }: SprintLineProps) {
   const outline = { stroke: turfColors.turf, strokeOpacity: appearance === 'selected' ? 1 : 0.3 * opacity };
   return (
     <G testID="sprint-line">
-      <Path {...line} {...outline} strokeWidth={(lineWidth + 2 * OUTLINE_WIDTH * lineWidth) * unitM} />
+      <Path {...line} {...outline} strokeWidth={(1 + 2 * OUTLINE_RATIO) * lineWidth * unitM} />
       <Path {...line} stroke={color} strokeOpacity={opacity} strokeWidth={lineWidth * unitM} />
       <Circle
         {...outline}
@@ -42,7 +40,7 @@ function SprintLine({ path: { points }, appearance, unitM }: SprintLineProps) {
         r={dotRadius * unitM}
         fill={color}
         fillOpacity={opacity}
-        strokeWidth={OUTLINE_WIDTH * lineWidth * unitM}
+        strokeWidth={OUTLINE_RATIO * lineWidth * unitM}
       />
     </G>
   );
@@ -60,14 +58,15 @@ export function SprintLines({ paths, selectedPath, unitM }: SprintLinesProps) {
   const otherPaths = paths
     .filter((path) => path !== selectedPath)
     .sort((a, b) => a.sprint.distanceM - b.sprint.distanceM);
-  function getAppearance(index: number) {
-    if (selectedPath) return 'dimmed';
-    return index >= paths.length - PROMINENT_SPRINT_COUNT ? 'prominent' : 'minor';
-  }
   return (
     <>
-      {otherPaths.map((path, index) => (
-        <SprintLine key={path.sprint.startT} path={path} appearance={getAppearance(index)} unitM={unitM} />
+      {otherPaths.map((path) => (
+        <SprintLine
+          key={path.sprint.startT}
+          path={path}
+          appearance={selectedPath ? 'dimmed' : path.weight}
+          unitM={unitM}
+        />
       ))}
       {selectedPath && <SprintLine path={selectedPath} appearance="selected" unitM={unitM} />}
     </>

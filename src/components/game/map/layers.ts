@@ -10,13 +10,32 @@ import { turfColors } from '@/theme/tokens';
 
 /** Lets the satellite image show through the edges of the heatmap. */
 const MAP_HEAT_OPACITY = 0.5;
-const MAP_SPRINT_WIDTH = 1.5;
-/** The radius of a sprint's end dot, as a share of the frame's width. */
-const MAP_DOT_RADIUS_RATIO = 0.008;
+/** A sample of the overlays' vertices is enough to fit the camera, which adds a margin. */
+const FRAMING_VERTEX_STEP = 4;
+/** Only this many of the longest sprints are drawn at full weight, so that the heatmap shows through 40. */
+const PROMINENT_SPRINT_COUNT = 10;
+/** `width` is in points, and `dotRadiusRatio` is a share of the frame's width. */
+const MAP_SPRINT_STYLES = {
+  prominent: { color: turfColors.sprint, width: 1.8, dotRadiusRatio: 0.011 },
+  minor: { color: `${turfColors.sprint}99`, width: 1, dotRadiusRatio: 0.007 },
+};
+
+type SprintWeight = keyof typeof MAP_SPRINT_STYLES;
 
 export interface SprintPath {
   sprint: Sprint;
   points: Point[];
+  weight: SprintWeight;
+}
+
+function weighSprints(sprints: readonly Sprint[]): { sprint: Sprint; weight: SprintWeight }[] {
+  const longestSprints = [...sprints]
+    .sort((a, b) => b.distanceM - a.distanceM)
+    .slice(0, PROMINENT_SPRINT_COUNT);
+  return sprints.map((sprint) => ({
+    sprint,
+    weight: longestSprints.includes(sprint) ? 'prominent' : 'minor',
+  }));
 }
 
 /** Caches the results of `compute` for as long as the analysis is, so that no tab or filter repeats them. */
@@ -39,8 +58,9 @@ export const getPitchLayers = memoizeByPeriod((analysis, periodIndex) => {
     playRanges: period ? [period] : analysis.periods,
     contours: computeFrameContours(analysis, period),
     averagePosition: computeAveragePosition(analysis, period),
-    sprintPaths: summary.sprints.map((sprint): SprintPath => ({
+    sprintPaths: weighSprints(summary.sprints).map(({ sprint, weight }): SprintPath => ({
       sprint,
+      weight,
       points: getFramePath(analysis, sprint),
     })),
   };
@@ -48,34 +68,34 @@ export const getPitchLayers = memoizeByPeriod((analysis, periodIndex) => {
 
 /** Returns the overlays of the satellite map, in latitude and longitude. */
 export const getSatelliteLayers = memoizeByPeriod((analysis) => {
-  const { track, frame, pitch, stats } = analysis;
-  const levels = computeMapContours(analysis);
-  const sprintPaths = stats.sprints.map((sprint) => getMapPath(track, sprint));
-  const outermostRings = levels[0]?.polygons.flatMap(([ring]) => ring) ?? [];
+  const { track, frame, stats } = analysis;
+  const polygons = computeMapContours(analysis).flatMap(({ level, polygons: levelPolygons }) =>
+    levelPolygons.map(([coordinates, ...holes]): MapPolygon => ({
+      coordinates,
+      holes,
+      fillColor: getHeatRgba(level, MAP_HEAT_OPACITY),
+    })),
+  );
+  const polylines: MapPolyline[] = [];
+  const circles: MapCircle[] = [];
+  for (const { sprint, weight } of weighSprints(stats.sprints)) {
+    const { color, width, dotRadiusRatio } = MAP_SPRINT_STYLES[weight];
+    const coordinates = getMapPath(track, sprint);
+    polylines.push({ coordinates, color, width });
+    circles.push({
+      center: coordinates[coordinates.length - 1],
+      radiusM: frame.width * dotRadiusRatio,
+      fillColor: color,
+    });
+  }
   return {
     initialCoordinates: [
       stats.centroid ?? track.projection.origin,
-      ...outermostRings,
-      ...(pitch?.corners ?? []),
+      ...[...polygons, ...polylines].flatMap(({ coordinates }) =>
+        coordinates.filter((_, index) => index % FRAMING_VERTEX_STEP === 0),
+      ),
     ],
-    polygons: levels.flatMap(({ level, polygons }) =>
-      polygons.map(([coordinates, ...holes]): MapPolygon => ({
-        coordinates,
-        holes,
-        fillColor: getHeatRgba(level, MAP_HEAT_OPACITY),
-      })),
-    ),
-    sprintOverlays: {
-      polylines: sprintPaths.map((coordinates): MapPolyline => ({
-        coordinates,
-        color: turfColors.sprint,
-        width: MAP_SPRINT_WIDTH,
-      })),
-      circles: sprintPaths.map((path): MapCircle => ({
-        center: path[path.length - 1],
-        radiusM: frame.width * MAP_DOT_RADIUS_RATIO,
-        fillColor: turfColors.sprint,
-      })),
-    },
+    polygons,
+    sprintOverlays: { polylines, circles },
   };
 });
