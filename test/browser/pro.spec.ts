@@ -3,9 +3,10 @@ import { parseRecording } from '@/logic/recording/parseRecording';
 import { getAdminClients } from '@dev/backend/admin';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { createAccount } from '@test/support/accounts';
-import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
+import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
 import { getFakeOutcomeReference } from '@test/support/FakeTextGenerator';
+import { buildRecording } from '@test/support/recordings';
 import { storeGame } from '@test/support/storeGame';
 
 const PURCHASE_LABEL = /^Get Pro for/;
@@ -95,4 +96,29 @@ test('shows every state of an unlocked read', async ({ page }) => {
   await getFakeOutcomeReference(uid).set({ outcome: 'error' });
   await getAdminClients().firestore.doc(`users/${uid}`).update({ units: 'mi' });
   await checkScreenWithText(page, /Updating it failed/, 'read-outdated');
+});
+
+test('shows a read that waits for an upload, then meets the rate limit', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  const recording = buildRecording();
+  // The rules refuse the upload while its points document exists.
+  const blockingPoints = getAdminClients().firestore.doc(`users/${uid}/points/${recording.id}`);
+  await blockingPoints.set({});
+  await page.route('**/generateRead', (route) =>
+    route.fulfill({
+      status: 429,
+      json: { error: { status: 'RESOURCE_EXHAUSTED' } },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
+  await openSignedInApp(page, uid);
+  await sendFromWatch(page, recording);
+  await press(page, /^Unnamed pitch/);
+  await press(page, 'Read', 'tab');
+  await checkScreenWithText(page, /once this game has uploaded/, 'read-awaiting-upload');
+
+  await blockingPoints.delete();
+  await setOnline(page, false);
+  await setOnline(page, true);
+  await checkScreenWithText(page, /a lot of reads/, 'read-rate-limit');
 });

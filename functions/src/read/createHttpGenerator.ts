@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { GenerationError, type TextGenerator } from './textGenerator';
+import type { TextGenerator } from './textGenerator';
 
 const DEFAULT_TIMEOUT_MS = 25_000;
 const MAX_TOKEN_COUNT = 600;
@@ -54,10 +54,10 @@ export function createHttpGenerator(settings: HttpGeneratorSettings): TextGenera
         redirect: 'error',
         signal: AbortSignal.timeout(timeoutMs),
       });
-      if (!response.ok) throw new GenerationError(`The endpoint replied with status ${response.status}.`);
+      if (!response.ok) throw new Error(`The endpoint replied with status ${response.status}.`);
       const [choice] = completionSchema.parse(await response.json()).choices;
       if (choice.finish_reason === 'length') {
-        throw new GenerationError(`The completion was truncated at ${MAX_TOKEN_COUNT} tokens.`);
+        throw new Error(`The completion was truncated at ${MAX_TOKEN_COUNT} tokens.`);
       }
       return choice.message.content;
     },

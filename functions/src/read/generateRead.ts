@@ -12,7 +12,7 @@ import { redactError } from '../platform/redactError';
 import { getUserCollection } from '../platform/references';
 import { runTransaction } from '../platform/runTransaction';
 import { parseReadGame, readEarlierGames } from './readEarlierGames';
-import { GenerationError, type TextGenerator } from './textGenerator';
+import type { TextGenerator } from './textGenerator';
 import { validateReadText } from './validateReadText';
 
 /** The function's timeout. A read that has been pending for longer was abandoned, and is generated again. */
@@ -98,7 +98,7 @@ async function generateValidText(generator: TextGenerator, facts: ReadFacts): Pr
   try {
     return validateReadText(await generator.generateText(facts), facts);
   } catch (error) {
-    logger.warn('generateText failed.', error instanceof GenerationError ? error : redactError(error));
+    logger.warn('generateText failed.', redactError(error));
     return null;
   }
 }

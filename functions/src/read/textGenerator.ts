@@ -4,8 +4,3 @@ export interface TextGenerator {
   /** Resolves to lines of plain text: a headline, one paragraph for each highlight, and a suggestion. */
   generateText(facts: ReadFacts): Promise<string>;
 }
-
-/** A failure whose message holds neither generated text nor a player's data, and so can be logged. */
-export class GenerationError extends Error {
-  override name = 'GenerationError';
-}

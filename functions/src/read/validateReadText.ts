@@ -1,5 +1,4 @@
 import type { ReadFacts } from '@/logic/read/readFacts';
-import { GenerationError } from './textGenerator';
 
 const LINE_COUNT_RANGE = { min: 4, max: 5 };
 const MAX_HEADLINE_LENGTH = 80;
@@ -25,18 +24,16 @@ export function validateReadText(generatedText: string, facts: ReadFacts): strin
     .filter((line) => line !== '');
   const { min, max } = LINE_COUNT_RANGE;
   if (lines.length < min || lines.length > max) {
-    throw new GenerationError(`The text must have ${min} to ${max} lines, received ${lines.length}.`);
+    throw new Error(`The text must have ${min} to ${max} lines, received ${lines.length}.`);
   }
   if (lines[0].length > MAX_HEADLINE_LENGTH || lines.some((line) => line.length > MAX_LINE_LENGTH)) {
-    throw new GenerationError(
-      `The headline exceeds ${MAX_HEADLINE_LENGTH} characters, or a line ${MAX_LINE_LENGTH}.`,
-    );
+    throw new Error(`The headline exceeds ${MAX_HEADLINE_LENGTH} characters, or a line ${MAX_LINE_LENGTH}.`);
   }
   const text = lines.join('\n');
   const factNumbers = new Set(findNumbers(JSON.stringify(facts.highlights)));
   if (NUMBER_WORD_PATTERN.test(text) || findNumbers(text).some((number) => !factNumbers.has(number))) {
-    throw new GenerationError('The text has a number that is not in facts.highlights.');
+    throw new Error('The text has a number that is not in facts.highlights.');
   }
-  if (MEDICAL_PATTERN.test(text)) throw new GenerationError('The text has a medical or injury term.');
+  if (MEDICAL_PATTERN.test(text)) throw new Error('The text has a medical or injury term.');
   return text;
 }

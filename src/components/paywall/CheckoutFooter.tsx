@@ -39,10 +39,11 @@ export function CheckoutFooter({ checkout: { runAction, pendingAction, result } 
   const isOnline = useIsOnline();
   const { offerState, reloadOffer } = useOffer();
   const isPurchasing = pendingAction === 'purchasePro';
+  const isAwaitingConfirmation = result?.status === 'unconfirmed';
   const isBlocked = !isOnline || pendingAction !== undefined;
 
   function renderNotice() {
-    if (result !== null) return <ResultBanner result={result} />;
+    if (result !== null && (isOnline || isAwaitingConfirmation)) return <ResultBanner result={result} />;
     if (!isOnline) return <Banner icon={CloudOff} message="You're offline. Connect to buy or restore Pro." />;
     if (offerState.status === 'notOnSale') return <Banner icon={Info} message="Pro isn't on sale yet." />;
     if (offerState.status === 'loaded') {
@@ -68,7 +69,7 @@ export function CheckoutFooter({ checkout: { runAction, pendingAction, result } 
         <Button
           label={getPurchaseLabel(offerState, isPurchasing)}
           isLoading={isPurchasing || offerState.status === 'loading'}
-          isDisabled={isBlocked || offerState.status !== 'loaded' || result?.status === 'unconfirmed'}
+          isDisabled={isBlocked || offerState.status !== 'loaded' || isAwaitingConfirmation}
           onPress={() => runAction('purchasePro')}
         />
       )}

@@ -1,10 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
+import Crown from 'lucide-react-native/icons/crown';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useCheckout } from '@/hooks/billing/useCheckout';
 import { useIsPro } from '@/hooks/useAccess';
+import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { playCommitHaptic } from '../ui/haptics';
 import { navigateBack } from '../ui/navigateBack';
@@ -22,6 +25,7 @@ function Introduction({
   accentTitle: string;
   message: string;
 }) {
+  const styles = useStyles();
   return (
     <View aria-live="polite" style={styles.introduction}>
       <AppText role="heading" variant="title" align="center">
@@ -38,6 +42,7 @@ function Introduction({
 }
 
 export function PaywallScreen() {
+  const styles = useStyles();
   const checkout = useCheckout();
   const hasJustUnlocked = checkout.result?.status === 'unlocked';
   const isPro = useIsPro() || hasJustUnlocked;
@@ -47,9 +52,15 @@ export function PaywallScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title="Turfprint Pro" />
+      <ScreenHeader
+        actions={
+          <View style={styles.badge}>
+            <Badge label="Turfprint Pro" icon={Crown} />
+          </View>
+        }
+      />
       {/* The key scrolls back to the top, where the confirmation is. */}
-      <ScreenScroll key={String(isPro)} contentContainerStyle={styles.content}>
+      <ScreenScroll key={String(isPro)} style={styles.scroll} contentContainerStyle={styles.content}>
         {isPro ? (
           <Introduction title="You're" accentTitle="Pro" message="All of this is unlocked, for every game." />
         ) : (
@@ -76,7 +87,9 @@ export function PaywallScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xs },
+const useStyles = createStylesHook((colors) => ({
+  badge: { marginRight: 12 },
+  scroll: { borderBottomWidth: 1, borderColor: colors.border },
+  content: { paddingTop: 0 },
   introduction: { gap: 2, marginBottom: spacing.xs },
-});
+}));

@@ -28,7 +28,7 @@ function writePersonalBest({ metric, value, previousBest }: HighlightFields['per
       headlines: ['More ground than ever', 'Your biggest shift yet', 'Every blade of grass'],
       paragraphs: [
         `At ${value}, this was the furthest you'd gone in a game. Your best before it was ${previousBest}.`,
-        `You set a personal best of ${value}, passing your old mark of ${previousBest}.`,
+        `You had never run this far in a game: ${value}, beating the ${previousBest} you managed before.`,
       ],
       suggestions: [
         'The engine is there. Turn some of that steady running into late runs into the box.',
@@ -38,7 +38,7 @@ function writePersonalBest({ metric, value, previousBest }: HighlightFields['per
     sprintCount: {
       headlines: ['More sprints than ever', 'You kept on going'],
       paragraphs: [
-        `Your ${value} sprints were a personal best. Your most before that was ${previousBest}.`,
+        `You'd never sprinted so often. Your count of ${value} beat your record of ${previousBest}.`,
         `No earlier game of yours had as many sprints: ${value}, against an old best of ${previousBest}.`,
       ],
       suggestions: [
