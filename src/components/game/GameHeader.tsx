@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Scan from 'lucide-react-native/icons/scan';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { TimelineSheet } from '@/components/timeline/TimelineSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MenuItem } from '@/components/ui/MenuSheet';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { RenameVenueSheet } from '@/components/venue/RenameVenueSheet';
 import { useExportGame } from '@/hooks/imports/useExportGame';
 import { usePlaceName, useSessionTitle } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
@@ -24,7 +28,7 @@ export function GameHeader({ session }: { session: Session }) {
   const placeName = usePlaceName(session);
   const exportGame = useExportGame();
   const showToast = useToast();
-  const [openSheet, setOpenSheet] = useState<'menu' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'timeline' | 'venue' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const openShare = () => router.push(`/game/${id}/share`);
 
@@ -42,6 +46,8 @@ export function GameHeader({ session }: { session: Session }) {
       icon: Scan,
       onPress: () => router.push(`/game/${id}/pitch`),
     },
+    { label: 'Trim and halves', icon: Scissors, onPress: () => setOpenSheet('timeline') },
+    session.venueId !== null && { label: 'Rename venue', icon: MapPin, onPress: () => setOpenSheet('venue') },
     { label: 'Share', icon: Share, onPress: openShare },
     hasGps && {
       label: 'Export GPX',
@@ -72,6 +78,8 @@ export function GameHeader({ session }: { session: Session }) {
         onClose={closeSheet}
         onDeleted={navigateBack}
       />
+      {openSheet === 'timeline' && <TimelineSheet session={session} onClose={closeSheet} />}
+      {openSheet === 'venue' && <RenameVenueSheet session={session} onClose={closeSheet} />}
     </>
   );
 }
