@@ -1,0 +1,46 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LatLon } from '@/logic/geo/latLon';
+import type { Point } from '@/logic/geo/projection';
+import { type CornerSelection, offsetCorners } from '@/logic/mapper/pitchDraft';
+
+export interface DraftState {
+  corners: LatLon[];
+  /** The corners during a drag. Only the handles and the size subscribe to it, not the map or the screen. */
+  draggedCorners: LatLon[] | null;
+  selection: CornerSelection;
+  /** True from a refused save until the next change. */
+  isRejected: boolean;
+  selectCorner(selection: CornerSelection): void;
+  dragCorner(index: number, coordinate: LatLon): void;
+  endDrag(): void;
+  nudgeSelection(offsetM: Point): void;
+  setCorners(corners: LatLon[]): void;
+  rejectCorners(): void;
+}
+
+export type DraftStore = StoreApi<DraftState>;
+
+export function selectVisibleCorners({ corners, draggedCorners }: DraftState): LatLon[] {
+  return draggedCorners ?? corners;
+}
+
+export function createDraftStore(initialCorners: LatLon[]): DraftStore {
+  return createStore<DraftState>((set, get) => ({
+    corners: initialCorners,
+    draggedCorners: null,
+    selection: 0,
+    isRejected: false,
+    selectCorner: (selection) => set({ selection }),
+    dragCorner: (index, coordinate) =>
+      set({
+        draggedCorners: selectVisibleCorners(get()).map((corner, cornerIndex) =>
+          cornerIndex === index ? coordinate : corner,
+        ),
+        isRejected: false,
+      }),
+    endDrag: () => set({ corners: selectVisibleCorners(get()), draggedCorners: null }),
+    nudgeSelection: (offsetM) => get().setCorners(offsetCorners(get().corners, get().selection, offsetM)),
+    setCorners: (corners) => set({ corners, isRejected: false }),
+    rejectCorners: () => set({ isRejected: true }),
+  }));
+}

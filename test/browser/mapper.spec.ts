@@ -1,0 +1,141 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { parseRecording } from '@/logic/recording/parseRecording';
+import { generateMatch } from '@dev/generator/generateMatch';
+import { createAccount } from '@test/support/accounts';
+import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
+import { checkScreen } from '@test/support/browser/checkScreen';
+import { buildPitchCorners, buildRecording } from '@test/support/recordings';
+import { storeGame } from '@test/support/storeGame';
+
+const getGrip = (page: Page, number: number) => page.getByRole('radio', { name: `Corner ${number}` });
+const getRing = (page: Page, number: number) => page.getByTestId(`corner-${number}-ring`);
+const getStat = (page: Page, name: string) => page.getByRole('group', { name });
+
+async function getCenter(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Presses at `from` and moves by the offset. The caller releases the mouse. */
+async function startDrag(page: Page, from: { x: number; y: number }, offsetX: number, offsetY: number) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(from.x + offsetX, from.y + offsetY, { steps: 20 });
+}
+
+/** Returns how far the ring of corner 1 is from the top left of the pitch outline that the map draws. */
+async function getRingError(page: Page): Promise<number> {
+  const outline = (await page.getByTestId('map-polyline').nth(1).boundingBox())!;
+  const ring = await getCenter(getRing(page, 1));
+  return Math.hypot(ring.x - outline.x, ring.y - outline.y);
+}
+
+test('drags the handles, also after the map has moved', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  const path = await storeGame(uid, buildRecording(), { corners: buildPitchCorners() });
+  await openSignedInApp(page, uid, `${path}/pitch`);
+  await expect(getStat(page, 'Length: 100 m')).toBeVisible();
+  await expect.poll(() => getRingError(page)).toBeLessThan(5);
+
+  const map = await getCenter(page.getByRole('img', { name: /^Satellite map/ }));
+  const ringBeforePan = await getCenter(getRing(page, 1));
+  await startDrag(page, { x: map.x, y: map.y + 200 }, 10, -70);
+  await page.mouse.up();
+  await expect.poll(async () => (await getCenter(getRing(page, 1))).y).toBeLessThan(ringBeforePan.y - 40);
+  await page.mouse.wheel(0, 150);
+  await expect.poll(async () => (await getCenter(getRing(page, 1))).x).toBeGreaterThan(ringBeforePan.x + 25);
+  await expect.poll(() => getRingError(page)).toBeLessThan(5);
+
+  const [left, right] = [await getCenter(getRing(page, 1)), await getCenter(getRing(page, 2))];
+  const pointsPerMeter = (right.x - left.x) / 100;
+  const grip = await getCenter(getGrip(page, 2));
+  expect(grip.y - right.y, 'the thumb is below the corner').toBeGreaterThan(40);
+  await startDrag(page, grip, -20 * pointsPerMeter, 0);
+  await expect(page.getByRole('group', { name: /^Length: 9[01] m$/ }), 'before the release').toBeVisible();
+  await page.mouse.up();
+  await startDrag(page, await getCenter(getGrip(page, 3)), -20 * pointsPerMeter, 0);
+  await page.mouse.up();
+  await expect(page.getByRole('group', { name: /^Length: 8[0-2] m$/ })).toBeVisible();
+  await checkScreen(page, 'mapper-edit');
+
+  await press(page, 'Remove pitch');
+  await checkScreen(page, 'mapper-remove');
+});
+
+test('suggests a pitch, refuses a small one and asks before leaving', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  const path = await storeGame(uid, parseRecording(generateMatch({ seed: 4 }).recording, 'watch'));
+  await openSignedInApp(page, uid, path);
+  await press(page, 'Map pitch');
+  await expect(getGrip(page, 4)).toBeVisible();
+  await checkScreen(page, 'mapper-suggested');
+
+  const map = await getCenter(page.getByRole('img', { name: /^Satellite map of your track/ }));
+  for (const number of [1, 2, 3, 4]) {
+    const ring = await getCenter(getRing(page, number));
+    await startDrag(
+      page,
+      await getCenter(getGrip(page, number)),
+      (map.x - ring.x) * 0.7,
+      (map.y - ring.y) * 0.7,
+    );
+    await page.mouse.up();
+  }
+  await press(page, 'Save');
+  await expect(page.getByText("Corners don't look like a pitch.")).toBeVisible();
+  await checkScreen(page, 'mapper-invalid');
+
+  await press(page, 'Back');
+  await checkScreen(page, 'mapper-discard');
+  await press(page, 'Keep editing');
+  await press(page, 'Undo changes');
+  await setOnline(page, false);
+  await checkScreen(page, 'mapper-offline');
+  await press(page, 'Move corner 4 north');
+  await press(page, 'Save');
+  await expect(page.getByRole('img', { name: /^Pitch heatmap/ })).toBeVisible();
+});
+
+test('trims a game by dragging, and names its venue', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  const { recording, corners } = generateMatch({ seed: 4 });
+  await openSignedInApp(page, uid, await storeGame(uid, parseRecording(recording, 'watch'), { corners }));
+  await press(page, 'Game options');
+  await press(page, 'Edit timeline');
+  await expect(page.getByRole('img', { name: /^2nd half: you played/ })).toBeVisible();
+  await checkScreen(page, 'timeline');
+
+  await startDrag(page, await getCenter(page.getByTestId('timeline-start')), 40, 0);
+  await expect(page.getByRole('group', { name: /^Kick-off: 1\d:\d\d$/ }), 'before the release').toBeVisible();
+  await page.mouse.up();
+  await press(page, 'Remove break');
+  await checkScreen(page, 'timeline-trimmed');
+  await page.mouse.click(195, 5);
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await press(page, 'Game options');
+  await press(page, 'Rename venue');
+  await expect(page.getByLabel('Venue name')).toBeVisible();
+  await checkScreen(page, 'venue-rename');
+});
+
+test('shows the mapper and the timeline without GPS, and without a track', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  const bpm = (timeSec: number) => Math.round(140 + 30 * Math.sin(timeSec / 60));
+  const noGpsPath = await storeGame(uid, buildRecording({ hasGps: false, durationSec: 1800, bpm }));
+  const damagedPath = await storeGame(uid, buildRecording(), { track: 'AAAA' });
+  await openSignedInApp(page, uid, `${noGpsPath}/pitch`);
+  await expect(page.getByText('No GPS for this session.')).toBeVisible();
+  await checkScreen(page, 'mapper-no-gps');
+
+  await page.goto(noGpsPath);
+  await press(page, 'Game options');
+  await press(page, 'Edit timeline');
+  await expect(page.getByRole('img', { name: /^Your heart rate through/ })).toBeVisible();
+  await checkScreen(page, 'timeline-no-gps');
+
+  await page.goto(`${damagedPath}/pitch`);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await checkScreen(page, 'mapper-failed');
+});
