@@ -13,7 +13,7 @@ export type ReadProfile = CardioProfile & Pick<ProfileSettings, 'units'>;
 export interface ReadContext {
   game: ReadGame;
   profile: ReadProfile;
-  /** The comparable games among the latest earlier ones, newest first. */
+  /** The ranked games among the latest earlier ones, newest first. */
   recentGames: ReadGame[];
   /** Comparable earlier games that include the holder of each personal best. */
   earlierGames: ReadGame[];

@@ -1,6 +1,7 @@
 import { computeCardioStats } from '@/logic/cardio/cardioStats';
 import { formatDistance, formatInteger, formatSpeed, joinMeasurement } from '@/logic/format/measurement';
 import { computeDistancePerMinuteM, getPlayingTimeSec } from '@/logic/history/gameMetrics';
+import { getDistanceM, getPeakSpeedMps, getSprintCount } from '@/logic/history/recordedValues';
 import { computeUsualValue } from '@/logic/history/usual';
 import {
   type Candidate,
@@ -16,14 +17,16 @@ import type { Comparison } from './readFacts';
 const PERSONAL_BEST_SCORE = 6;
 const SHORT_APPEARANCE_RATIO = 0.6;
 
+// Estimates of how much each metric ordinarily varies between one player's games.
+export const PACE_DEVIATION_RATIO = 0.05;
+const TOP_SPEED_DEVIATION_RATIO = 0.06;
+const EFFORT_SCORE_DEVIATION = 5;
+const ATTACKING_SHARE_DEVIATION = 0.08;
+
 interface Metric {
   getValue(game: ReadGame): number | null;
   formatValue(value: number): string;
 }
-
-const getDistanceM = ({ stats }: ReadGame) => stats.centroid && stats.distanceM;
-const getPeakSpeedMps = ({ stats }: ReadGame) => stats.centroid && stats.peakSpeedMps;
-const getSprintCount = ({ stats }: ReadGame) => (stats.isSprintCountReliable ? stats.sprintCount : null);
 
 function getAttackingShare({ stats: { zoneDistanceM: zones } }: ReadGame): number | null {
   const totalM = zones ? zones.def + zones.mid + zones.att : 0;
@@ -116,8 +119,13 @@ export function findHistoryCandidates(context: ReadContext): Candidate[] {
   if (shortAppearance) candidates.push(shortAppearance);
 
   const comparedMetrics = [
-    ['distancePerMinute', 'distance', metrics.distancePerMinute, (baseline: number) => baseline * 0.05],
-    ['topSpeed', 'speed', metrics.topSpeed, (baseline: number) => baseline * 0.06],
+    [
+      'distancePerMinute',
+      'distance',
+      metrics.distancePerMinute,
+      (baseline: number) => baseline * PACE_DEVIATION_RATIO,
+    ],
+    ['topSpeed', 'speed', metrics.topSpeed, (baseline: number) => baseline * TOP_SPEED_DEVIATION_RATIO],
     // A count varies by about its square root.
     [
       'sprintCount',
@@ -125,7 +133,7 @@ export function findHistoryCandidates(context: ReadContext): Candidate[] {
       metrics.scaledSprintCount,
       (baseline: number) => 1 + 1.5 * Math.sqrt(baseline),
     ],
-    ['effortScore', 'heartRate', metrics.effortScore, () => 5],
+    ['effortScore', 'heartRate', metrics.effortScore, () => EFFORT_SCORE_DEVIATION],
   ] as const;
   for (const [kind, topic, metric, getDeviation] of comparedMetrics) {
     const result = compareWithBaseline(context, metric, getDeviation);
@@ -137,7 +145,7 @@ export function findHistoryCandidates(context: ReadContext): Candidate[] {
     candidates.push({ highlight: { kind, ...result.comparison }, topic, score, isWeakness });
   }
 
-  const position = compareWithBaseline(context, metrics.attackingShare, () => 0.08);
+  const position = compareWithBaseline(context, metrics.attackingShare, () => ATTACKING_SHARE_DEVIATION);
   if (position !== null && position.score >= 1) {
     const { changePercent: _changePercent, ...shares } = position.comparison;
     const score = Math.min(position.score, PERSONAL_BEST_SCORE - 3);

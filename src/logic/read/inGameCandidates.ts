@@ -14,7 +14,7 @@ import {
 } from './candidate';
 
 const MINUTE_MS = 60_000;
-const HALF_PACE_DEVIATION_RATIO = 0.06;
+export const HALF_PACE_DEVIATION_RATIO = 0.06;
 const MAX_HALF_DURATION_RATIO = 1.25;
 const MIN_COMPARED_SPRINT_COUNT = 8;
 const BURST_WINDOW_MS = 5 * MINUTE_MS;

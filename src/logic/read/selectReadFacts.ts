@@ -1,6 +1,7 @@
 import { formatDuration } from '@/logic/format/time';
 import { computeDistancePerMinuteM, getPlayingTimeSec, isComparableGame } from '@/logic/history/gameMetrics';
 import { getRankingExclusion } from '@/logic/ranking/eligibility';
+import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
 import { compareNewestFirst } from '@/logic/session/sessionOrder';
 import {
   type Candidate,
@@ -97,12 +98,13 @@ function selectCandidates(context: ReadContext): Candidate[] {
  */
 export function selectReadFacts(game: ReadGame, games: readonly ReadGame[], profile: ReadProfile): ReadFacts {
   const priorGames = games.filter(({ startedAt }) => startedAt < game.startedAt).sort(compareNewestFirst);
-  const selectComparable = (list: ReadGame[]) => list.filter(({ stats }) => isComparableGame(stats));
+
   const selected = selectCandidates({
     game,
     profile,
-    recentGames: selectComparable(priorGames.slice(0, RECENT_GAME_COUNT)),
-    earlierGames: selectComparable(priorGames),
+    recentGames: selectRankedSessions(priorGames.slice(0, RECENT_GAME_COUNT)),
+    // A second recording of a game stays here, because the server's query for a best cannot exclude it.
+    earlierGames: priorGames.filter(({ stats }) => isComparableGame(stats)),
   });
   return {
     highlights: selected.map(({ highlight }) => highlight),

@@ -11,6 +11,13 @@ function describeBaseline({
 
 const getBaselineName = ({ baseline }: Comparison) => (baseline === 'usual' ? 'usual' : 'last time');
 
+/** Returns, for example, "in line with your usual 104 m", and does not repeat an equal value. */
+function describeLevel(comparison: Comparison): string {
+  return comparison.value === comparison.baselineValue
+    ? `the same as ${getBaselineName(comparison)}`
+    : `in line with ${describeBaseline(comparison)}`;
+}
+
 function writePersonalBest({ metric, value, previousBest }: HighlightFields['personalBest']): Phrases {
   return {
     topSpeed: {
@@ -79,8 +86,8 @@ function writeDistancePerMinute(comparison: Comparison): Phrases {
     level: {
       headlines: ['True to form', 'Right on your level', 'Steady as ever'],
       paragraphs: [
-        `Your work rate held at ${value} a minute, in line with ${baseline}.`,
-        `You covered ${value} for every minute you played, much the same as ${baseline}.`,
+        `Your work rate held at ${value} a minute, ${describeLevel(comparison)}.`,
+        `You covered ${value} for every minute you played, ${describeLevel(comparison)}.`,
       ],
       suggestions: [
         'Your level is settled, so stretch it: pick one spell in each half and press every ball in it.',
@@ -116,7 +123,7 @@ function writeTopSpeed(comparison: Comparison): Phrases {
     },
     level: {
       headlines: ['The pace was there'],
-      paragraphs: [`Your top speed of ${value} was in line with ${baseline}.`],
+      paragraphs: [`Your top speed of ${value} was ${describeLevel(comparison)}.`],
       suggestions: findSpace,
     },
   }[direction];
@@ -183,7 +190,7 @@ function writeEffortScore(comparison: Comparison): Phrases {
     },
     level: {
       headlines: ['A familiar workload'],
-      paragraphs: [`Your effort score of ${value} was in line with ${baseline}.`],
+      paragraphs: [`Your effort score of ${value} was ${describeLevel(comparison)}.`],
       suggestions: [
         'Pick one spell in each half to raise the tempo, and see how quickly you settle afterwards.',
       ],

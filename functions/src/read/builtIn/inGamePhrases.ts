@@ -54,10 +54,13 @@ function writeHalves(halves: Halves): Phrases {
     },
     level: {
       headlines: ['Even from start to finish', 'No let-up'],
-      paragraphs: [
-        `You didn't fade: ${firstHalf} a minute before the break and ${secondHalf} after it.`,
-        `Your halves were evenly paced, at ${firstHalf} and ${secondHalf} a minute.`,
-      ],
+      paragraphs:
+        firstHalf === secondHalf
+          ? [`You kept up exactly the same pace in both halves: ${firstHalf} a minute.`]
+          : [
+              `You didn't fade: ${firstHalf} a minute before the break and ${secondHalf} after it.`,
+              `Your halves were evenly paced, at ${firstHalf} and ${secondHalf} a minute.`,
+            ],
       suggestions: [
         'You last the game, so try raising the tempo in the closing stages, when others are tiring.',
       ],

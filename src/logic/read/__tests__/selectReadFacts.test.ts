@@ -116,3 +116,8 @@ test('a later game does not change the facts', () => {
     selectFacts({ peakSpeedMps: 9 }),
   );
 });
+
+test('a game that was recorded twice counts once toward the usual value', () => {
+  const games = [...createSeason(2), { ...createWeeklyGame(1), id: 'second-recording' }];
+  expect(selectFacts({ pacesM: [80, 80] }, games).highlights[0]).toMatchObject({ baseline: 'lastGame' });
+});
