@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { hasCallErrorCode } from '@/firebase/callFunction';
+import { useClearPendingInvite } from '@/hooks/squad/usePendingInvite';
 import { useServerValue } from '@/hooks/squad/useServerValue';
 import { useSquadStore } from '@/hooks/squad/useSquads';
 import { formatCount } from '@/logic/format/measurement';
@@ -21,6 +22,7 @@ const REFUSAL_CODES = ['not-found', 'resource-exhausted'];
 const openSquadTab = () => router.dismissTo('/squad');
 
 export function JoinScreen({ code }: { code: string }) {
+  useClearPendingInvite();
   const previewSquad = useSquadStore((state) => state.previewSquad);
   const [reply, setReply] = useState<SquadPreview | { refusalMessage: string } | null>(null);
 

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices } from '@/hooks/useApp';
-import { parseInviteCode } from '@/logic/squad/inviteCode';
 
 const PENDING_CODE_KEY = 'v1/device/pendingInviteCode';
 
@@ -14,16 +13,21 @@ export function useStorePendingInvite(code: string): void {
   }, [storage, code]);
 }
 
-/** Opens the join screen, once, for an invite that arrived before the player had signed in. */
+/** The join screen calls this, so that an invite opens once, by whichever link the player reached it. */
+export function useClearPendingInvite(): void {
+  const { storage } = useServices();
+  useEffect(() => {
+    storage.multiRemove([PENDING_CODE_KEY]).catch(() => undefined);
+  }, [storage]);
+}
+
+/** Opens the join screen for an invite that arrived before the player had signed in. */
 export function usePendingInviteRouting(): void {
   const { storage } = useServices();
   useEffect(() => {
-    async function openPendingInvite(): Promise<void> {
-      const code = parseInviteCode(await storage.getItem(PENDING_CODE_KEY));
-      if (code === null) return;
-      router.navigate(`/join/${code}`);
-      await storage.multiRemove([PENDING_CODE_KEY]);
-    }
-    openPendingInvite().catch(() => undefined);
+    storage.getItem(PENDING_CODE_KEY).then(
+      (code) => code !== null && router.navigate(`/join/${code}`),
+      () => undefined,
+    );
   }, [storage]);
 }
