@@ -1,6 +1,6 @@
-import type { Activity } from './activity';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import type { Recording } from '@/logic/recording/recording';
+import type { Activity } from './activity';
 
 /** `timeZone` applies when the activity names none. Throws a `RecordingError` for an activity past a limit. */
 export function convertActivity(
@@ -8,6 +8,9 @@ export function convertActivity(
   { id, timeZone, source }: { id: string; timeZone: string; source: 'file' | 'health' },
 ): Recording {
   const { startT, endT } = activity;
+  // Some exporters write 0 throughout for a value that they do not measure.
+  const hasSpeed = activity.locations.some((location) => location.speedMps);
+  const hasDistance = activity.locations.some((location) => location.distanceM);
   return parseRecording(
     {
       version: 1,
@@ -24,9 +27,9 @@ export function convertActivity(
         t: t - startT,
         lat,
         lon,
-        speedMps,
+        speedMps: hasSpeed ? speedMps : undefined,
         accuracyM,
-        distanceM,
+        distanceM: hasDistance ? distanceM : undefined,
       })),
       heartRates: activity.heartRates.map(({ t, bpm }) => ({ t: t - startT, bpm })),
     },

@@ -52,11 +52,12 @@ function readTrackPoint({ fields, littleEndian }: FitMessage, t: number): TrackP
   return { t, lat, lon, speedMps, distanceM, accuracyM, bpm };
 }
 
-function readTrackPoints(records: FitMessage[]): TrackPoint[] {
+function readTrackPoints(messages: FitMessage[]): TrackPoint[] {
   const points: TrackPoint[] = [];
-  for (const record of records) {
-    const t = toEpochMs(record.timestamp);
-    if (t !== undefined) points.push(readTrackPoint(record, t));
+  for (const message of messages) {
+    if (message.globalMessageNumber !== MESSAGE.record) continue;
+    const t = toEpochMs(message.timestamp);
+    if (t !== undefined) points.push(readTrackPoint(message, t));
   }
   return points;
 }
@@ -82,8 +83,9 @@ function readSessionBounds(sessions: FitMessage[]): TrackPoint[] {
 
 export function parseFit(bytes: Uint8Array): Activity {
   const messages = decodeFitMessages(bytes, Object.values(MESSAGE));
+  const summaryMessages = messages.filter((message) => message.globalMessageNumber !== MESSAGE.record);
   const selectMessages = (number: number) =>
-    messages.filter((message) => message.globalMessageNumber === number);
+    summaryMessages.filter((message) => message.globalMessageNumber === number);
 
   const [fileId] = selectMessages(MESSAGE.fileId);
   const fileType = fileId && readUnsigned(fileId, FILE_ID_FIELD.type);
@@ -92,7 +94,7 @@ export function parseFit(bytes: Uint8Array): Activity {
   }
 
   const sessions = selectMessages(MESSAGE.session);
-  const points = readTrackPoints(selectMessages(MESSAGE.record));
+  const points = readTrackPoints(messages);
   const sessionBounds = readSessionBounds(sessions);
   if (points.length === 0 && sessionBounds.length === 0) {
     throw new RecordingError(
