@@ -5,13 +5,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { PendingWorkoutsBanner } from '@/components/imports/PendingWorkoutsBanner';
-import { WatchInboxNotices } from '@/components/watch/WatchInboxNotices';
+import { RecapAnnouncement } from '@/components/recap/RecapAnnouncement';
 import { IconButton } from '@/components/ui/IconButton';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen, useScreenContentStyle } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { WatchInboxNotices } from '@/components/watch/WatchInboxNotices';
 import { useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import type { Session } from '@/logic/session/session';
@@ -73,6 +74,7 @@ export function HomeScreen() {
             <SyncBanners />
             <WatchInboxNotices />
             <PendingWorkoutsBanner />
+            <RecapAnnouncement now={now} />
             <View />
           </View>
         }

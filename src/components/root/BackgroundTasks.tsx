@@ -1,6 +1,7 @@
 import { useEntitlementRefresh } from '@/hooks/billing/useEntitlementRefresh';
 import { useHealthAutoImport } from '@/hooks/imports/useHealthAutoImport';
 import { useQueuedReads } from '@/hooks/read/useQueuedReads';
+import { useRecapNotification } from '@/hooks/recap/useRecapNotification';
 import { usePendingInviteRouting } from '@/hooks/squad/usePendingInvite';
 import { useNotificationRouting } from '@/hooks/useNotificationRouting';
 import { useWatchInbox } from '@/hooks/watch/useWatchInbox';
@@ -13,5 +14,6 @@ export function BackgroundTasks() {
   useEntitlementRefresh();
   useQueuedReads();
   useHealthAutoImport();
+  useRecapNotification();
   return null;
 }

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { PosterBackdrop } from '@/components/share/PosterBackdrop';
+import { HeatmapThumbnail } from '@/components/turf/HeatmapThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { useUnits } from '@/hooks/useAccount';
+import { formatMonthName } from '@/logic/recap/month';
+import type { MonthSummary } from '@/logic/recap/monthSummary';
+import { describeMonth } from '@/logic/recap/recapStats';
+import { ColorSchemeContext } from '@/theme/theme';
+import { darkColors, radius, spacing } from '@/theme/tokens';
+
+/** Opens the recap of one month. */
+export function RecapCard({ summary, onDismiss }: { summary: MonthSummary; onDismiss?(): void }) {
+  const monthName = formatMonthName(summary.month);
+  const description = describeMonth(summary, useUnits());
+  const { thumbnail } = summary.bestGame.stats;
+  return (
+    <ColorSchemeContext value="dark">
+      <View style={styles.card}>
+        <PosterBackdrop />
+        <Touchable
+          label={`Your ${monthName} recap, ${description}`}
+          onPress={() => router.push(`/recap/${summary.month}`)}
+          style={[styles.content, onDismiss && styles.dismissibleContent]}
+        >
+          {thumbnail && <HeatmapThumbnail thumbnail={thumbnail} style={styles.thumbnail} />}
+          <View style={styles.texts}>
+            <AppText variant="heading" style={styles.title}>
+              {`Your ${monthName} `}
+              <AppText variant="heading" color="accent" style={styles.title}>
+                recap
+              </AppText>
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {description}
+            </AppText>
+          </View>
+        </Touchable>
+        {onDismiss && (
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            label="Dismiss recap"
+            onPress={onDismiss}
+            style={styles.dismissButton}
+          />
+        )}
+      </View>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: darkColors.accentMuted,
+    backgroundColor: darkColors.background,
+  },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  dismissibleContent: { paddingRight: 40 },
+  thumbnail: { width: '30%', transform: [{ rotate: '-4deg' }] },
+  texts: { flex: 1, gap: 2 },
+  title: { fontSize: 22, lineHeight: 26 },
+  dismissButton: { position: 'absolute', top: 0, right: 0 },
+});

@@ -1,0 +1,79 @@
+import {
+  formatCount,
+  formatDistance,
+  formatInteger,
+  formatSpeed,
+  joinMeasurement,
+} from '@/logic/format/measurement';
+import type { Units } from '@/logic/profile/profile';
+import type { MonthSummary } from './monthSummary';
+
+export interface RecapStat {
+  label: string;
+  /** In metres, metres per second, seconds or a count. */
+  rawValue: number;
+  value: string;
+  unit?: string;
+}
+
+export interface StatComparison {
+  current: RecapStat;
+  previous: RecapStat;
+  /** Rounded; null when only the previous value is 0. */
+  changePercent: number | null;
+}
+
+const createCountStat = (label: string, count: number) => ({
+  label,
+  rawValue: count,
+  value: formatInteger(count),
+});
+
+/** Returns a month's figures in order of importance. Without GPS there is no distance, speed or sprint count. */
+export function getRecapStats({ gameCount, durationSec, movement }: MonthSummary, units: Units): RecapStat[] {
+  const games = createCountStat('Games', gameCount);
+  const timePlayed = {
+    label: 'Played',
+    rawValue: durationSec,
+    value: formatInteger(durationSec / 60),
+    unit: 'min',
+  };
+  if (!movement) return [timePlayed, games];
+  return [
+    { label: 'Distance', rawValue: movement.distanceM, ...formatDistance(movement.distanceM, units) },
+    { label: 'Top speed', rawValue: movement.peakSpeedMps, ...formatSpeed(movement.peakSpeedMps, units) },
+    createCountStat('Sprints', movement.sprintCount),
+    games,
+    timePlayed,
+  ];
+}
+
+function computeChangePercent(current: RecapStat, previous: RecapStat): number | null {
+  if (current.value === previous.value) return 0;
+  return previous.rawValue === 0 ? null : Math.round((current.rawValue / previous.rawValue - 1) * 100);
+}
+
+/** Compares the figures that both months have. */
+export function compareMonths(
+  summary: MonthSummary,
+  previousSummary: MonthSummary,
+  units: Units,
+): StatComparison[] {
+  const previousStats = getRecapStats(previousSummary, units);
+  return getRecapStats(summary, units).flatMap((current) => {
+    const previous = previousStats.find(({ label }) => label === current.label);
+    return previous ? [{ current, previous, changePercent: computeChangePercent(current, previous) }] : [];
+  });
+}
+
+/** Returns, for example, "4 games · 38.1 km". */
+export function describeMonth({ gameCount, movement }: MonthSummary, units: Units): string {
+  const games = formatCount(gameCount, 'game');
+  return movement ? `${games} · ${joinMeasurement(formatDistance(movement.distanceM, units))}` : games;
+}
+
+/** Returns, for example, "1st", "12th" or "23rd". */
+export function formatRank(rank: number): string {
+  const isTeen = Math.floor(rank / 10) % 10 === 1;
+  return `${rank}${(!isTeen && ['st', 'nd', 'rd'][(rank % 10) - 1]) || 'th'}`;
+}
