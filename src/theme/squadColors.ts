@@ -11,10 +11,10 @@ const TEAMMATE_COLORS = [
   '#F58F8F',
   '#A5E08A',
   '#C9A8F5',
-  '#F7F1E1',
-  '#F7A459',
   '#6FE0CB',
   '#F5A3D7',
+  '#E88A4F',
+  '#D9DEE8',
   '#9FB0FF',
   '#C5C9B0',
 ];

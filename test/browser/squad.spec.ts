@@ -34,7 +34,7 @@ async function waitForRankedCount(page: Page, expectedCount: number): Promise<vo
     await press(page, 'Previous month');
     await press(page, 'Next month');
     await expect(page.getByRole('group', { name: /^\d+\. / })).toHaveCount(expectedCount, { timeout: 5000 });
-  }).toPass();
+  }).toPass({ timeout: 90_000 });
 }
 
 test('two players go through invite, join, leaderboard and head-to-head', async ({

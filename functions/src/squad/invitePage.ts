@@ -10,8 +10,8 @@ const HEADERS = {
 
 const STYLES = `
 body{margin:0;min-height:100vh;display:grid;place-items:center;background:#0d0d0b;color:#f7f1e1;font:16px/24px system-ui,sans-serif;text-align:center}
-main{max-width:360px;padding:24px 16px}
-h1{margin:8px 0 24px;font:bold 36px/40px Georgia,serif}
+main{max-width:360px;padding:24px 28px}
+h1{margin:8px 0 36px;font:bold 36px/40px Georgia,serif}
 p{color:#b0a489}
 .brand{margin:0;color:#f5c84c;font-size:13px;font-weight:600;letter-spacing:2px;text-transform:uppercase}
 .code{margin:0 0 24px;padding:32px 0 32px 8px;border:1px solid #f7f1e16b;border-radius:12px;outline:12px solid #11241a;background:#11241a;color:#f5c84c;font:bold 40px/48px ui-monospace,monospace;letter-spacing:8px;user-select:all}
@@ -28,7 +28,7 @@ function createPage(title: string, bodyHtml: string): string {
 
 /**
  * The page reads no database, so it shows no squad's name and cannot be used to test whether a code exists.
- * Its only variable text is a code that matches the invite code alphabet.
+ * Its only variable text is a code of letters and digits.
  */
 export function createInvitePageFunction(getJoinScreenUrl: (code: string) => string) {
   return onRequest((request, response) => {

@@ -18,7 +18,7 @@ export function getSquadErrorMessage(error: unknown): string {
 
 export function validateInviteCode(text: string): string | null {
   if (parseInviteCode(text) !== null) return null;
-  return `A code has ${INVITE_CODE_LENGTH} letters and numbers, and never 0, O, 1, I or L.`;
+  return `A code has ${INVITE_CODE_LENGTH} letters and numbers.`;
 }
 
 export function validateSquadName(text: string): string | null {

@@ -10,14 +10,14 @@ const HALF_OPTIONS: Option<number | null>[] = [
   { value: 0, label: '1st half' },
   { value: 1, label: '2nd half' },
 ];
-const WHOLE_GAME_OPTION = { value: null, label: 'Whole game' };
+const FULL_GAME_OPTION = { value: null, label: 'Full game' };
 
 /** The last player is drawn on top. */
 export function AveragePositions({ players }: { players: readonly ReplayPlayer[] }) {
   const { view: firstView } = players[0];
   const { pitch, periods } = firstView;
   // Unmarked turf does not turn the second half, so an average of both halves would put everyone in the centre.
-  const options = pitch ? [WHOLE_GAME_OPTION, ...HALF_OPTIONS] : HALF_OPTIONS;
+  const options = pitch ? [FULL_GAME_OPTION, ...HALF_OPTIONS] : HALF_OPTIONS;
   const [periodIndex, setPeriodIndex] = useState(options[0].value);
   const frame = getTurfFrame(firstView);
   const positions = useMemo(

@@ -15,6 +15,7 @@ import { SharedGameScreen } from './SharedGameScreen';
 import { SharedReplay } from './SharedReplay';
 import { StatComparison } from './StatComparison';
 import { TrackComparison } from './TrackComparison';
+import { TrackPaths } from './TrackPaths';
 
 type ViewMode = 'tracks' | 'replay' | 'heatmaps';
 
@@ -69,7 +70,9 @@ function HeadToHead({ game, ownTotals }: { game: SharedGame; ownTotals: GameTota
           label={`Replay of you and ${displayName}`}
           ownPlayer={players[1]}
           teammates={[players[0]]}
-        />
+        >
+          <TrackPaths players={players} opacity={0.16} />
+        </SharedReplay>
       )}
       {viewMode === 'heatmaps' && (
         <>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import { ReplayControls } from '@/components/replay/ReplayControls';
@@ -10,16 +11,20 @@ interface SharedReplayProps {
   label: string;
   ownPlayer: ReplayPlayer;
   teammates: readonly ReplayPlayer[];
+  /** SVG elements under the markers. */
+  children?: ReactNode;
 }
 
-export function SharedReplay({ label, ownPlayer, teammates }: SharedReplayProps) {
+export function SharedReplay({ label, ownPlayer, teammates, children }: SharedReplayProps) {
   const teammateViews = teammates.map(({ view }) => view);
   const clock = useReplayClock(getSharedReplayRanges(ownPlayer.view, teammateViews));
   const frame = getTurfFrame(ownPlayer.view);
   return (
     <>
       <View>
-        <TurfView label={label} frame={frame} />
+        <TurfView label={label} frame={frame}>
+          {children}
+        </TurfView>
         <ReplayMarkers clock={clock} players={[...teammates, ownPlayer]} frame={frame} />
       </View>
       <ReplayControls clock={clock} originT={ownPlayer.view.periods[0].startT} />

@@ -1,15 +1,14 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Path } from 'react-native-svg';
 import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import type { ReplayPlayer } from '@/components/replay/ReplayMarkers';
-import { createPathData } from '@/components/turf/turfScene';
 import { TurfView } from '@/components/turf/TurfView';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import { useServices } from '@/hooks/useApp';
 import { getFrameCorners } from '@/logic/pitch/frame';
-import { getSimplifiedFramePaths, getSimplifiedMapPaths } from '@/logic/pitch/paths';
+import { getSimplifiedMapPaths } from '@/logic/pitch/paths';
 import { radius } from '@/theme/tokens';
+import { TrackPaths } from './TrackPaths';
 
 const SURFACE_OPTIONS: Option<'map' | 'pitch'>[] = [
   { value: 'map', label: 'Map' },
@@ -48,23 +47,9 @@ function MapTracks({ label, players }: TracksProps) {
 }
 
 function PitchTracks({ label, players }: TracksProps) {
-  const frame = getTurfFrame(players[0].view);
-  const pathData = useMemo(
-    () => players.map(({ view }) => getSimplifiedFramePaths(view).map(createPathData).join(' ')),
-    [players],
-  );
   return (
-    <TurfView label={`${label} on the pitch`} frame={frame}>
-      {players.map(({ id, color }, index) => (
-        <Path
-          key={id}
-          d={pathData[index]}
-          fill="none"
-          stroke={color + TRACK_ALPHA}
-          strokeWidth={frame.width / 360}
-          strokeLinejoin="round"
-        />
-      ))}
+    <TurfView label={`${label} on the pitch`} frame={getTurfFrame(players[0].view)}>
+      <TrackPaths players={players} opacity={0.7} />
     </TurfView>
   );
 }

@@ -8,11 +8,26 @@ import { EMPTY_SQUAD_CACHE, replaceLeaderboard, type SquadCache, squadCacheSchem
 
 const RECORD_NAME = 'squads';
 
+interface TeammateList {
+  sessionId: string;
+  teammates: Teammate[];
+  hasTracks: boolean;
+}
+
+/** Such a reply is ignored, so that tracks are neither dropped nor decoded again. */
+function containsReply(list: TeammateList | null, reply: TeammateList): boolean {
+  if (list?.sessionId !== reply.sessionId || (reply.hasTracks && !list.hasTracks)) return false;
+  const teammates = list.teammates.map((teammate) =>
+    reply.hasTracks ? teammate : { ...teammate, track: null },
+  );
+  return JSON.stringify(teammates) === JSON.stringify(reply.teammates);
+}
+
 /** Each async action needs the server, and rejects with a `CallError`. */
 export interface SquadState extends SquadCache {
   isCacheLoaded: boolean;
   /** The teammates of the game that was opened last. Their tracks are never stored on the phone. */
-  teammateList: { sessionId: string; teammates: Teammate[]; hasTracks: boolean } | null;
+  teammateList: TeammateList | null;
   selectSquad(squadId: string): void;
   loadSquads(): Promise<void>;
   loadLeaderboard(squadId: string, month: string): Promise<void>;
@@ -53,13 +68,8 @@ export function createSquadStore({ services, records }: Account) {
       const requestNumber = ++teammateRequestCount;
       const { teammates } = await fetchCurrent(() => client.getTeammates(sessionId, includeTracks));
       if (requestNumber !== teammateRequestCount) return;
-      const current = get().teammateList;
-      const getUids = (list: Teammate[]) => list.map(({ uid }) => uid).join();
-      const isSameList =
-        current?.sessionId === sessionId && getUids(current.teammates) === getUids(teammates);
-      // A reply without tracks must not remove those that an open screen shows.
-      if (isSameList && current.hasTracks && !includeTracks) return;
-      store.setState({ teammateList: { sessionId, teammates, hasTracks: includeTracks } });
+      const reply = { sessionId, teammates, hasTracks: includeTracks };
+      if (!containsReply(get().teammateList, reply)) store.setState({ teammateList: reply });
     },
 
     previewSquad: client.previewSquad,
