@@ -69,8 +69,11 @@ export function createAuthStore(
   }
 
   async function activateAccount(uid: string | null): Promise<void> {
-    if (uid === null) return closeActiveAccount('signedOut');
-    if (active && active.uid !== uid) await closeActiveAccount('loading');
+    const isLeavingAccount = active !== null && active.uid !== uid;
+    if (isLeavingAccount || uid === null) await closeActiveAccount(uid === null ? 'signedOut' : 'loading');
+    // The notifications describe the games of the account that closed.
+    if (isLeavingAccount) await services.notifications.cancelAllNotifications().catch(ignoreError);
+    if (uid === null) return;
     active ??= startOpening(uid);
     if (uid === authUid) active.authenticated.resolve();
   }

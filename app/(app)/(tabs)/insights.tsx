@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/root/StatusScreens';
+export { InsightsScreen as default } from '@/components/insights/InsightsScreen';

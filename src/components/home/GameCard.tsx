@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GameMenu } from '@/components/game/GameMenu';
+import { getBestBadgeLabel } from '@/components/insights/bestDisplays';
 import { HeatmapThumbnail } from '@/components/turf/HeatmapThumbnail';
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Figure, Stat, StatRow } from '@/components/ui/Stat';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBestMetrics } from '@/hooks/insights/useBestMetrics';
 import { useUnits } from '@/hooks/useAccount';
 import { useSessionTitle } from '@/hooks/useSession';
 import { formatRelativeGameDate } from '@/logic/format/time';
@@ -29,9 +33,10 @@ export const GameCard = memo(function GameCard({ session, isFeatured, todayMs }:
   const title = useSessionTitle(session);
   const stats = getHeadlineStats(session.stats, useUnits()).slice(0, isFeatured ? 3 : 2);
   const date = formatRelativeGameDate(session.startedAt, new Date(todayMs));
+  const bestLabel = getBestBadgeLabel(useBestMetrics(session.id));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const spokenStats = stats.map(({ label, value, unit = '' }) => `${label} ${value} ${unit}`.trim());
-  const spokenLabel = [title, date, ...spokenStats, SYNC_STATE_BADGES[session.syncState]?.label]
+  const spokenLabel = [title, date, ...spokenStats, bestLabel, SYNC_STATE_BADGES[session.syncState]?.label]
     .filter(Boolean)
     .join(', ');
 
@@ -55,6 +60,7 @@ export const GameCard = memo(function GameCard({ session, isFeatured, todayMs }:
             <AppText variant="caption" color="textSecondary">
               {date}
             </AppText>
+            {bestLabel !== null && <Badge icon={Trophy} label={bestLabel} />}
             <SyncStateBadge syncState={session.syncState} />
           </View>
           <View style={isFeatured ? styles.featuredStats : styles.compactStats}>

@@ -3,6 +3,7 @@ import type { Backend } from '@/firebase/backend';
 import type { Session } from '@/logic/session/session';
 import type { AuthState } from '@/store/authState';
 import { createAuthStore } from '@/store/createAuthStore';
+import { FakeNotifications } from '@dev/fakes/FakeNotifications';
 import { FaultyStorage } from './FaultyStorage';
 import { RemoteMonitor } from './RemoteMonitor';
 
@@ -72,7 +73,12 @@ export abstract class Phone {
         return () => this.connectivityListeners.delete(listener);
       },
     };
-    const services = { storage: this.storage, connectivity, getTimeZone: () => this.timeZone };
+    const services = {
+      storage: this.storage,
+      connectivity,
+      notifications: new FakeNotifications(),
+      getTimeZone: () => this.timeZone,
+    };
     this.authStore = createAuthStore(services as any, this.monitor.wrapBackend(backend));
   }
 

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { Card } from '@/components/ui/Card';
+import { useProfileStore } from '@/hooks/useAccount';
+import { formatDistance, formatInteger, formatSpeed } from '@/logic/format/measurement';
+import { computeCareerTotals } from '@/logic/insights/careerTotals';
+import type { Session } from '@/logic/session/session';
+import { formatNullable, formatTimePlayed } from './insightFormats';
+import { StatGrid } from './StatGrid';
+
+export function CareerTotalsCard({ games }: { games: Session[] }) {
+  const profile = useProfileStore((state) => state.profile);
+  const totals = useMemo(() => computeCareerTotals(games, profile), [games, profile]);
+  const { units } = profile;
+  return (
+    <Card>
+      <StatGrid
+        stats={[
+          { label: 'Career', ...formatNullable(totals.distanceM, (value) => formatDistance(value, units)) },
+          {
+            label: 'Top speed',
+            ...formatNullable(totals.peakSpeedMps, (value) => formatSpeed(value, units)),
+          },
+          { label: 'Played', ...formatTimePlayed(totals.durationSec) },
+          { label: totals.gameCount === 1 ? 'Game' : 'Games', value: formatInteger(totals.gameCount) },
+          { label: 'Sprints', ...formatNullable(totals.sprintCount) },
+          { label: 'Calories', ...formatNullable(totals.calories) },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,76 @@
+import { format, isSameYear } from 'date-fns';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { PitchIllustration } from '@/components/turf/PitchIllustration';
+import { OfflineBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/ScreenHeader';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import { useIsPro } from '@/hooks/useAccess';
+import { useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
+import { formatCount } from '@/logic/format/measurement';
+import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
+import type { Session } from '@/logic/session/session';
+import { CareerInsights } from './CareerInsights';
+import { LatestGameCard } from './LatestGameCard';
+import { LockedInsights } from './LockedInsights';
+
+const DEFAULT_EYEBROW = 'Across your games';
+
+function describeCareer(games: Session[]): string {
+  const { startedAt } = games[games.length - 1];
+  const monthText = format(startedAt, isSameYear(startedAt, new Date()) ? 'MMMM' : 'MMMM yyyy');
+  return `${formatCount(games.length, 'game')} since ${monthText}`;
+}
+
+function InsightsEmptyState({ hasSessions }: { hasSessions: boolean }) {
+  return (
+    <EmptyState
+      illustration={<PitchIllustration />}
+      title={hasSessions ? 'No full games yet' : 'Your story starts with one game'}
+      message={
+        hasSessions
+          ? 'Insights count games of five minutes or more on a pitch. Play one and it shows up here.'
+          : 'Play with your watch on, or bring in old games, to see your totals, trends and personal bests.'
+      }
+    >
+      <Button label="Import games" variant="secondary" onPress={() => router.push('/import')} />
+    </EmptyState>
+  );
+}
+
+export function InsightsScreen() {
+  const isPro = useIsPro();
+  const sessions = useSessionStore((state) => state.sessions);
+  const isPartial = useSessionStore((state) => state.loadStatus === 'partial');
+  const isFirstPullRunning = useSyncStatusStore((state) => state.isOnline && !state.hasCompletedFirstPull);
+  const syncNow = useSyncStatusStore((state) => state.syncNow);
+  const games = useMemo(() => selectRankedSessions(sessions), [sessions]);
+  const isLoading = isPartial || isFirstPullRunning;
+  const hasCareer = isPro && !isLoading && games.length > 0;
+
+  function renderContent() {
+    if (isLoading) return <SkeletonList label="Loading your insights" heights={[136, 170, 260, 140]} />;
+    if (hasCareer) return <CareerInsights sessions={sessions} games={games} />;
+    if (isPro || sessions.length === 0) return <InsightsEmptyState hasSessions={sessions.length > 0} />;
+    return (
+      <>
+        <LatestGameCard session={games[0] ?? sessions[0]} />
+        <LockedInsights />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader eyebrow={hasCareer ? describeCareer(games) : DEFAULT_EYEBROW} title="Insights" />
+      <ScreenScroll refreshControl={<PullToRefresh onRefresh={syncNow} />}>
+        <OfflineBanner message="You're offline. These are the games on this phone." />
+        {renderContent()}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import Cake from 'lucide-react-native/icons/cake';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import User from 'lucide-react-native/icons/user';
+import Weight from 'lucide-react-native/icons/weight';
+import { useState } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { useProfileStore } from '@/hooks/useAccount';
+import { getMaxHr } from '@/logic/cardio/cardioStats';
+import type { Profile } from '@/logic/profile/profile';
+import type { TextSettingName } from '@/logic/settings/settingFields';
+import { SettingEntrySheet } from './SettingEntrySheet';
+import { SettingsSection } from './SettingsSection';
+
+const UNSET_TEXT = 'Not set';
+
+function describeMaxHrSource({ maxHrOverride, birthYear }: Profile): string {
+  if (maxHrOverride !== null) return 'Set by you';
+  return birthYear === null ? 'Standard value' : 'From your age';
+}
+
+export function ProfileSection() {
+  const profile = useProfileStore((state) => state.profile);
+  const [editedName, setEditedName] = useState<TextSettingName | null>(null);
+  const { displayName, birthYear, weightKg } = profile;
+  return (
+    <>
+      <SettingsSection title="You">
+        <ListRow
+          icon={User}
+          label="Name"
+          value={displayName ?? UNSET_TEXT}
+          onPress={() => setEditedName('displayName')}
+        />
+        <ListRow
+          icon={Cake}
+          label="Birth year"
+          value={String(birthYear ?? UNSET_TEXT)}
+          onPress={() => setEditedName('birthYear')}
+        />
+        <ListRow
+          icon={Weight}
+          label="Weight"
+          value={weightKg === null ? UNSET_TEXT : `${weightKg} kg`}
+          onPress={() => setEditedName('weightKg')}
+        />
+        <ListRow
+          icon={HeartPulse}
+          label="Max heart rate"
+          description={describeMaxHrSource(profile)}
+          value={`${getMaxHr(profile, new Date())} bpm`}
+          onPress={() => setEditedName('maxHrOverride')}
+        />
+      </SettingsSection>
+      {editedName && <SettingEntrySheet name={editedName} onClose={() => setEditedName(null)} />}
+    </>
+  );
+}

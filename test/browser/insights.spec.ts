@@ -1,0 +1,98 @@
+import { expect, type Page } from '@playwright/test';
+import { subDays, subHours } from 'date-fns';
+import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
+import { generateMatch } from '@dev/generator/generateMatch';
+import { createRandom } from '@dev/generator/random';
+import { createAccount } from '@test/support/accounts';
+import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
+import { checkScreen } from '@test/support/browser/checkScreen';
+import { buildSession, createSessionEntries } from '@test/support/careerSessions';
+
+const PLACE_NAMES = [
+  'Hackney Marshes',
+  'Hackney Marshes',
+  'Hackney Marshes',
+  'Pitch near Llanfairpwllgwyngyll, behind the leisure centre',
+  'Pitch near Llanfairpwllgwyngyll, behind the leisure centre',
+  'School cage',
+];
+
+/** Returns the summaries of a player who improves slowly and plays about twice a week. */
+function generateCareer(gameCount: number) {
+  const random = createRandom(7);
+  const { thumbnail } = analyzeRecording(generateMatch({ seed: 1 }).recording).stats;
+  return Array.from({ length: gameCount }, (_, index) => {
+    const paceM = 108 - index * 0.04 + random.getNormal() * 7;
+    const placeName = PLACE_NAMES[index % PLACE_NAMES.length];
+    return buildSession(subHours(new Date(), index * 100 + (index && random.getUniform(-40, 40))), {
+      pacesM: [paceM, paceM * random.getUniform(0.86, 1.02)],
+      peakSpeedMps: index === 1 ? 9.2 : 8 - index * 0.002 + random.getNormal() * 0.3,
+      bpm: Math.round(random.getUniform(135, 165)),
+      stats: { thumbnail },
+      fields: { placeName, venueId: `venue-${PLACE_NAMES.indexOf(placeName)}` },
+    });
+  });
+}
+
+async function openInsights(page: Page, sessions, isPro = true) {
+  const uid = await createAccount({ isPro, freeSessionUsed: true });
+  await page.goto('/');
+  await page.evaluate(
+    (entries) => Promise.all(entries.map(([key, text]) => turfprintDev.services.storage.setItem(key, text))),
+    createSessionEntries(uid, sessions),
+  );
+  await openSignedInApp(page, uid, '/insights');
+}
+
+test('Insights of 500 games shows values on touch and links to the bests', async ({ page }) => {
+  await openInsights(page, generateCareer(500));
+  await page.getByText(/^500 games since/).waitFor();
+  await checkScreen(page, 'insights-career');
+
+  await page.getByRole('img', { name: /^Your last 12 weeks/ }).click();
+  await expect(page.getByTestId('chart-tooltip')).toContainText(/km.*week of/);
+  await press(page, 'Top speed', 'radio');
+  await press(page, 'Show all time');
+  await page.getByRole('img', { name: /^Top speed from/ }).click();
+  await expect(page.getByTestId('chart-tooltip').last()).toContainText('km/h');
+  await checkScreen(page, 'insights-all-time');
+
+  await press(page, 'Home', 'tab');
+  await expect(page.getByTestId('game-card').nth(1)).toContainText('Best speed');
+  await checkScreen(page, 'insights-home-badge');
+});
+
+test('Insights of one game, offline', async ({ page }) => {
+  await openInsights(page, generateCareer(1));
+  await page.getByText(/^1 game since/).waitFor();
+  await setOnline(page, false);
+  await checkScreen(page, 'insights-one-game-offline');
+});
+
+test('Insights of old games without GPS or heart rate', async ({ page }) => {
+  const options = { hasGps: false, bpm: null };
+  await openInsights(page, [buildSession(subDays(new Date(), 200), options)]);
+  await page.getByText('Effort needs a game recorded with heart rate.').waitFor();
+  await checkScreen(page, 'insights-no-sensors');
+});
+
+test('Insights without Pro', async ({ page }) => {
+  await openInsights(page, generateCareer(5), false);
+  await page.getByText('See the whole season').waitFor();
+  await checkScreen(page, 'insights-locked');
+});
+
+test('Insights while loading, and without games', async ({ page }) => {
+  await openInsights(page, []);
+  await page.getByText('Your story starts with one game').waitFor();
+  await checkScreen(page, 'insights-empty');
+
+  await page.evaluate(async () => {
+    const { storage } = turfprintDev.services;
+    await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.endsWith('FirstPull')));
+  });
+  await page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+  await page.reload();
+  await page.getByLabel('Loading your insights').waitFor();
+  await checkScreen(page, 'insights-loading');
+});

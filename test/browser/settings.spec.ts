@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+import { createAccount } from '@test/support/accounts';
+import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/support/browser/app';
+import { checkScreen } from '@test/support/browser/checkScreen';
+import { buildRecording } from '@test/support/recordings';
+
+test('Settings validates input, and warns before signing out with an unsynced game', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/settings');
+  await page.getByText('Free plan').waitFor();
+  await checkScreen(page, 'settings-free');
+
+  await press(page, /^Birth year/);
+  await page.getByLabel('Year', { exact: true }).fill('95');
+  await press(page, 'Save');
+  await page.getByText(/^Enter a year from/).waitFor();
+  await checkScreen(page, 'settings-invalid-year');
+  await press(page, 'Close');
+
+  await press(page, 'Data credits');
+  await checkScreen(page, 'settings-credits');
+  await press(page, 'Close');
+
+  await setOnline(page, false);
+  await sendFromWatch(page, buildRecording());
+  await press(page, 'Sign out');
+  await page.getByText(/^1 game hasn't synced yet/).waitFor();
+  await checkScreen(page, 'settings-sign-out');
+});
+
+test('a failed account deletion shows its error and can be repeated', async ({ page }) => {
+  const uid = await createAccount({
+    displayName: 'Player with the longest name W',
+    birthYear: 1990,
+    weightKg: 72.5,
+    isPro: true,
+    proExpiresAt: '2099-09-30T12:00:00.000Z',
+  });
+  await openSignedInApp(page, uid, '/settings');
+  await page.evaluate(() => turfprintDev.services.permissions.setAnswer('denied'));
+  await press(page, 'Location, Set up');
+  await checkScreen(page, 'settings-pro');
+
+  await page.route('**/deleteAccount', (route) => route.abort());
+  await press(page, 'Delete account');
+  await press(page, 'Delete everything');
+  await page.getByText(/^Couldn't finish deleting/).waitFor();
+  await checkScreen(page, 'settings-delete-failed');
+
+  await page.unroute('**/deleteAccount');
+  await press(page, 'Delete everything');
+  await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
+});

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { getAdminClients } from '@dev/backend/admin';
+import { buildRecording } from '@test/support/recordings';
+import { enterText, press, renderHome } from '@test/support/renderApp';
+import { waitUntil } from '@test/support/waitUntil';
+
+async function saveSetting(rowName: RegExp, fieldLabel: string, text: string) {
+  await press(rowName);
+  await enterText(fieldLabel, text);
+  await press('Save');
+}
+
+test('an invalid weight shows its error, a decimal comma is saved, and empty text clears it', async () => {
+  await renderHome();
+  await press('Settings');
+  await saveSetting(/^Weight/, 'Weight in kg', '725');
+  await screen.findByText('Enter a weight from 25 to 250 kg.');
+  await enterText('Weight in kg', '72,5');
+  await press('Save');
+  await saveSetting(/^Weight, 72\.5 kg/, 'Weight in kg', '');
+  expect(await screen.findByRole('button', { name: 'Weight, Not set' })).toBeOnTheScreen();
+});
+
+test('changes made offline apply at once and reach the server on reconnection', async () => {
+  const { uid, phone } = await renderHome();
+  await phone.connectivity.setOnline(false);
+  await press('Settings');
+  await saveSetting(/^Name/, 'Name', ' Player Z ');
+  await saveSetting(/^Birth year/, 'Year', '1990');
+  await screen.findByRole('button', { name: /^Max heart rate.*From your age/ });
+
+  await phone.connectivity.setOnline(true);
+  await waitUntil(async () => {
+    const user = await getAdminClients().firestore.doc(`users/${uid}`).get();
+    expect(user.data()).toMatchObject({ displayName: 'Player Z', birthYear: 1990 });
+  });
+});
+
+test('units and max heart rate apply to a past game', async () => {
+  const { phone } = await renderHome();
+  await phone.watch.sendRecording(buildRecording());
+  await press('Settings');
+  await press('Miles', 'radio');
+  await saveSetting(/^Max heart rate/, 'Beats per minute', '160');
+  await press('Back');
+  await press(/Distance 1\.1 mi, Top speed 6\.7 mph/);
+  await press('Stats', 'tab');
+  expect(await screen.findByLabelText('Effort: 100 out of 100')).toBeOnTheScreen();
+});
+
+test('the theme is stored on the phone', async () => {
+  const { phone } = await renderHome();
+  await press('Settings');
+  await press('Light', 'radio');
+  await screen.findByRole('radio', { name: 'Light', checked: true });
+  expect(await phone.storage.getItem('v1/device/theme')).toBe('light');
+});
+
+test('a permission is requested first, and opens the system settings once it is denied', async () => {
+  const { phone } = await renderHome();
+  phone.permissions.setAnswer('denied');
+  await press('Settings');
+  await press('Notifications, Set up');
+  await press(/^Notifications, Off, We won't tell you/);
+  expect(phone.permissions.openedSettings).toEqual(['notifications']);
+});
+
+test('restoring a purchase from another phone changes the plan', async () => {
+  const { phone } = await renderHome();
+  await press('Settings');
+  await screen.findByRole('button', { name: /^Free plan/ });
+  await phone.billing.purchaseOnOtherPhone();
+  await press('Restore purchase');
+  expect(await screen.findByRole('button', { name: /^Turfprint Pro/ })).toBeOnTheScreen();
+});
