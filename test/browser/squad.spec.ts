@@ -47,6 +47,9 @@ test('two players go through invite, join, leaderboard and head-to-head', async 
   await openSignedInApp(pageA, uidA, '/squad');
   await expect(pageA.getByText('Bring your team in')).toBeVisible();
   await checkScreen(pageA, 'squad-none');
+  await press(pageA, 'Recaps', 'tab');
+  await checkScreen(pageA, 'squad-recaps');
+  await press(pageA, 'Leaderboard', 'tab');
   await press(pageA, 'Create a squad');
   await pageA.getByLabel('Squad name').fill('Sunday Rovers');
   await checkScreen(pageA, 'squad-create');

@@ -1,5 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
+import { RecapList } from '@/components/recap/RecapList';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Option } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +13,7 @@ import { LeaderboardSection } from './LeaderboardSection';
 import { MembersSection } from './MembersSection';
 import { NoSquadSection } from './NoSquadSection';
 import { SquadNameSheet } from './SquadNameSheet';
+import { SquadScroll } from './SquadScroll';
 import { SquadSwitcher } from './SquadSwitcher';
 
 type Section = 'leaderboard' | 'members' | 'recaps';
@@ -19,6 +21,7 @@ type Section = 'leaderboard' | 'members' | 'recaps';
 const SECTION_OPTIONS: Option<Section>[] = [
   { value: 'leaderboard', label: 'Leaderboard' },
   { value: 'members', label: 'Members' },
+  { value: 'recaps', label: 'Recaps' },
 ];
 
 export function SquadScreen() {
@@ -33,6 +36,12 @@ export function SquadScreen() {
   const openCreate = () => setOpenSheet('create');
 
   function renderSection() {
+    if (section === 'recaps')
+      return (
+        <SquadScroll>
+          <RecapList />
+        </SquadScroll>
+      );
     if (!squad) return <NoSquadSection squads={squads} onCreate={openCreate} onJoin={openJoin} />;
     if (section === 'leaderboard') return <LeaderboardSection squad={squad} onInvite={openInvite} />;
     return <MembersSection key={squad.id} squad={squad} onInvite={openInvite} onJoin={openJoin} />;

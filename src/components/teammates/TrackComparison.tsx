@@ -5,7 +5,7 @@ import type { ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import { TurfView } from '@/components/turf/TurfView';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import { useServices } from '@/hooks/useApp';
-import { getFrameCorners } from '@/logic/pitch/frame';
+import { getFrameCorners, isInsideFrame, projectToFrame } from '@/logic/pitch/frame';
 import { getSimplifiedMapPaths } from '@/logic/pitch/paths';
 import { radius } from '@/theme/tokens';
 import { TrackPaths } from './TrackPaths';
@@ -36,10 +36,19 @@ function MapTracks({ label, players }: TracksProps) {
       ),
     [players],
   );
+  const { frame } = players[0].view;
+  // The camera leaves out a walk to or from the pitch.
+  const playCoordinates = useMemo(
+    () =>
+      polylines
+        .flatMap(({ coordinates }) => coordinates)
+        .filter((position) => isInsideFrame(frame, ...projectToFrame(frame, position), 0)),
+    [polylines, frame],
+  );
   return (
     <MapView
       accessibilityLabel={`${label} on the map`}
-      initialCoordinates={getFrameCorners(players[0].view.frame)}
+      initialCoordinates={playCoordinates.length > 0 ? playCoordinates : getFrameCorners(frame)}
       polylines={polylines}
       style={styles.map}
     />
