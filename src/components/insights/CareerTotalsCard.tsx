@@ -23,7 +23,10 @@ export function CareerTotalsCard({ games }: { games: Session[] }) {
           { label: 'Played', ...formatTimePlayed(totals.durationSec) },
           { label: totals.gameCount === 1 ? 'Game' : 'Games', value: formatInteger(totals.gameCount) },
           { label: 'Sprints', ...formatNullable(totals.sprintCount) },
-          { label: 'Calories', ...formatNullable(totals.calories) },
+          {
+            label: totals.areCaloriesEstimated ? 'Est. kcal' : 'Calories',
+            ...formatNullable(totals.calories),
+          },
         ]}
       />
     </Card>

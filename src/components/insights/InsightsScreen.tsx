@@ -68,7 +68,7 @@ export function InsightsScreen() {
     <Screen>
       <TabHeader eyebrow={hasCareer ? describeCareer(games) : DEFAULT_EYEBROW} title="Insights" />
       <ScreenScroll refreshControl={<PullToRefresh onRefresh={syncNow} />}>
-        <OfflineBanner message="You're offline. These are the games on this phone." />
+        <OfflineBanner message="You're offline. Games will sync later." />
         {renderContent()}
       </ScreenScroll>
     </Screen>

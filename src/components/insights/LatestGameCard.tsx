@@ -26,7 +26,7 @@ export function LatestGameCard({ session }: { session: Session }) {
     { label: 'Per minute', ...formatNullable(paceM, (value) => formatLength(value, units)) },
     { label: 'Effort', ...formatNullable(effortScore) },
     { label: areCaloriesEstimated ? 'Est. calories' : 'Calories', ...formatNullable(calories) },
-  ];
+  ].filter(({ value }) => value !== null);
   return (
     <Card title="Latest game">
       <Touchable

@@ -21,12 +21,12 @@ import {
 const CHART_HEIGHT = 110;
 
 const METRICS = {
-  distance: { name: 'Distance', sensor: 'GPS', minValueSpan: 1500, formatValue: formatDistance },
-  topSpeed: { name: 'Top speed', sensor: 'GPS', minValueSpan: 1, formatValue: formatSpeed },
+  distance: { name: 'Distance', sensor: 'GPS', minValueSpan: 4000, formatValue: formatDistance },
+  topSpeed: { name: 'Top speed', sensor: 'GPS', minValueSpan: 1.5, formatValue: formatSpeed },
   effort: {
     name: 'Effort',
     sensor: 'heart rate',
-    minValueSpan: 15,
+    minValueSpan: 25,
     formatValue: (score: number) => ({ value: formatInteger(score), unit: 'pts' }),
   },
 };

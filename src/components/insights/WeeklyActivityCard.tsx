@@ -26,6 +26,7 @@ export function WeeklyActivityCard({ activity }: { activity: WeeklyActivity }) {
   }
 
   const dates = weeks.map(({ startMs }) => format(startMs, 'd MMM'));
+  const currentWeek = formatWeekValue(activity, weeks[CURRENT_INDEX].value, units);
   const points = weeks.map(({ value, gameCount }, index) => ({
     value,
     valueText: joinMeasurement(formatWeekValue(activity, value, units)),
@@ -34,7 +35,7 @@ export function WeeklyActivityCard({ activity }: { activity: WeeklyActivity }) {
   return (
     <Card
       title="Weekly activity"
-      accessory={<Figure size="small" {...formatWeekValue(activity, weeks[CURRENT_INDEX].value, units)} />}
+      accessory={<Figure size="small" value={currentWeek.value} unit={`${currentWeek.unit} this week`} />}
     >
       <BarChart
         label={`Your last ${WEEK_COUNT} weeks, oldest first: ${points.map(({ valueText }) => valueText).join(', ')}.`}
@@ -44,7 +45,7 @@ export function WeeklyActivityCard({ activity }: { activity: WeeklyActivity }) {
         axis={{
           start: dates[0],
           middle: { text: dates[MIDDLE_INDEX], fraction: (MIDDLE_INDEX + 0.5) / WEEK_COUNT },
-          end: 'This week',
+          end: dates[CURRENT_INDEX],
         }}
       />
     </Card>

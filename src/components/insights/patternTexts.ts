@@ -58,7 +58,7 @@ export function describeSecondHalf({ game, value, usualValue }: Pattern): Patter
       label: { up: 'Finished stronger', down: 'Faded', level: 'Held your pace' }[direction],
       color: CHANGE_COLORS[direction],
     },
-    description: `Against your first half on ${formatGameDate(game.startedAt)}.${describeUsualSecondHalf(usualValue)}`,
+    description: `Pace against your first half on ${formatGameDate(game.startedAt)}.${describeUsualSecondHalf(usualValue)}`,
   };
 }
 

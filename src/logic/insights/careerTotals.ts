@@ -24,5 +24,8 @@ export function computeCareerTotals(games: readonly Session[], profile: CardioPr
     calories: sumRecorded(
       games.map((game) => game.stats.deviceCalories ?? computeCardioStats(game, profile).calories),
     ),
+    areCaloriesEstimated: games.some(
+      ({ stats }) => stats.deviceCalories === null && stats.heartRateHistogram !== null,
+    ),
   };
 }
