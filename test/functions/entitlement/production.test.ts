@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { doc, setDoc, updateDoc } from 'firebase/firestore';
+import { doc, setDoc, setLogLevel, updateDoc } from 'firebase/firestore';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createFakeProof } from '@dev/fakes/fakePurchase';
 import { createAccount } from '@test/support/accounts';
@@ -65,6 +65,8 @@ test('no other callable copies a plan from its input', async () => {
 
 test('the rules refuse a direct write of the plan or a purchase', async () => {
   const { uid, firestore } = await createPlayer();
+  // The SDK logs a warning for each refused write.
+  setLogLevel('silent');
   const denied = { code: 'permission-denied' };
   await expect(updateDoc(doc(firestore, 'users', uid), { isPro: true })).rejects.toMatchObject(denied);
   await expect(setDoc(doc(firestore, 'purchases', uid), { uid, expiresAt: FUTURE })).rejects.toMatchObject(
