@@ -3,6 +3,7 @@ import { formatDistance, formatInteger, formatSpeed, joinMeasurement } from '@/l
 import { computeDistancePerMinuteM, getPlayingTimeSec } from '@/logic/history/gameMetrics';
 import { getDistanceM, getPeakSpeedMps, getSprintCount } from '@/logic/history/recordedValues';
 import { computeUsualValue } from '@/logic/history/usual';
+import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
 import {
   type Candidate,
   convertToMinutes,
@@ -86,6 +87,10 @@ function compareWithBaseline(
 }
 
 function findPersonalBests(context: ReadContext): Candidate[] {
+  const isSecondRecording = !selectRankedSessions([context.game, ...context.recentGames]).includes(
+    context.game,
+  );
+  if (isSecondRecording) return [];
   const metrics = createMetrics(context);
   const topics = { distance: 'distance', topSpeed: 'speed', sprintCount: 'sprintCount' } as const;
   return (['topSpeed', 'distance', 'sprintCount'] as const).flatMap((metric) => {
