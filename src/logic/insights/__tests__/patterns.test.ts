@@ -56,8 +56,9 @@ describe('agreement with the read', () => {
     expect(getBestMetrics(sessions, sessions[0].id)).toEqual(['distance']);
   });
 
-  test('the second recording of a game has no badge', () => {
+  test('the second recording of a game sets a best in neither', () => {
     const sessions = addDuplicate(buildPacedCareer([100, 100, 100, 100]), 0, { peakSpeedMps: 9 });
+    expect(selectHighlights(sessions)).not.toContainEqual(expect.objectContaining({ kind: 'personalBest' }));
     expect(getBestMetrics(sessions, sessions[0].id)).toEqual([]);
   });
 });
