@@ -3,7 +3,7 @@ import { subDays } from 'date-fns';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { createAccount } from '@test/support/accounts';
-import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
+import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
 import { buildRecording } from '@test/support/recordings';
 import { storeGame } from '@test/support/storeGame';
@@ -46,6 +46,8 @@ test('shows every tab of an unlocked game', async ({ page }) => {
     .getByRole('img', { name: /^Distance in each five minutes/ })
     .click({ position: { x: 2, y: 30 } });
   await expect(page.getByTestId('chart-tooltip')).toHaveText(/^\d+ m0–5'$/);
+  await page.getByText('Halves', { exact: true }).evaluate((element) => element.scrollIntoView());
+  await checkScreen(page, 'game-halves');
 
   await press(page, 'Cardio', 'tab');
   await page.getByRole('img', { name: /^Heart rate through the game/ }).click();
@@ -74,6 +76,7 @@ test('locks the Pro parts of a later game', async ({ page }) => {
     ['Pitch', 'radio'],
     ['Stats', 'tab'],
     ['Cardio', 'tab'],
+    ['Read', 'tab'],
   ] as const) {
     await press(page, name, role);
     await expect(page.getByRole('button', { name: 'Upgrade' })).toBeVisible();
@@ -121,4 +124,17 @@ test('shows a game without GPS, one whose track does not load, and a missing one
   await setOnline(page, false);
   await expect(page.getByText(/^The rest of this game will download/)).toBeVisible();
   await checkScreen(page, 'game-offline');
+});
+
+test('shows the summary while the track loads', async ({ page }) => {
+  await openSignedInApp(page, await createAccount());
+  await sendFromWatch(page, generateMatch({ seed: 3, halfDurationSec: 900 }).recording);
+  await expect(page.getByTestId('game-card')).toHaveAccessibleName(/Hackney Marshes/);
+  await page.evaluate(() => {
+    turfprintDev.services.storage.getItem = () => new Promise(() => undefined);
+  });
+  await page.getByTestId('game-card').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading game details' })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Avg heart rate: \d+ bpm/ })).toBeVisible();
+  await checkScreen(page, 'game-loading');
 });

@@ -15,6 +15,7 @@ import type { Point } from '@/logic/geo/projection';
 import { MIN_TARGET_SIZE, radius, turfColors } from '@/theme/tokens';
 import { findNearestPath } from './findNearestPath';
 import type { getPitchLayers, SprintPath } from './layers';
+import { SprintCallout } from './SprintCallout';
 import { SprintLines } from './SprintLines';
 
 /** Equals that of `HeatmapThumbnail`, which stands in while the track loads. */
@@ -95,6 +96,7 @@ export function PitchCanvas({ analysis, layers, selectedPath, clock, onTapSprint
             )}
           </TurfOverlay>
         )}
+        {selectedPath && !isPlaying && <SprintCallout analysis={analysis} path={selectedPath} />}
         {hasReplayStarted && (
           <ReplayMarkers
             {...area}

@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useUnits } from '@/hooks/useAccount';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
-import { formatCount, formatLength, formatSpeed, joinMeasurement } from '@/logic/format/measurement';
-import { formatGameClock } from '../gameClock';
+import { formatCount } from '@/logic/format/measurement';
+import { formatSprint } from '../formatSprint';
 import type { SprintPath } from './layers';
 
 interface SprintStepperProps {
@@ -21,15 +21,11 @@ interface SprintStepperProps {
 export function SprintStepper({ analysis, paths, selectedPath, onSelect }: SprintStepperProps) {
   const units = useUnits();
   const index = selectedPath ? paths.indexOf(selectedPath) : -1;
-  const sprint = selectedPath?.sprint;
+  const sprint = selectedPath && formatSprint(analysis, selectedPath.sprint, units);
   const countPrefix = analysis.stats.isSprintCountReliable ? '' : 'About ';
-  const title = sprint
-    ? [formatLength(sprint.distanceM, units), formatSpeed(sprint.peakSpeedMps, units)]
-        .map(joinMeasurement)
-        .join(' · ')
-    : countPrefix + formatCount(paths.length, 'sprint');
+  const title = sprint ? sprint.summary : countPrefix + formatCount(paths.length, 'sprint');
   const description = sprint
-    ? `Sprint ${index + 1} of ${paths.length}, at ${formatGameClock(analysis, sprint.startT)}`
+    ? `Sprint ${index + 1} of ${paths.length}, at ${sprint.time}`
     : 'Tap one for its length and speed';
   return (
     <View style={styles.row}>

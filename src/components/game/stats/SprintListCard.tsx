@@ -8,11 +8,11 @@ import { Figure } from '@/components/ui/Stat';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUnits } from '@/hooks/useAccount';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
-import { formatLength, formatSpeed, joinMeasurement } from '@/logic/format/measurement';
+import { joinMeasurement } from '@/logic/format/measurement';
 import type { Sprint } from '@/logic/session/sessionStats';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
-import { formatGameClock } from '../gameClock';
+import { formatSprint } from '../formatSprint';
 
 const COLLAPSED_SPRINT_COUNT = 5;
 
@@ -24,10 +24,7 @@ interface SprintListProps {
 function SprintRow({ analysis, sprint, onShowSprint }: SprintListProps & { sprint: Sprint }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const units = useUnits();
-  const time = formatGameClock(analysis, sprint.startT);
-  const length = formatLength(sprint.distanceM, units);
-  const speed = formatSpeed(sprint.peakSpeedMps, units);
+  const { time, length, speed } = formatSprint(analysis, sprint, useUnits());
   return (
     <Touchable
       label={`Sprint at ${time}: ${joinMeasurement(length)}, ${joinMeasurement(speed)}`}
