@@ -169,6 +169,7 @@ test('joins a second squad, and shows the loading, error and offline states', as
   await checkScreen(page, 'squad-failed');
   await page.unroute('**/getLeaderboard');
   await press(page, 'Retry');
+  await expect(page.getByText('The podium is open')).toBeVisible();
 
   await press(page, 'Sunday Rovers, switch squad');
   await press(page, 'Join with code');
