@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+import { createPosterStylesHook } from '@/components/share/posterScale';
+import { formatSpokenValue, PosterFigure } from '@/components/share/PosterStat';
+import { PosterStatBlock } from '@/components/share/PosterStatGrid';
+import { PosterText } from '@/components/share/PosterText';
+import { useUnits } from '@/hooks/useAccount';
+import { formatInteger } from '@/logic/format/measurement';
+import { formatMonthName, offsetMonth } from '@/logic/recap/month';
+import type { MonthSummary } from '@/logic/recap/monthSummary';
+import { compareMonths, getRecapStats, type StatComparison } from '@/logic/recap/recapStats';
+import { darkColors, radius } from '@/theme/tokens';
+import { RecapPoster } from './RecapPoster';
+
+const MAX_ROW_COUNT = 4;
+
+function describeChange({ changePercent, previous }: StatComparison): string {
+  const previousValue = formatSpokenValue(previous);
+  if (changePercent === 0) return `Level with ${previousValue}`;
+  if (changePercent === null) return `Up from ${previousValue}`;
+  return `${changePercent > 0 ? 'Up' : 'Down'} ${formatInteger(Math.abs(changePercent))}% from ${previousValue}`;
+}
+
+function ComparisonRow({ comparison }: { comparison: StatComparison }) {
+  const styles = useStyles();
+  const { current, previous, changePercent } = comparison;
+  const change = describeChange(comparison);
+  const maxValue = Math.max(current.rawValue, previous.rawValue, 1);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${current.label}: ${formatSpokenValue(current)}. ${change}`}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <PosterText variant="labelStrong">{current.label}</PosterText>
+          <PosterText
+            variant="caption"
+            color={changePercent === null || changePercent > 0 ? 'positive' : 'textSecondary'}
+          >
+            {change}
+          </PosterText>
+        </View>
+        <PosterFigure value={current.value} unit={current.unit} size={28} />
+      </View>
+      <View style={[styles.currentBar, { width: `${(100 * current.rawValue) / maxValue}%` }]} />
+      <View style={[styles.previousBar, { width: `${(100 * previous.rawValue) / maxValue}%` }]} />
+    </View>
+  );
+}
+
+interface ComparisonPosterProps {
+  summary: MonthSummary;
+  /** Null when the month before has no game. */
+  previousSummary: MonthSummary | null;
+}
+
+export function ComparisonPoster({ summary, previousSummary }: ComparisonPosterProps) {
+  const styles = useStyles();
+  const units = useUnits();
+  const previousName = formatMonthName(offsetMonth(summary.month, -1));
+  if (!previousSummary) {
+    return (
+      <RecapPoster
+        title="The one"
+        accentTitle="to beat"
+        subtitle={`No games in ${previousName} to compare with, so ${formatMonthName(summary.month)} sets the mark.`}
+      >
+        <PosterStatBlock stats={getRecapStats(summary, units).slice(0, 3)} />
+      </RecapPoster>
+    );
+  }
+  const comparisons = compareMonths(summary, previousSummary, units).slice(0, MAX_ROW_COUNT);
+  return (
+    <RecapPoster
+      title="Against"
+      accentTitle={previousName}
+      subtitle={`${formatMonthName(summary.month)} in gold, ${previousName} in blue`}
+    >
+      <View style={styles.rows}>
+        {comparisons.map((comparison) => (
+          <ComparisonRow key={comparison.current.label} comparison={comparison} />
+        ))}
+      </View>
+    </RecapPoster>
+  );
+}
+
+const useStyles = createPosterStylesHook({
+  rows: { gap: 18 },
+  row: { gap: 4 },
+  texts: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 2 },
+  labels: { flex: 1 },
+  currentBar: { height: 8, minWidth: 8, borderRadius: radius.pill, backgroundColor: darkColors.accent },
+  previousBar: { height: 4, minWidth: 4, borderRadius: radius.pill, backgroundColor: darkColors.comparison },
+});

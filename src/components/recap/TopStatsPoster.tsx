@@ -1,0 +1,19 @@
+import { PosterStatBlock } from '@/components/share/PosterStatGrid';
+import { useUnits } from '@/hooks/useAccount';
+import { formatMonthName } from '@/logic/recap/month';
+import type { MonthSummary } from '@/logic/recap/monthSummary';
+import { getRecapStats } from '@/logic/recap/recapStats';
+import { RecapPoster } from './RecapPoster';
+
+export function TopStatsPoster({ summary }: { summary: MonthSummary }) {
+  const stats = getRecapStats(summary, useUnits());
+  return (
+    <RecapPoster
+      title="Your top"
+      accentTitle="stats"
+      subtitle={`Everything you put into ${formatMonthName(summary.month)}`}
+    >
+      <PosterStatBlock stats={stats} />
+    </RecapPoster>
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { ServerValueFallback } from '@/components/squad/ServerValueFallback';
+import { SquadIllustration } from '@/components/squad/SquadIllustration';
+import { OfflineBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useLeaderboard, useSelectedSquad, useSquads } from '@/hooks/squad/useSquads';
+import { useAccount } from '@/hooks/useAccount';
+import { getOwnRanks } from '@/logic/recap/ownRanks';
+import { SquadRankPoster } from './SquadRankPoster';
+
+export interface RecapPage {
+  name: string;
+  /** What Share exports; null when the page has nothing to share. */
+  poster: ReactNode;
+  /** Shown on the screen only, above the poster. */
+  notice?: ReactNode;
+}
+
+/** Returns the page for the squad that the Squad tab shows. It is the only page that needs the server. */
+export function useSquadRankPage(month: string): RecapPage {
+  const { uid } = useAccount();
+  const squads = useSquads();
+  const squad = useSelectedSquad();
+  const leaderboard = useLeaderboard(squad, month);
+  const emptyPage = { name: 'Squad rank', poster: null };
+
+  if (!squad && squads.status === 'ready') {
+    const notice = (
+      <EmptyState
+        illustration={<SquadIllustration />}
+        title="No squad yet"
+        message="Join one to see where you rank each month."
+      >
+        <Button label="Find your squad" variant="secondary" onPress={() => router.dismissTo('/squad')} />
+      </EmptyState>
+    );
+    return { ...emptyPage, notice };
+  }
+
+  const fallback = (
+    <ServerValueFallback
+      state={squad ? leaderboard : squads}
+      subject="your squad rank"
+      skeletonHeights={[104, 230, 64]}
+    />
+  );
+  if (!squad || !leaderboard.value) return { ...emptyPage, notice: fallback };
+
+  const { members } = leaderboard.value;
+  const ownRanks = getOwnRanks(members, uid);
+  if (ownRanks.length === 0) {
+    const notice = (
+      <EmptyState
+        icon={CloudUpload}
+        title="Not ranked yet"
+        message="Your rank appears once your games have uploaded."
+      />
+    );
+    return { ...emptyPage, notice };
+  }
+  return {
+    ...emptyPage,
+    poster: <SquadRankPoster squadName={squad.name} members={members} ownRanks={ownRanks} />,
+    notice: (
+      <>
+        <OfflineBanner message="You're offline. Ranks may have changed." />
+        {fallback}
+      </>
+    ),
+  };
+}

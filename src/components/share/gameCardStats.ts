@@ -1,0 +1,26 @@
+import { getHeadlineStats } from '@/components/home/headlineStats';
+import type { CardioStats } from '@/logic/cardio/cardioStats';
+import { formatInteger } from '@/logic/format/measurement';
+import type { Units } from '@/logic/profile/profile';
+import type { SessionStats } from '@/logic/session/sessionStats';
+import type { PosterStatValue } from './PosterStat';
+
+/** Returns the figures of a summary card in order of importance. What was not recorded is left out. */
+export function getGameCardStats(stats: SessionStats, cardio: CardioStats, units: Units): PosterStatValue[] {
+  const headlineStats = getHeadlineStats(stats, units);
+  const otherStats = [
+    { label: 'Played', amount: stats.durationSec / 60, unit: 'min' },
+    { label: 'Effort', amount: cardio.effortScore, unit: '/ 100' },
+    { label: 'Avg heart rate', amount: stats.avgHr, unit: 'bpm' },
+    {
+      label: cardio.areCaloriesEstimated ? 'Calories (est.)' : 'Calories',
+      amount: cardio.calories,
+      unit: 'kcal',
+    },
+  ].flatMap(({ label, amount, unit }) =>
+    amount === null || headlineStats.some((stat) => stat.label === label)
+      ? []
+      : [{ label, value: formatInteger(amount), unit }],
+  );
+  return [...headlineStats, ...otherStats];
+}

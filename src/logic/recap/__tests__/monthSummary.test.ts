@@ -1,0 +1,63 @@
+import { computeMonthlyStat } from '@/logic/ranking/computeMonthlyStat';
+import { createSessionDocument } from '@/logic/session/createSessionDocument';
+import { computeRankedValues } from '@functions/sessions/computeRankedValues';
+import { getGameStart } from '@test/support/recapMonths';
+import { buildRecording } from '@test/support/recordings';
+import { summarizeMonths } from '../monthSummary';
+
+const buildGame = (day, options = {}) =>
+  buildRecording({ startedAt: getGameStart('2026-08', day), ...options });
+const summarizeRecordings = (recordings) =>
+  summarizeMonths(
+    recordings.map((recording) => ({ ...createSessionDocument(recording, 'watch', []), syncState: 'local' })),
+  );
+
+test("totals equal the leaderboard's, with every kind of excluded game", () => {
+  const recordings = [
+    buildGame(1),
+    buildGame(1, { durationSec: 500, speedMps: 4 }),
+    buildGame(2, { durationSec: 300, speedMps: 3.5 }),
+    buildGame(3, { durationSec: 299, speedMps: 7 }),
+    buildGame(4, { radiusM: 400, speedMps: 5 }),
+    buildGame(5, { hasGps: false }),
+  ];
+  const expectedStat = computeMonthlyStat(
+    '2026-08',
+    recordings.map((recording) => ({ id: recording.id, ...computeRankedValues(recording, null, 'UTC') })),
+  );
+
+  const [{ gameCount, movement }] = summarizeRecordings(recordings);
+
+  expect([gameCount, expectedStat.sessions]).toEqual([3, 3]);
+  expect(movement.distanceM).toBeCloseTo(expectedStat.distanceM, 6);
+  expect(movement.peakSpeedMps).toBe(expectedStat.peakSpeedMps);
+});
+
+test('the best game is the ranked game with the greatest distance', () => {
+  const expectedGame = buildGame(2, { speedMps: 4 });
+  const recordings = [
+    buildGame(1, { durationSec: 700 }),
+    expectedGame,
+    buildGame(3, { radiusM: 400, speedMps: 5 }),
+  ];
+  expect(summarizeRecordings(recordings)[0].bestGame.id).toBe(expectedGame.id);
+});
+
+test('a month without GPS has no movement, and its best game is the longest', () => {
+  const expectedGame = buildGame(2, { hasGps: false, durationSec: 900 });
+  const [summary] = summarizeRecordings([buildGame(1, { hasGps: false }), expectedGame]);
+  expect(summary).toMatchObject({ movement: null, durationSec: 1500, bestGame: { id: expectedGame.id } });
+});
+
+test('a game belongs to the local month of its start, and months are ordered newest first', () => {
+  const summaries = summarizeRecordings(
+    [new Date(2026, 11, 31, 23, 59), new Date(2027, 1, 1, 0, 0)].map((date) =>
+      buildRecording({ startedAt: date.toISOString() }),
+    ),
+  );
+  expect(summaries.map(({ month }) => month)).toEqual(['2027-02', '2026-12']);
+});
+
+test('a month with only a short game has no summary', () => {
+  expect(summarizeRecordings([buildGame(1, { durationSec: 120 })])).toEqual([]);
+});

@@ -1,0 +1,54 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { formatMonthName, getMonthStart } from '@/logic/recap/month';
+import { createAccount } from '@test/support/accounts';
+import { getGameStart, getPastMonth } from '@test/support/recapMonths';
+import { buildRecording } from '@test/support/recordings';
+import { createSignedInPhone, press, renderApp } from '@test/support/renderApp';
+import { storeGame } from '@test/support/storeGame';
+
+const LAST_MONTH = getPastMonth(1);
+
+async function renderWithGame(month, path = '/') {
+  const uid = await createAccount();
+  await storeGame(uid, buildRecording({ startedAt: getGameStart(month, 1) }), { title: 'Sunday 5s' });
+  const phone = await createSignedInPhone(uid);
+  renderApp(phone, path);
+  return { phone };
+}
+
+const getExportedCard = () => within(screen.getByTestId('exported-card', { includeHiddenElements: true }));
+
+test('the card on Home opens the recap, which shares the current page, and is then gone', async () => {
+  const { phone } = await renderWithGame(LAST_MONTH);
+  await press(`Your ${formatMonthName(LAST_MONTH)} recap, 1 game · 1.8 km`);
+  await press('Next page');
+  await screen.findByRole('tab', { name: 'Top stats', selected: true });
+  expect(getExportedCard().getByLabelText('Played: 10 min', { includeHiddenElements: true })).toBeTruthy();
+  await press('Share');
+  expect(phone.shareSheet.imageSizesPx).toEqual([{ width: 1080, height: 1920 }]);
+
+  await press('Close recap');
+  await screen.findByRole('heading', { name: 'Your games' });
+  expect(screen.queryByRole('button', { name: 'Dismiss recap' })).toBeNull();
+});
+
+test('a month without games says so', async () => {
+  await renderWithGame(getPastMonth(2), `/recap/${LAST_MONTH}`);
+  expect(await screen.findByText('No games this month.')).toBeOnTheScreen();
+});
+
+test("this month's game schedules a notification for the 1st, and deleting it cancels that", async () => {
+  const month = getPastMonth(0);
+  const { phone } = await renderWithGame(month);
+  const expectedDate = new Date(getMonthStart(getPastMonth(-1)).setHours(9));
+  await waitFor(() =>
+    expect(phone.notifications.notifications).toMatchObject([
+      { path: `/recap/${month}`, deliverAt: expectedDate },
+    ]),
+  );
+
+  await press('Options for Sunday 5s');
+  await press('Delete');
+  await press('Delete game');
+  await waitFor(() => expect(phone.notifications.notifications).toEqual([]));
+});
