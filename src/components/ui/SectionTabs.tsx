@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -8,7 +8,15 @@ import { Touchable } from './Touchable';
 export function SectionTabs<Value>({ label, options, value, onChange }: OptionGroupProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.row}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      aria-label={label}
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.row}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -31,25 +39,21 @@ export function SectionTabs<Value>({ label, options, value, onChange }: OptionGr
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    marginHorizontal: spacing.md,
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  row: { flexGrow: 1, paddingHorizontal: spacing.md },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingBottom: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: -1,
-    borderBottomWidth: 2,
-    borderColor: 'transparent',
-  },
-  selectedTab: { borderColor: colors.accent },
+  selectedTab: { paddingBottom: 0, borderBottomWidth: 2, borderColor: colors.accent },
 }));
