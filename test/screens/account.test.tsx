@@ -53,7 +53,7 @@ test('deletion removes nothing offline, and the remote and local data when repea
   const { uid, phone, sessionPath } = await openSettingsWithOfflineGame();
   await press('Delete account');
   await press('Delete everything');
-  await screen.findByText(/nothing was deleted/);
+  await screen.findByText("You're offline. Try again when online.");
   expect(await findAccountKeys(phone, uid)).not.toEqual([]);
 
   await phone.connectivity.setOnline(true);

@@ -12,7 +12,7 @@ class OfflineError extends Error {}
 
 function getErrorMessage(error: unknown): string {
   return error instanceof OfflineError
-    ? "You're offline, so nothing was deleted. Try again when online."
+    ? "You're offline. Try again when online."
     : "Couldn't finish deleting your account. Check your connection and try again.";
 }
 
