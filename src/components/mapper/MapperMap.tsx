@@ -7,18 +7,20 @@ import { type MapProjection, useMapProjection } from '@/hooks/mapper/useMapProje
 import { useServices } from '@/hooks/useApp';
 import { usePermissionStatus } from '@/hooks/usePermissionStatus';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
-import type { LatLon } from '@/logic/geo/latLon';
 import { getSimplifiedMapPaths } from '@/logic/pitch/paths';
 import type { MapPolyline, MapViewHandle } from '@/services/map/mapView';
-import { darkColors } from '@/theme/tokens';
+import { turfColors } from '@/theme/tokens';
 import { CornerHandle } from './CornerHandle';
-import type { DraftStore } from './draftStore';
+import { type DraftStore, selectVisibleCorners } from './draftStore';
 import { addHandleMargins, createGroundMarkings, MARKING_WIDTH } from './mapGeometry';
 
+/** At 55 % opacity, so that the painted lines of the satellite image show through. */
+const TRACK_COLOR = `${turfColors.player}8C`;
 const TRACK_WIDTH = 1;
 const UNMEASURED_SIZE = { width: Infinity, height: Infinity };
 
-function DraggedMarkings({ corners, projection }: { corners: LatLon[]; projection: MapProjection }) {
+function DraggedMarkings({ draftStore, projection }: { draftStore: DraftStore; projection: MapProjection }) {
+  const corners = useStore(draftStore, selectVisibleCorners);
   const { lines, color } = createGroundMarkings(corners);
   const paths = lines.map((line) => createPathData(line.map(projection.getPoint).map(({ x, y }) => [x, y])));
   return (
@@ -26,34 +28,6 @@ function DraggedMarkings({ corners, projection }: { corners: LatLon[]; projectio
       <Svg width="100%" height="100%">
         <Path d={paths.join(' ')} fill="none" stroke={color} strokeWidth={MARKING_WIDTH} />
       </Svg>
-    </View>
-  );
-}
-
-interface HandleLayerProps {
-  draftStore: DraftStore;
-  projection: MapProjection;
-  mapSize: typeof UNMEASURED_SIZE;
-}
-
-function HandleLayer({ draftStore, projection, mapSize }: HandleLayerProps) {
-  const { corners, draggedCorners, selection, selectCorner, dragCorner, endDrag } = useStore(draftStore);
-  return (
-    <View role="radiogroup" aria-label="Corner to move" style={styles.handleLayer}>
-      {draggedCorners && <DraggedMarkings corners={draggedCorners} projection={projection} />}
-      {corners.map((corner, index) => (
-        <CornerHandle
-          key={index}
-          number={index + 1}
-          point={projection.getPoint(draggedCorners?.[index] ?? corner)}
-          restingPoint={projection.getPoint(corner)}
-          mapSize={mapSize}
-          isSelected={selection === 'all' || selection === index}
-          onSelect={() => selectCorner(index)}
-          onDrag={(point) => dragCorner(index, projection.getCoordinate(point))}
-          onDragEnd={endDrag}
-        />
-      ))}
     </View>
   );
 }
@@ -79,7 +53,7 @@ export function MapperMap({ analysis, draftStore }: { analysis: GameAnalysis; dr
   const polylines = useMemo((): MapPolyline[] => {
     const track = trackPaths.map((coordinates) => ({
       coordinates,
-      color: darkColors.accentMuted,
+      color: TRACK_COLOR,
       width: TRACK_WIDTH,
     }));
     if (isDragging) return track;
@@ -94,7 +68,7 @@ export function MapperMap({ analysis, draftStore }: { analysis: GameAnalysis; dr
 
   /** A second finger can move the map during a drag, which unmounts the handle before its gesture ends. */
   function handleMoveStart(): void {
-    draftStore.getState().endDrag();
+    draftStore.getState().endAllDrags();
     handleCameraMoveStart();
   }
 
@@ -110,7 +84,20 @@ export function MapperMap({ analysis, draftStore }: { analysis: GameAnalysis; dr
         onCameraSettle={handleCameraSettle}
         style={StyleSheet.absoluteFill}
       />
-      {projection && <HandleLayer draftStore={draftStore} projection={projection} mapSize={mapSize} />}
+      {projection && isDragging && <DraggedMarkings draftStore={draftStore} projection={projection} />}
+      {projection && (
+        <View role="radiogroup" aria-label="Corner to move" style={styles.handleLayer}>
+          {corners.map((_, index) => (
+            <CornerHandle
+              key={index}
+              index={index}
+              draftStore={draftStore}
+              projection={projection}
+              mapSize={mapSize}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function NudgeControls({ draftStore }: { draftStore: DraftStore }) {
         onPress={() => selectCorner(nextSelection)}
         style={styles.selector}
       >
-        <AppText variant="labelStrong" color="accent" style={styles.selectorLabel}>
+        <AppText variant="labelStrong" color="accent" align="center" style={styles.selectorLabel}>
           {selectionName}
         </AppText>
         <ChevronsUpDown size={14} color={colors.accent} />

@@ -40,7 +40,9 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
   const [initialCorners] = useState(() => savedPitch?.corners ?? suggestPitchCorners(analysis));
   const [draftStore] = useState(() => createDraftStore(initialCorners));
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const hasChanges = useStore(draftStore, (state) => state.corners !== initialCorners);
+  const hasChanges = useStore(draftStore, ({ corners }) =>
+    corners.some((corner, index) => corner !== initialCorners[index]),
+  );
   const leaveGuard = useLeaveGuard(hasChanges);
   const sharedGamesText = gameCount > 1 ? formatCount(gameCount, 'game') : null;
 
@@ -68,7 +70,7 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
     <>
       <ScreenHeader
         title={savedPitch ? 'Edit pitch' : 'Map pitch'}
-        subtitle={sharedGamesText ? `Used by ${sharedGamesText}` : 'Drag each ring onto a corner flag'}
+        subtitle={sharedGamesText ? `Used by ${sharedGamesText}` : 'Put a ring on each corner'}
         actions={
           <>
             <IconButton

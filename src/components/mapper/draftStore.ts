@@ -12,7 +12,9 @@ export interface DraftState {
   isRejected: boolean;
   selectCorner(selection: CornerSelection): void;
   dragCorner(index: number, coordinate: LatLon): void;
-  endDrag(): void;
+  /** Another finger may still be dragging another corner, whose start in `corners` must not change. */
+  endDrag(index: number): void;
+  endAllDrags(): void;
   nudgeSelection(offsetM: Point): void;
   setCorners(corners: LatLon[]): void;
   rejectCorners(): void;
@@ -24,6 +26,10 @@ export function selectVisibleCorners({ corners, draggedCorners }: DraftState): L
   return draggedCorners ?? corners;
 }
 
+function replaceCorner(corners: LatLon[], index: number, newCorner: LatLon): LatLon[] {
+  return corners.map((corner, cornerIndex) => (cornerIndex === index ? newCorner : corner));
+}
+
 export function createDraftStore(initialCorners: LatLon[]): DraftStore {
   return createStore<DraftState>((set, get) => ({
     corners: initialCorners,
@@ -33,12 +39,18 @@ export function createDraftStore(initialCorners: LatLon[]): DraftStore {
     selectCorner: (selection) => set({ selection }),
     dragCorner: (index, coordinate) =>
       set({
-        draggedCorners: selectVisibleCorners(get()).map((corner, cornerIndex) =>
-          cornerIndex === index ? coordinate : corner,
-        ),
+        draggedCorners: replaceCorner(selectVisibleCorners(get()), index, coordinate),
         isRejected: false,
       }),
-    endDrag: () => set({ corners: selectVisibleCorners(get()), draggedCorners: null }),
+    endDrag(index) {
+      const visibleCorners = selectVisibleCorners(get());
+      const corners = replaceCorner(get().corners, index, visibleCorners[index]);
+      const isOtherCornerDragged = corners.some(
+        (corner, cornerIndex) => corner !== visibleCorners[cornerIndex],
+      );
+      set({ corners, draggedCorners: isOtherCornerDragged ? visibleCorners : null });
+    },
+    endAllDrags: () => set({ corners: selectVisibleCorners(get()), draggedCorners: null }),
     nudgeSelection: (offsetM) => get().setCorners(offsetCorners(get().corners, get().selection, offsetM)),
     setCorners: (corners) => set({ corners, isRejected: false }),
     rejectCorners: () => set({ isRejected: true }),

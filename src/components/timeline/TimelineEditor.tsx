@@ -1,9 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
 import { usePitchStore, useUnits } from '@/hooks/useAccount';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { formatDistance, joinMeasurement } from '@/logic/format/measurement';
@@ -19,41 +18,32 @@ import {
   moveBoundary,
   type TimelineEdits,
 } from '@/logic/timeline/timeline';
-import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { ActivityGraph } from './ActivityGraph';
 import { BoundarySteppers } from './BoundarySteppers';
+import { InlineButton } from './InlineButton';
 import { PeriodPreviews } from './PeriodPreviews';
 
 interface TimelineEditorProps {
   recording: Recording;
   edits: TimelineEdits;
+  previewsEachHalf: boolean;
   onChange(changes: Partial<TimelineEdits>): void;
 }
 
-function BreakButton({ hasBreak, onPress }: { hasBreak: boolean; onPress(): void }) {
-  const { colors } = useTheme();
-  const Icon = hasBreak ? Minus : Plus;
-  const label = hasBreak ? 'Remove break' : 'Add break';
-  return (
-    <Touchable label={label} onPress={onPress} style={styles.breakButton}>
-      <Icon size={16} color={colors.accent} />
-      <AppText variant="labelStrong" color="accent">
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
-
 /** The game is analysed again when a handle is released, not while it moves. */
-export function TimelineEditor({ recording, edits: { trim, periods }, onChange }: TimelineEditorProps) {
+export function TimelineEditor({
+  recording,
+  edits: { trim, periods },
+  previewsEachHalf,
+  onChange,
+}: TimelineEditorProps) {
   const units = useUnits();
   const pitches = usePitchStore((state) => state.pitches);
   const analysis = useMemo(
     () => analyzeRecording(recording, { trim, periods, pitches }),
     [recording, trim, periods, pitches],
   );
-  const previewAnalysis = useDeferredValue(analysis, null);
   const [activity] = useState(() => computeActivityLevels(trim ? analyzeRecording(recording) : analysis));
   const [draggedBoundary, setDraggedBoundary] = useState<Boundary | null>(null);
 
@@ -88,8 +78,9 @@ export function TimelineEditor({ recording, edits: { trim, periods }, onChange }
           {`${formatDuration(stats.durationSec)}${distanceText}`}
         </AppText>
         {(hasBreak || newBreak) && (
-          <BreakButton
-            hasBreak={hasBreak}
+          <InlineButton
+            icon={hasBreak ? Minus : Plus}
+            text={hasBreak ? 'Remove break' : 'Add break'}
             onPress={() => onChange({ periods: replaceBreak(analysis, newBreak) })}
           />
         )}
@@ -98,7 +89,7 @@ export function TimelineEditor({ recording, edits: { trim, periods }, onChange }
       {analysis.pitch && (
         <PeriodPreviews
           analysis={analysis}
-          previewAnalysis={previewAnalysis}
+          previewsEachHalf={previewsEachHalf}
           onSwapEnds={(periodIndex) => onChange({ periods: swapPeriodEnds(analysis.periods, periodIndex) })}
         />
       )}
@@ -120,5 +111,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginVertical: -spacing.sm,
   },
-  breakButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

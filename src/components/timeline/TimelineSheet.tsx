@@ -6,6 +6,7 @@ import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
 import { FieldError } from '@/components/ui/FieldError';
 import { playCommitHaptic } from '@/components/ui/haptics';
 import { useGameAnalysis } from '@/hooks/game/useGameAnalysis';
+import { useHasSessionAccess } from '@/hooks/useAccess';
 import { useSessionStore } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToast } from '@/hooks/useToast';
@@ -19,6 +20,7 @@ const SKELETON_HEIGHTS = [130, 130, 130];
 export function TimelineSheet({ session, onClose }: { session: Session; onClose(): void }) {
   const analysisState = useGameAnalysis(session);
   const editSession = useSessionStore((state) => state.editSession);
+  const hasAccess = useHasSessionAccess(session);
   const showToast = useToast();
   const [draftEdits, setDraftEdits] = useState<TimelineEdits | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -28,14 +30,14 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
   const save = useAsyncAction(async () => {
     await editSession(session.id, edits);
     playCommitHaptic();
-    showToast('Timeline saved. Your stats are up to date.');
+    showToast('Saved. Your stats are up to date.');
     onClose();
   });
 
   if (isConfirmingDiscard) {
     return (
       <DiscardChangesSheet
-        message="Your changes to the timeline haven't been saved."
+        message="Your changes to this game haven't been saved."
         onDiscard={onClose}
         onKeepEditing={() => setIsConfirmingDiscard(false)}
       />
@@ -43,7 +45,7 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
   }
   return (
     <BottomSheet
-      title="Timeline"
+      title="Trim and halves"
       isDismissible={!hasChanges}
       onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
     >
@@ -53,6 +55,7 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
           <TimelineEditor
             recording={analysisState.recording}
             edits={edits}
+            previewsEachHalf={hasAccess}
             onChange={(changes) => setDraftEdits({ ...edits, ...changes })}
           />
           <FieldError

@@ -18,7 +18,7 @@ export function describeRejection({ lengthM, widthM, isConvex }: PitchMeasuremen
   const { value: length, unit } = formatSide(lengthM, PITCH_LENGTH_RANGE_M, units);
   const { value: width } = formatSide(widthM, PITCH_WIDTH_RANGE_M, units);
   const formatRange = ({ min, max }: SizeRange) =>
-    `${formatLength(min, units).value}–${formatLength(max, units).value} ${unit}`;
+    `${formatLength(min, units).value} to ${formatLength(max, units).value} ${unit}`;
   const advice = isConvex
     ? `A pitch is ${formatRange(PITCH_LENGTH_RANGE_M)} long and ${formatRange(PITCH_WIDTH_RANGE_M)} wide.`
     : 'One corner is inside the other three.';

@@ -1,0 +1,35 @@
+import { getDistanceM } from '@/logic/geo/projection';
+import { buildPitchCorners, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
+import { createDraftStore } from '../draftStore';
+import { createGroundMarkings } from '../mapGeometry';
+
+test('releasing one of two dragged corners leaves the start of the other drag unchanged', () => {
+  const corners = buildPitchCorners();
+  const moved = buildPitchCorners({ lengthM: 110 });
+  const store = createDraftStore(corners);
+  const { dragCorner, endDrag } = store.getState();
+  dragCorner(0, moved[0]);
+  dragCorner(1, moved[1]);
+
+  endDrag(0);
+  expect(store.getState().corners).toEqual([moved[0], ...corners.slice(1)]);
+
+  endDrag(1);
+  expect(store.getState()).toMatchObject({
+    corners: [moved[0], moved[1], ...corners.slice(2)],
+    draggedCorners: null,
+  });
+});
+
+test.each([
+  ['west to east', { lengthM: 100, widthM: 64 }],
+  ['north to south', { lengthM: 64, widthM: 100 }],
+])('the halfway line crosses the width of a pitch that runs from %s', (_, size) => {
+  const [, [from, to]] = createGroundMarkings(buildPitchCorners(size)).lines;
+  expect(getDistanceM(from, to)).toBeCloseTo(64, 1);
+});
+
+test('corners at one position give an outline alone', () => {
+  const corner = offsetPosition(DEFAULT_CENTER, 5, 5);
+  expect(createGroundMarkings([corner, corner, corner, corner]).lines).toEqual([Array(5).fill(corner)]);
+});
