@@ -63,7 +63,7 @@ test('drags the handles, also after the map has moved', async ({ page }) => {
 });
 
 test('suggests a pitch, refuses a small one and asks before leaving', async ({ page }) => {
-  const uid = await createAccount({ isPro: true });
+  const uid = await createAccount({ freeSessionUsed: true });
   const path = await storeGame(uid, parseRecording(generateMatch({ seed: 4 }).recording, 'watch'));
   await openSignedInApp(page, uid, path);
   await press(page, 'Map pitch');
@@ -93,7 +93,11 @@ test('suggests a pitch, refuses a small one and asks before leaving', async ({ p
   await checkScreen(page, 'mapper-offline');
   await press(page, 'Move corner 4 north');
   await press(page, 'Save');
-  await expect(page.getByRole('img', { name: /^Pitch heatmap/ })).toBeVisible();
+
+  await press(page, 'Game options');
+  await press(page, 'Trim and halves');
+  await expect(page.getByRole('img', { name: /^Full game: you played/ })).toBeVisible();
+  await checkScreen(page, 'timeline-locked');
 });
 
 test('trims a game by dragging, and names its venue', async ({ page }) => {

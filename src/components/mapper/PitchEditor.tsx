@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { OfflineBanner } from '@/components/ui/Banner';
@@ -24,7 +24,7 @@ import { suggestPitchCorners } from '@/logic/pitch/fitFrame';
 import { measurePitch } from '@/logic/pitch/pitchCorners';
 import type { Session } from '@/logic/session/session';
 import { radius, spacing, turfColors } from '@/theme/tokens';
-import { createDraftStore } from './draftStore';
+import { createDraftStore, selectHasChanges } from './draftStore';
 import { MapperMap } from './MapperMap';
 import { NudgeControls } from './NudgeControls';
 import { PitchSize, RejectionNotice } from './PitchSize';
@@ -37,14 +37,16 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
   const gameCount = useSessionStore(
     (state) => state.sessions.filter(({ stats }) => stats.pitchId === savedPitch?.id).length,
   );
-  const [initialCorners] = useState(() => savedPitch?.corners ?? suggestPitchCorners(analysis));
-  const [draftStore] = useState(() => createDraftStore(initialCorners));
+  const [draftStore] = useState(() => createDraftStore(savedPitch?.corners ?? suggestPitchCorners(analysis)));
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const hasChanges = useStore(draftStore, ({ corners }) =>
-    corners.some((corner, index) => corner !== initialCorners[index]),
-  );
+  const hasChanges = useStore(draftStore, selectHasChanges);
   const leaveGuard = useLeaveGuard(hasChanges);
   const sharedGamesText = gameCount > 1 ? formatCount(gameCount, 'game') : null;
+
+  // A pitch can arrive from another phone while the editor is open. Save must not replace it with the suggestion.
+  useEffect(() => {
+    if (savedPitch) draftStore.getState().setInitialCorners(savedPitch.corners);
+  }, [draftStore, savedPitch]);
 
   function leaveScreen(message: string): void {
     showToast(message);
@@ -77,7 +79,7 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
               icon={RotateCcw}
               label="Undo changes"
               isDisabled={!hasChanges}
-              onPress={() => draftStore.getState().setCorners(initialCorners)}
+              onPress={draftStore.getState().resetCorners}
             />
             {savedPitch && (
               <IconButton icon={Trash} label="Remove pitch" onPress={() => setIsConfirmingRemoval(true)} />

@@ -4,6 +4,7 @@ import type { Point } from '@/logic/geo/projection';
 import { type CornerSelection, offsetCorners } from '@/logic/mapper/pitchDraft';
 
 export interface DraftState {
+  initialCorners: LatLon[];
   corners: LatLon[];
   /** The corners during a drag. Only the handles and the size subscribe to it, not the map or the screen. */
   draggedCorners: LatLon[] | null;
@@ -16,7 +17,9 @@ export interface DraftState {
   endDrag(index: number): void;
   endAllDrags(): void;
   nudgeSelection(offsetM: Point): void;
-  setCorners(corners: LatLon[]): void;
+  resetCorners(): void;
+  /** Also replaces `corners`, unless the player has moved one. */
+  setInitialCorners(corners: LatLon[]): void;
   rejectCorners(): void;
 }
 
@@ -26,12 +29,17 @@ export function selectVisibleCorners({ corners, draggedCorners }: DraftState): L
   return draggedCorners ?? corners;
 }
 
+export function selectHasChanges({ corners, initialCorners }: DraftState): boolean {
+  return corners.some((corner, index) => corner !== initialCorners[index]);
+}
+
 function replaceCorner(corners: LatLon[], index: number, newCorner: LatLon): LatLon[] {
   return corners.map((corner, cornerIndex) => (cornerIndex === index ? newCorner : corner));
 }
 
 export function createDraftStore(initialCorners: LatLon[]): DraftStore {
   return createStore<DraftState>((set, get) => ({
+    initialCorners,
     corners: initialCorners,
     draggedCorners: null,
     selection: 0,
@@ -51,8 +59,11 @@ export function createDraftStore(initialCorners: LatLon[]): DraftStore {
       set({ corners, draggedCorners: isOtherCornerDragged ? visibleCorners : null });
     },
     endAllDrags: () => set({ corners: selectVisibleCorners(get()), draggedCorners: null }),
-    nudgeSelection: (offsetM) => get().setCorners(offsetCorners(get().corners, get().selection, offsetM)),
-    setCorners: (corners) => set({ corners, isRejected: false }),
+    nudgeSelection: (offsetM) =>
+      set({ corners: offsetCorners(get().corners, get().selection, offsetM), isRejected: false }),
+    resetCorners: () => set({ corners: get().initialCorners, isRejected: false }),
+    setInitialCorners: (corners) =>
+      set({ initialCorners: corners, ...(!selectHasChanges(get()) && { corners }) }),
     rejectCorners: () => set({ isRejected: true }),
   }));
 }

@@ -21,6 +21,24 @@ test('releasing one of two dragged corners leaves the start of the other drag un
   });
 });
 
+describe('a pitch that arrives while the editor is open', () => {
+  const savedCorners = buildPitchCorners({ lengthM: 90 });
+
+  test('replaces untouched corners', () => {
+    const store = createDraftStore(buildPitchCorners());
+    store.getState().setInitialCorners(savedCorners);
+    expect(store.getState().corners).toEqual(savedCorners);
+  });
+
+  test('does not replace moved corners', () => {
+    const store = createDraftStore(buildPitchCorners());
+    store.getState().nudgeSelection([1, 0]);
+    const movedCorners = store.getState().corners;
+    store.getState().setInitialCorners(savedCorners);
+    expect(store.getState().corners).toEqual(movedCorners);
+  });
+});
+
 test.each([
   ['west to east', { lengthM: 100, widthM: 64 }],
   ['north to south', { lengthM: 64, widthM: 100 }],
