@@ -1,9 +1,9 @@
-import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import type { Pitch } from '@/logic/pitch/pitch';
 import type { Recording } from '@/logic/recording/recording';
 import { encodeRecording } from '@/logic/recording/recordingCodec';
 import type { TimeRange } from '@/logic/recording/timeRange';
-import type { SessionClientFields } from '@/logic/session/session';
+import { createSessionDocument } from '@/logic/session/createSessionDocument';
+import { sessionClientFieldsSchema } from '@/logic/session/session';
 
 export interface GameOptions {
   title?: string | null;
@@ -12,20 +12,7 @@ export interface GameOptions {
 }
 
 /** Returns what a phone uploads for a parsed recording. The caller adds a server-timestamp `updatedAt` to `session`. */
-export function createGameDocuments(
-  recording: Recording,
-  { title = null, pitches = [], trim = null }: GameOptions = {},
-) {
-  const session: SessionClientFields = {
-    formatVersion: 1,
-    startedAt: recording.startedAt,
-    endedAt: recording.endedAt,
-    timeZone: recording.timeZone,
-    source: 'watch',
-    title,
-    trim,
-    periods: null,
-    stats: analyzeRecording(recording, { trim, pitches }).stats,
-  };
+export function createGameDocuments(recording: Recording, { pitches = [], ...edits }: GameOptions = {}) {
+  const session = sessionClientFieldsSchema.parse(createSessionDocument(recording, 'watch', pitches, edits));
   return { session, points: { formatVersion: 1, track: encodeRecording(recording) } };
 }

@@ -54,3 +54,10 @@ export function useUnits() {
 export function useIsOnline(): boolean {
   return useSyncStatusStore((state) => state.isOnline);
 }
+
+/** Returns true while a screen should wait for the account's games: not offline, and not after a failed attempt. */
+export function useIsFirstPullRunning(): boolean {
+  return useSyncStatusStore(
+    (state) => state.isOnline && !state.hasCompletedFirstPull && !state.hasFirstPullFailed,
+  );
+}

@@ -11,6 +11,7 @@ import { type Venue, venueSchema } from '@/logic/venue/venue';
 import type { AccountStorage } from './AccountStorage';
 import { getIdOfPath, SyncedRepository } from './SyncedRepository';
 import { TrackRepository } from './TrackRepository';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 export const PROFILE_ID = 'current';
 const FIRST_PAGE_SIZE = 20;
@@ -19,10 +20,6 @@ const SLICE_SIZE = 40;
 /** `pitch` is null after its removal. */
 const pitchEntrySchema = z.object({ id: z.string(), pitch: pitchSchema.nullable() });
 export type PitchEntry = z.infer<typeof pitchEntrySchema>;
-
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /** The repositories of one account, and the operations that span several of them. */
 export class AccountDatabase {
@@ -74,6 +71,13 @@ export class AccountDatabase {
 
   hasUnloadedSessions(): boolean {
     return this.unloadedSessionPaths.length > 0;
+  }
+
+  /** Returns true when the phone holds a queued write or an unreadable record. Call it after `loadCompletely`. */
+  hasUnsyncedRecords(): boolean {
+    return this.getRepositories().some(
+      (repository) => repository.getQueuedIds().size > 0 || repository.getUnreadableIds().length > 0,
+    );
   }
 
   /** Loads what Home needs: the profile, the pitches, the venues and the newest sessions. */

@@ -54,6 +54,8 @@ export interface SyncStatusState {
   isOnline: boolean;
   /** False until this phone has received the account's sessions from the server once. */
   hasCompletedFirstPull: boolean;
+  /** True from a failed attempt at the first pull until one succeeds. */
+  hasFirstPullFailed: boolean;
   /** The number of queued writes, including failed ones. */
   pendingWriteCount: number;
   failedWriteCount: number;

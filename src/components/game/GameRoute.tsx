@@ -7,14 +7,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
-import { useIsOnline, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
+import { useIsFirstPullRunning, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
 import { useSession } from '@/hooks/useSession';
 import type { Session } from '@/logic/session/session';
 
 function MissingGame({ wasDeleted }: { wasDeleted: boolean }) {
   const areSessionsLoaded = useSessionStore((state) => state.loadStatus === 'complete');
   const hasCompletedFirstPull = useSyncStatusStore((state) => state.hasCompletedFirstPull);
-  const isOnline = useIsOnline();
+  const isFirstPullRunning = useIsFirstPullRunning();
   const homeButton = <Button label="See your games" onPress={() => router.dismissTo('/')} />;
 
   if (wasDeleted)
@@ -23,7 +23,7 @@ function MissingGame({ wasDeleted }: { wasDeleted: boolean }) {
         {homeButton}
       </EmptyState>
     );
-  if (!areSessionsLoaded || (!hasCompletedFirstPull && isOnline)) {
+  if (!areSessionsLoaded || isFirstPullRunning) {
     return <SkeletonList label="Loading game" heights={[44, 240, 80]} />;
   }
   if (!hasCompletedFirstPull) {

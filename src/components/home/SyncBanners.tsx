@@ -8,16 +8,17 @@ import { formatCount } from '@/logic/format/measurement';
 export function SyncBanners() {
   const isOnline = useIsOnline();
   const hasFailedWrites = useSyncStatusStore((state) => state.failedWriteCount > 0);
+  const hasFirstPullFailed = useSyncStatusStore((state) => state.hasFirstPullFailed);
   const unreadableRecordCount = useSessionStore((state) => state.unreadableRecordCount);
   const retry = useAsyncAction(useSyncStatusStore((state) => state.syncNow));
   return (
     <>
       <OfflineBanner message="You're offline. Games will sync later." />
-      {isOnline && hasFailedWrites && (
+      {isOnline && (hasFailedWrites || hasFirstPullFailed) && (
         <Banner
           icon={CloudAlert}
           tone="negative"
-          message="Couldn't upload. We'll try again."
+          message={`Couldn't ${hasFirstPullFailed ? 'download your games' : 'upload'}. We'll try again.`}
           action={{ label: 'Retry', onPress: retry.run }}
         />
       )}

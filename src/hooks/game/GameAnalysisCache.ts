@@ -1,6 +1,6 @@
 import { type AnalysisInputs, analyzeRecording, type GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import type { Recording } from '@/logic/recording/recording';
-import { yieldToEventLoop } from '@/storage/AccountDatabase';
+import { yieldToEventLoop } from '@/storage/yieldToEventLoop';
 
 const MAX_ENTRY_COUNT = 6;
 

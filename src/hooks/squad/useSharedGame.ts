@@ -5,7 +5,7 @@ import type { TrackView } from '@/logic/pitch/trackView';
 import { decodeRecording } from '@/logic/recording/recordingCodec';
 import { fitSharedFrame } from '@/logic/squad/sharedFrame';
 import type { Teammate } from '@/logic/squad/teammates';
-import { yieldToEventLoop } from '@/storage/AccountDatabase';
+import { yieldToEventLoop } from '@/storage/yieldToEventLoop';
 
 export interface SharedGamePlayer extends Teammate {
   view: TrackView;

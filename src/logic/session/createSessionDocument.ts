@@ -1,17 +1,17 @@
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import type { Pitch } from '@/logic/pitch/pitch';
 import type { Recording, RecordingSource } from '@/logic/recording/recording';
-import { type SessionDocument, sessionDocumentSchema } from './session';
+import { type SessionDocument, sessionDocumentSchema, type SessionEdits } from './session';
 
-/** Analyses `recording` and returns its session, with no edits and the defaults of the server's fields. */
+/** Analyses `recording` and returns its session, with the defaults of the server's fields. */
 export function createSessionDocument(
   recording: Recording,
   source: RecordingSource,
-  pitches: Pitch[],
+  pitches: readonly Pitch[],
+  { title = null, trim = null, periods = null }: Partial<SessionEdits> = {},
 ): SessionDocument {
   const { id, startedAt, endedAt, timeZone } = recording;
-  const edits = { title: null, trim: null, periods: null };
-  const { stats } = analyzeRecording(recording, { trim: null, periods: null, pitches });
+  const { stats } = analyzeRecording(recording, { trim, periods, pitches });
   return sessionDocumentSchema.parse({
     id,
     formatVersion: 1,
@@ -20,6 +20,8 @@ export function createSessionDocument(
     timeZone,
     source,
     stats,
-    ...edits,
+    title,
+    trim,
+    periods,
   });
 }

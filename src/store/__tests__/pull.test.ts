@@ -69,6 +69,18 @@ test('a failed pull keeps the games on the phone, and is retried', async () => {
   expect(phone.sessionState.sessions).toHaveLength(2);
 });
 
+test('a first pull that cannot reach the server is reported until a retry succeeds', async () => {
+  const phone = await MemoryPhone.start(getServer(), UID);
+  phone.isServerReachable = false;
+  await finishBackgroundWork();
+  expect(phone.syncStatus).toMatchObject({ hasCompletedFirstPull: false, hasFirstPullFailed: true });
+
+  phone.isServerReachable = true;
+  await finishBackgroundWork();
+
+  expect(phone.syncStatus).toMatchObject({ hasCompletedFirstPull: true, hasFirstPullFailed: false });
+});
+
 describe('a launch with 500 games', () => {
   async function relaunchWithGames() {
     addRemoteGames(500);

@@ -10,6 +10,8 @@ export interface PullerCallbacks {
   onAccountStatus(isActive: boolean): void;
   /** The phone has everything that the server had at the start of the pull. */
   onCaughtUp(): Promise<void>;
+  /** An attempt failed, and a retry is scheduled. */
+  onFailure(): void;
 }
 
 /** Brings the server's changes to the phone: in pages first, then through listeners. */
@@ -46,6 +48,7 @@ export class Puller {
       if (stopController.signal.aborted) return;
       stopController.abort();
       this.retryTimer.schedule(() => this.restart());
+      this.callbacks.onFailure();
     };
     await this.pullAndListen(stopController.signal, scheduleRetry).catch(scheduleRetry);
   }

@@ -2,7 +2,8 @@ import { ANALYSIS_VERSION, getAnalysisInputKey } from '@/logic/analysis/analysis
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import type { SessionDocument } from '@/logic/session/session';
 import { compareNewestFirst } from '@/logic/session/sessionOrder';
-import { type AccountDatabase, yieldToEventLoop } from '@/storage/AccountDatabase';
+import type { AccountDatabase } from '@/storage/AccountDatabase';
+import { yieldToEventLoop } from '@/storage/yieldToEventLoop';
 import type { TrackLoader } from './TrackLoader';
 
 /** Recomputes the stats that no longer match their trim, periods, pitches or analysis version. */

@@ -43,7 +43,11 @@ export class SyncEngine {
   constructor(private readonly options: SyncEngineOptions) {
     const { database, remote, services, closeSignal, onAccountStatus } = options;
     this.outbox = new Outbox(createOutboxChannels(database, remote));
-    this.puller = new Puller(database, remote, { onAccountStatus, onCaughtUp: () => this.finishPull() });
+    this.puller = new Puller(database, remote, {
+      onAccountStatus,
+      onCaughtUp: () => this.finishPull(),
+      onFailure: () => this.reportPullFailure(),
+    });
     this.trackLoader = new TrackLoader(database, remote.sessions, services.connectivity);
     const statsRefresher = new StatsRefresher(database, this.trackLoader, closeSignal);
     this.syncTask = new BackgroundTask(() => this.syncNow(), closeSignal);
@@ -57,6 +61,7 @@ export class SyncEngine {
     this.statusStore = createStore<SyncStatusState>(() => ({
       isOnline: services.connectivity.isOnline(),
       hasCompletedFirstPull: false,
+      hasFirstPullFailed: false,
       ...this.outbox.getWriteCounts(),
       syncNow: () => this.syncNow(),
     }));
@@ -126,11 +131,16 @@ export class SyncEngine {
     if (this.canUseNetwork()) await Promise.all([this.outbox.retryAll(), this.puller.restart()]);
   }
 
+  private reportPullFailure(): void {
+    const { hasCompletedFirstPull } = this.statusStore.getState();
+    setChangedState(this.statusStore, { hasFirstPullFailed: !hasCompletedFirstPull });
+  }
+
   private async finishPull(): Promise<void> {
     const { database } = this.options;
     await database.storage.writeValue(FIRST_PULL_PATH, z.boolean(), true);
     await rebuildUnreadableRecords(database, this.trackLoader);
-    setChangedState(this.statusStore, { hasCompletedFirstPull: true });
+    setChangedState(this.statusStore, { hasCompletedFirstPull: true, hasFirstPullFailed: false });
     this.isCaughtUp = this.canUseNetwork();
     this.requestSessionUpkeep();
   }
