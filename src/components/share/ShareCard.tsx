@@ -23,9 +23,11 @@ function CardLayout({ format, caption, children }: CardContent) {
     <View style={styles[format]}>
       <View style={styles.header}>
         <LogoMark width={LOGO_WIDTH * usePosterScale()} />
-        <PosterText variant="heading" size={20} style={styles.appName}>
-          Turfprint
-        </PosterText>
+        <View style={styles.appName}>
+          <PosterText variant="heading" size={20}>
+            Turfprint
+          </PosterText>
+        </View>
         <PosterText variant="overline" size={10} color="textSecondary">
           {caption}
         </PosterText>
