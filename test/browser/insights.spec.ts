@@ -84,7 +84,7 @@ test('Insights without Pro', async ({ page }) => {
 
 test('Insights while loading, and without games', async ({ page }) => {
   await openInsights(page, []);
-  await page.getByText('Your story starts with one game').waitFor();
+  await page.getByText('It starts with one game').waitFor();
   await checkScreen(page, 'insights-empty');
 
   await page.evaluate(async () => {

@@ -3,6 +3,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 import type { Point } from '@/logic/geo/projection';
 import { clamp } from '@/logic/math/statistics';
 import { useTheme } from '@/theme/theme';
+import { AreaMarks } from './AreaMarks';
 import { ChartFrame, type ChartProps, getPointFraction } from './ChartFrame';
 import { createLinePath } from './linePath';
 
@@ -11,6 +12,8 @@ const VERTICAL_PADDING = 7;
 const GRID_FRACTIONS = [0.1, 0.5, 0.9];
 
 interface LineChartProps extends ChartProps {
+  /** 'curve' suits a continuous signal, and 'area' separate measurements without gaps. */
+  variant?: 'curve' | 'area';
   /** Defaults to the accent colour. */
   color?: string;
   /** Colours the line by its value in place of `color`. In ascending order of `value`. */
@@ -29,6 +32,7 @@ function createYScale(values: readonly number[], minValueSpan: number, height: n
 
 /** A line that fills the height with the range of its values, and breaks where a value is null. */
 export function LineChart({
+  variant = 'curve',
   color,
   colorStops,
   minValueSpan = 0,
@@ -79,14 +83,22 @@ export function LineChart({
         {selectedIndex !== null && (
           <Line x1={getX(selectedIndex)} x2={getX(selectedIndex)} y2={height} stroke={colors.accentMuted} />
         )}
-        <Path
-          d={createLinePath(positions)}
-          fill="none"
-          stroke={colorStops ? `url(#${gradientId})` : lineColor}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        {variant === 'area' ? (
+          <AreaMarks
+            positions={positions.filter((position) => position !== null)}
+            baselineY={height}
+            color={lineColor}
+          />
+        ) : (
+          <Path
+            d={createLinePath(positions)}
+            fill="none"
+            stroke={colorStops ? `url(#${gradientId})` : lineColor}
+            strokeWidth={2}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        )}
         {dot && (
           <Circle cx={dot[0]} cy={dot[1]} r={5} fill={lineColor} stroke={colors.surface} strokeWidth={2} />
         )}

@@ -30,7 +30,7 @@ function InsightsEmptyState({ hasSessions }: { hasSessions: boolean }) {
   return (
     <EmptyState
       illustration={<PitchIllustration />}
-      title={hasSessions ? 'No full games yet' : 'Your story starts with one game'}
+      title={hasSessions ? 'No full games yet' : 'It starts with one game'}
       message={
         hasSessions
           ? 'Insights count games of five minutes or more on a pitch. Play one and it shows up here.'

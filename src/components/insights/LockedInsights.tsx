@@ -17,7 +17,7 @@ export function LockedInsights() {
       placeholder={
         <>
           <BarChart label="Example chart" points={SAMPLE_POINTS} highlightedIndex={11} height={80} />
-          <LineChart label="Example chart" points={SAMPLE_POINTS} height={100} />
+          <LineChart variant="area" label="Example chart" points={SAMPLE_POINTS} height={100} />
         </>
       }
     />

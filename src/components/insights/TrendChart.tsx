@@ -87,6 +87,7 @@ export function TrendChart(props: TrendChartProps) {
       <Stat label={lastLabel} {...formatValue(last.value, units)} />
       {points.length > 1 && (
         <LineChart
+          variant="area"
           label={`${name} from ${first.valueText}, ${first.label}, to ${last.valueText}, ${last.label}.`}
           points={chartPoints}
           height={CHART_HEIGHT}
