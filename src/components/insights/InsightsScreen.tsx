@@ -10,7 +10,7 @@ import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useIsPro } from '@/hooks/useAccess';
-import { useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
+import { useIsFirstPullRunning, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
 import { formatCount } from '@/logic/format/measurement';
 import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
 import type { Session } from '@/logic/session/session';
@@ -46,7 +46,7 @@ export function InsightsScreen() {
   const isPro = useIsPro();
   const sessions = useSessionStore((state) => state.sessions);
   const isPartial = useSessionStore((state) => state.loadStatus === 'partial');
-  const isFirstPullRunning = useSyncStatusStore((state) => state.isOnline && !state.hasCompletedFirstPull);
+  const isFirstPullRunning = useIsFirstPullRunning();
   const syncNow = useSyncStatusStore((state) => state.syncNow);
   const games = useMemo(() => selectRankedSessions(sessions), [sessions]);
   const isLoading = isPartial || isFirstPullRunning;
