@@ -8,9 +8,11 @@ import { createSeedSquad } from '@dev/seed/createSeedSquad';
 import { createAccount } from '@test/support/accounts';
 import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
-import { downloadCard } from '@test/support/browser/downloadCard';
+import { saveCard } from '@test/support/browser/downloadCard';
 import { getGameStart, getPastMonth } from '@test/support/recapMonths';
 import { storeGame } from '@test/support/storeGame';
+
+test.describe.configure({ mode: 'parallel' });
 
 const LAST_MONTH = getPastMonth(1);
 const LONGEST_TITLE = 'Wednesday Night Walking Wounded Veterans Cup Final, Replayed';
@@ -37,13 +39,15 @@ async function swipeLeft(page: Page) {
   }
 }
 
+/** The last assertion fails if the carousel turned back after its animation. */
 async function checkPage(page: Page, heading: string | RegExp, name: string) {
   await expect(page.getByRole('heading', { name: heading })).toBeInViewport({ ratio: 1 });
   await checkScreen(page, name);
-  expect(await downloadCard(page, name)).toEqual({ width: 1080, height: 1920 });
+  await saveCard(page, name);
+  await expect(page.getByRole('heading', { name: heading })).toBeInViewport({ ratio: 1 });
 }
 
-test('opens the recap from Home, and exports each page', async ({ page }) => {
+async function createAccountWithSquad(): Promise<string> {
   const [uid, otherUid] = await Promise.all([createAccount(), createAccount({ displayName: 'Player B' })]);
   await createSeedSquad('Sunday Rovers', uid, [otherUid]);
   await Promise.all([
@@ -53,7 +57,11 @@ test('opens the recap from Home, and exports each page', async ({ page }) => {
     storeMatch(otherUid, LAST_MONTH, 4),
   ]);
   await Promise.all([waitForGameCount(uid, 2), waitForGameCount(otherUid, 1)]);
-  await openSignedInApp(page, uid);
+  return uid;
+}
+
+test('opens the recap from Home, and turns its pages by swipe, arrow and tab', async ({ page }) => {
+  await openSignedInApp(page, await createAccountWithSquad());
   await expect(page.getByRole('button', { name: 'Dismiss recap' })).toBeVisible();
   await checkScreen(page, 'recap-home-card');
   await press(page, /^Your \w+ recap, 2 games/);
@@ -68,9 +76,13 @@ test('opens the recap from Home, and exports each page', async ({ page }) => {
   await checkPage(page, 'Your squad rank', 'recap-squad-rank');
   await press(page, 'Against last month', 'tab');
   await checkPage(page, /^Against /, 'recap-comparison');
+});
 
+test('lists past months and opens them offline', async ({ page }) => {
+  await openSignedInApp(page, await createAccountWithSquad(), `/recap/${LAST_MONTH}`);
+  await press(page, 'Squad rank', 'tab');
+  await expect(page.getByRole('group', { name: 'Distance: 1st' })).toBeVisible();
   await setOnline(page, false);
-  await press(page, 'Previous page');
   await expect(page.getByText("You're offline. Ranks may have changed.")).toBeInViewport({ ratio: 1 });
   await checkScreen(page, 'recap-rank-offline');
   await press(page, 'Close recap');
@@ -84,7 +96,7 @@ test('opens the recap from Home, and exports each page', async ({ page }) => {
   await checkScreen(page, 'recap-rank-not-downloaded');
 });
 
-test('shows a month without games, GPS, a squad or a previous month', async ({ page }) => {
+test('explains a month that has no recap', async ({ page }) => {
   const uid = await createAccount();
   await openSignedInApp(page, uid, '/squad');
   await press(page, 'Recaps', 'tab');
@@ -99,11 +111,14 @@ test('shows a month without games, GPS, a squad or a previous month', async ({ p
     await expect(page.getByText(text)).toBeVisible();
     await checkScreen(page, name);
   }
+});
 
+test('shows a recap without GPS, a previous month, a squad or a leaderboard', async ({ page }) => {
+  const uid = await createAccount();
   await storeMatch(uid, LAST_MONTH, 3, false);
   const { promise: failure, resolve: failRequests } = createDeferred();
   await page.route('**/getLeaderboard', (route) => failure.then(() => route.abort()));
-  await page.goto(`/recap/${LAST_MONTH}`);
+  await openSignedInApp(page, uid, `/recap/${LAST_MONTH}`);
   await checkPage(page, 'Your best game', 'recap-no-gps');
   await press(page, 'Against last month', 'tab');
   await checkPage(page, 'The one to beat', 'recap-no-previous-month');

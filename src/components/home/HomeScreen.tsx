@@ -13,7 +13,7 @@ import { TabHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { WatchInboxNotices } from '@/components/watch/WatchInboxNotices';
-import { useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
+import { useIsFirstPullRunning, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import type { Session } from '@/logic/session/session';
 import { spacing } from '@/theme/tokens';
@@ -30,7 +30,7 @@ function getMonthLabel(sessions: Session[], index: number, now: Date): string | 
 
 export function HomeScreen() {
   const sessions = useSessionStore((state) => state.sessions);
-  const isFirstPullRunning = useSyncStatusStore((state) => state.isOnline && !state.hasCompletedFirstPull);
+  const isFirstPullRunning = useIsFirstPullRunning();
   const syncNow = useSyncStatusStore((state) => state.syncNow);
   const now = useNow();
   const contentStyle = useScreenContentStyle();

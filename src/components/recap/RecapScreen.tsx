@@ -98,7 +98,7 @@ function MonthRecap({ month }: { month: string }) {
         headerTitle={title}
         icon={CloudOff}
         title="Your games aren't on this phone yet"
-        message="They'll download when you're back online."
+        message="They'll download as soon as we can connect."
       />
     );
   }

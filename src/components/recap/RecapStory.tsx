@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import { ShareCardButton } from '@/components/share/ShareCardButton';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { formatMonthWithYear } from '@/logic/recap/month';
@@ -18,6 +19,8 @@ import { TopStatsPoster } from './TopStatsPoster';
 import { type RecapPage, useSquadRankPage } from './useSquadRankPage';
 
 const SWIPE_THRESHOLD = 10;
+/** The carousel's data must be constant: when it changes during a turn, the carousel returns to the old page. */
+const PAGE_NAMES = ['Best game', 'Top stats', 'Squad rank', 'Against last month'];
 
 /** Leaves vertical drags to a page that scrolls. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
@@ -45,11 +48,10 @@ export function RecapStory({ title, summary, previousSummary }: RecapStoryProps)
   const [pageIndex, setPageIndex] = useState(0);
   const isMotionReduced = useReducedMotion();
   const pages: RecapPage[] = [
-    { name: 'Best game', poster: <BestGamePoster session={summary.bestGame} /> },
-    { name: 'Top stats', poster: <TopStatsPoster summary={summary} /> },
+    { poster: <BestGamePoster session={summary.bestGame} /> },
+    { poster: <TopStatsPoster summary={summary} /> },
     useSquadRankPage(summary.month),
     {
-      name: 'Against last month',
       poster: <ComparisonPoster summary={summary} previousSummary={previousSummary} />,
     },
   ];
@@ -62,14 +64,16 @@ export function RecapStory({ title, summary, previousSummary }: RecapStoryProps)
 
   return (
     <>
-      <StoryProgress pageNames={pages.map(({ name }) => name)} pageIndex={pageIndex} onSelect={showPage} />
+      <StoryProgress pageNames={PAGE_NAMES} pageIndex={pageIndex} onSelect={showPage} />
       <RecapHeader title={title} />
+      <View style={styles.banner}>
+        <OfflineBanner message="You're offline. Ranks may have changed." />
+      </View>
       <Carousel
         ref={carousel}
-        data={pages}
+        data={PAGE_NAMES}
         loop={false}
-        keyExtractor={({ name }) => name}
-        renderItem={({ item }) => <StoryPage page={item} />}
+        renderItem={({ index }) => <StoryPage page={pages[index]} />}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={setPageIndex}
         style={styles.carousel}
@@ -102,6 +106,7 @@ export function RecapStory({ title, summary, previousSummary }: RecapStoryProps)
 }
 
 const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md },
   carousel: { flex: 1 },
   page: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },

@@ -3,7 +3,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { ServerValueFallback } from '@/components/squad/ServerValueFallback';
 import { SquadIllustration } from '@/components/squad/SquadIllustration';
-import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLeaderboard, useSelectedSquad, useSquads } from '@/hooks/squad/useSquads';
@@ -12,7 +11,6 @@ import { getOwnRanks } from '@/logic/recap/ownRanks';
 import { SquadRankPoster } from './SquadRankPoster';
 
 export interface RecapPage {
-  name: string;
   /** What Share exports; null when the page has nothing to share. */
   poster: ReactNode;
   /** Shown on the screen only, above the poster. */
@@ -25,7 +23,6 @@ export function useSquadRankPage(month: string): RecapPage {
   const squads = useSquads();
   const squad = useSelectedSquad();
   const leaderboard = useLeaderboard(squad, month);
-  const emptyPage = { name: 'Squad rank', poster: null };
 
   if (!squad && squads.status === 'ready') {
     const notice = (
@@ -37,7 +34,7 @@ export function useSquadRankPage(month: string): RecapPage {
         <Button label="Find your squad" variant="secondary" onPress={() => router.dismissTo('/squad')} />
       </EmptyState>
     );
-    return { ...emptyPage, notice };
+    return { poster: null, notice };
   }
 
   const fallback = (
@@ -47,7 +44,7 @@ export function useSquadRankPage(month: string): RecapPage {
       skeletonHeights={[104, 230, 64]}
     />
   );
-  if (!squad || !leaderboard.value) return { ...emptyPage, notice: fallback };
+  if (!squad || !leaderboard.value) return { poster: null, notice: fallback };
 
   const { members } = leaderboard.value;
   const ownRanks = getOwnRanks(members, uid);
@@ -59,16 +56,10 @@ export function useSquadRankPage(month: string): RecapPage {
         message="Your rank appears once your games have uploaded."
       />
     );
-    return { ...emptyPage, notice };
+    return { poster: null, notice };
   }
   return {
-    ...emptyPage,
     poster: <SquadRankPoster squadName={squad.name} members={members} ownRanks={ownRanks} />,
-    notice: (
-      <>
-        <OfflineBanner message="You're offline. Ranks may have changed." />
-        {fallback}
-      </>
-    ),
+    notice: fallback,
   };
 }

@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AnalysisFallback } from '@/components/game/AnalysisFallback';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
@@ -55,7 +56,11 @@ export function ShareScreen({ session }: { session: Session }) {
       <ScreenHeader title="Share your game" />
       <SectionTabs label="Card" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       <ScreenScroll contentContainerStyle={styles.content}>
-        {heatmap && game.status === 'failed' && <AnalysisFallback state={game} />}
+        {heatmap && game.status === 'failed' ? (
+          <AnalysisFallback state={game} />
+        ) : (
+          <OfflineBanner message="You're offline. You can still save a card." />
+        )}
         {poster ? (
           <>
             <CardPreview

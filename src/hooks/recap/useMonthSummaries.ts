@@ -1,4 +1,4 @@
-import { useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
+import { useIsFirstPullRunning, useSessionStore } from '@/hooks/useAccount';
 import { type MonthSummary, summarizeMonths } from '@/logic/recap/monthSummary';
 import type { Session } from '@/logic/session/session';
 
@@ -12,7 +12,7 @@ function getSummaries(sessions: Session[]): MonthSummary[] {
 
 /** Returns null while sessions are loading from storage or downloading for the first time, when totals would be too low. */
 export function useMonthSummaries(): MonthSummary[] | null {
-  const isFirstPullRunning = useSyncStatusStore((state) => state.isOnline && !state.hasCompletedFirstPull);
+  const isFirstPullRunning = useIsFirstPullRunning();
   const sessions = useSessionStore((state) => (state.loadStatus === 'complete' ? state.sessions : null));
   return sessions === null || isFirstPullRunning ? null : getSummaries(sessions);
 }
