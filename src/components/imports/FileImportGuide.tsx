@@ -8,9 +8,13 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 const EXPORT_INSTRUCTIONS = [
   {
     label: 'Garmin Connect',
-    description: 'On the website, open the activity and export it as TCX from the gear menu.',
+    description:
+      'On the website, open the activity and export the original file from the gear menu. No need to unzip it.',
   },
-  { label: 'Strava', description: 'On the website, open the activity and choose Export Original.' },
+  {
+    label: 'Strava',
+    description: 'On the website, open the activity and choose Export Original from the three-dot menu.',
+  },
   {
     label: 'COROS, Polar, Suunto and others',
     description: 'Open the activity and export it. FIT holds the most detail.',

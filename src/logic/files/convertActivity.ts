@@ -1,6 +1,23 @@
 import { parseRecording } from '@/logic/recording/parseRecording';
-import type { Recording } from '@/logic/recording/recording';
+import type { LocationSample, Recording } from '@/logic/recording/recording';
 import type { Activity } from './activity';
+
+/** A cumulative distance decreases only when it restarts at a lap. */
+const MAX_DISTANCE_DECREASE_RATIO = 0.1;
+
+/** False when the distance is 0 throughout, or is the length of each step, as some exporters write it. */
+function hasCumulativeDistance(locations: LocationSample[]): boolean {
+  let increaseCount = 0;
+  let decreaseCount = 0;
+  let previousM = 0;
+  for (let index = 0; index < locations.length; index++) {
+    const distanceM = locations[index].distanceM ?? previousM;
+    if (distanceM > previousM) increaseCount++;
+    else if (distanceM < previousM) decreaseCount++;
+    previousM = distanceM;
+  }
+  return decreaseCount < increaseCount * MAX_DISTANCE_DECREASE_RATIO;
+}
 
 /** `timeZone` applies when the activity names none. Throws a `RecordingError` for an activity past a limit. */
 export function convertActivity(
@@ -10,7 +27,7 @@ export function convertActivity(
   const { startT, endT } = activity;
   // Some exporters write 0 throughout for a value that they do not measure.
   const hasSpeed = activity.locations.some((location) => location.speedMps);
-  const hasDistance = activity.locations.some((location) => location.distanceM);
+  const hasDistance = hasCumulativeDistance(activity.locations);
   return parseRecording(
     {
       version: 1,

@@ -3,7 +3,7 @@ import type { Recording } from '@/logic/recording/recording';
 import { RecordingError } from '@/logic/recording/RecordingError';
 import type { Activity } from './activity';
 import { convertActivity } from './convertActivity';
-import { decompressGzip } from './decompressGzip';
+import { decompressGzip, extractZipRecording } from './decompress';
 import { assertFileSize, createDamagedFileError } from './fileErrors';
 import { parseFit } from './parseFit';
 import { parseGpx } from './parseGpx';
@@ -31,9 +31,7 @@ function hasSignature(bytes: Uint8Array, signature: string, offset = 0): boolean
 function createUnknownFormatError({ name, bytes }: RecordingFile): RecordingError {
   let userMessage = "This isn't a FIT, GPX or TCX file.";
   if (bytes.length === 0) userMessage = 'This file is empty. Export it again.';
-  else if (hasSignature(bytes, 'PK\x03\x04')) {
-    userMessage = 'This is a ZIP archive. Unzip it, then choose the FIT, GPX or TCX file inside.';
-  } else if (hasSignature(bytes, '\xff\xfe') || hasSignature(bytes, '\xfe\xff')) {
+  else if (hasSignature(bytes, '\xff\xfe') || hasSignature(bytes, '\xfe\xff')) {
     userMessage = 'This file was saved as UTF-16 text. Export it again, or save it as UTF-8.';
   } else if (RECORDING_FILE_NAME_PATTERN.test(name)) {
     userMessage = "This file is named like a FIT, GPX or TCX file, but it isn't one. Export it again.";
@@ -42,6 +40,11 @@ function createUnknownFormatError({ name, bytes }: RecordingFile): RecordingErro
     `file content must be FIT, GPX, TCX or recording JSON, received ${bytes.length} other bytes`,
     userMessage,
   );
+}
+
+function decompressContent(bytes: Uint8Array): Uint8Array {
+  const content = hasSignature(bytes, 'PK\x03\x04') ? extractZipRecording(bytes) : bytes;
+  return hasSignature(content, '\x1f\x8b') ? decompressGzip(content) : content;
 }
 
 function parseContent(file: RecordingFile, { createId, timeZone }: RecordingFileContext): Recording {
@@ -57,16 +60,13 @@ function parseContent(file: RecordingFile, { createId, timeZone }: RecordingFile
 }
 
 /**
- * Reads FIT, GPX, TCX or recording JSON, plain or gzipped, into a recording with a new id. The content decides the
- * format. Every failure is a `RecordingError`.
+ * Reads FIT, GPX, TCX or recording JSON, plain, gzipped or zipped, into a recording with a new id. The content decides
+ * the format. Every failure is a `RecordingError`.
  */
 export function parseRecordingFile({ name, bytes }: RecordingFile, context: RecordingFileContext): Recording {
   assertFileSize(bytes.length);
   try {
-    return parseContent(
-      { name, bytes: hasSignature(bytes, '\x1f\x8b') ? decompressGzip(bytes) : bytes },
-      context,
-    );
+    return parseContent({ name, bytes: decompressContent(bytes) }, context);
   } catch (error) {
     throw error instanceof RecordingError ? error : createDamagedFileError(`file decoding failed: ${error}`);
   }

@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import { FitEncoder } from 'fit-file-parser/encoder';
+import { Zip, ZipDeflate, zipSync } from 'fflate';
+import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 import { buildFit, buildGpx, buildTcx, parseFileContent } from '@test/support/recordingFiles';
 import { buildRecording } from '@test/support/recordings';
 
@@ -39,6 +40,44 @@ describe('FIT', () => {
     expect(parse(Buffer.concat([buildFit(recording), buildFit(buildRecording())]))).toEqual(recording);
   });
 
+  describe('that a flat battery left unfinished', () => {
+    // The final timer event has 7 bytes, so the last record is incomplete.
+    const cutAtLastRecord = () => Buffer.from(buildFit(recording, { hasSession: false })).subarray(0, -12);
+
+    test.each([
+      ['no size', () => 0],
+      ['the size at an earlier flush', () => 1000],
+      ['the written size', (bytes) => bytes.length - 16],
+    ])('with %s in its header gives every complete record', (_, getDataSize) => {
+      const bytes = cutAtLastRecord();
+      bytes.writeUInt32LE(getDataSize(bytes), 4);
+      expect(parse(bytes)).toMatchObject({ pauses: [PAUSE], locations: recording.locations.slice(0, -1) });
+    });
+  });
+
+  test("takes a chest strap's appended heartbeats over the watch's", () => {
+    const field = (number, baseType, size, value) => ({ number, baseType, size, value });
+    const strapFile = new FitEncoder();
+    strapFile.writeMessage(132, [
+      field(253, FitBaseType.Uint32, 4, FitEncoder.toFitTimestamp(new Date(recording.startedAt))),
+      field(0, FitBaseType.Uint16, 2, 0),
+      field(9, FitBaseType.Uint32, 4, 0x80000a00),
+      field(6, FitBaseType.Uint8, 1, 60),
+    ]);
+    // The tick counts 0xe00 and 0x200 are one second apart, and the second has wrapped.
+    strapFile.writeMessage(132, [
+      field(6, FitBaseType.Uint8, 2, Uint8Array.of(61, 62)),
+      field(10, FitBaseType.Byte, 3, Uint8Array.of(0x00, 0x0e, 0x20)),
+    ]);
+    const { heartRates } = parse(Buffer.concat([buildFit(recording), strapFile.close()]));
+    expect(heartRates).toEqual([
+      { t: 0, bpm: 60 },
+      { t: 1000, bpm: 61 },
+      { t: 2000, bpm: 62 },
+      ...recording.heartRates.filter(({ t }) => t > 2000),
+    ]);
+  });
+
   test('reads big-endian records with compressed timestamps and a misaligned field', () => {
     const data = [
       ...[0x40, 0, 1, 0, 20, 3, 253, 4, 0x86, 3, 1, 2, 99, 1, 0x86],
@@ -52,6 +91,29 @@ describe('FIT', () => {
       { t: 0, bpm: 140 },
       { t: 5000, bpm: 150 },
     ]);
+  });
+});
+
+describe('a ZIP archive', () => {
+  const fit = buildFit(recording);
+
+  function zipAsStream() {
+    const chunks = [];
+    const zip = new Zip((_, chunk) => chunks.push(chunk));
+    const entry = new ZipDeflate('21436587_ACTIVITY.fit');
+    zip.add(entry);
+    entry.push(fit, true);
+    zip.end();
+    return Buffer.concat(chunks);
+  }
+
+  test.each([
+    ['with the sizes after the data', zipAsStream()],
+    ['without compression', zipSync({ 'game.FIT': fit }, { level: 0 })],
+    ['made by macOS', zipSync({ '__MACOSX/._Fútbol.fit': Uint8Array.of(0, 5), 'Fútbol.fit': fit })],
+    ['of a gzipped file in a directory', zipSync({ 'activities/1.fit.gz': gzipSync(fit) })],
+  ])('%s gives the recording inside', (_, zipBytes) => {
+    expect(parse(zipBytes)).toEqual(recording);
   });
 });
 
@@ -128,6 +190,16 @@ describe('TCX', () => {
     expect(parse(tcx.replace(/StartTime="[^"]+"/, 'StartTime="2026-09-06T09:00:00Z"')).startedAt).toBe(
       recording.startedAt,
     );
+  });
+
+  test('takes a distance per step as missing', () => {
+    const stepTcx = tcx.replace(/(?<=<DistanceMeters>)[^<]+/g, (text) => String(Number(text) % 7));
+    expect(parse(stepTcx).locations.filter((location) => 'distanceM' in location)).toEqual([]);
+  });
+
+  test('keeps a distance that restarts at each lap', () => {
+    const lapTcx = tcx.replace(/(?<=<DistanceMeters>)[^<]+/g, (text) => String(Number(text) % 300));
+    expect(parse(lapTcx).locations[101].distanceM).toBe(3);
   });
 
   test('takes an all-zero distance and zero calories as missing', () => {

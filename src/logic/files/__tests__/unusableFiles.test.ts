@@ -2,12 +2,12 @@ import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { FitEncoder } from 'fit-file-parser/encoder';
-import { exportGpx } from '../exportGpx';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { MAX_RECORDING_SIZE_BYTES } from '@/logic/recording/recording';
 import { RecordingError } from '@/logic/recording/RecordingError';
 import { buildFit, buildGpx, buildTcx, parseFileContent } from '@test/support/recordingFiles';
 import { buildRecording } from '@test/support/recordings';
+import { exportGpx } from '../exportGpx';
 
 const recording = buildRecording({
   durationSec: 40,
@@ -20,12 +20,24 @@ const gpx = buildGpx(recording);
 const tcx = buildTcx(recording);
 const oversizedBytes = new Uint8Array(MAX_RECORDING_SIZE_BYTES + 1);
 const oversizedGzip = gzipSync(oversizedBytes);
+const zip = zipSync({ 'game.fit': fit });
+const oversizedZip = zipSync({ 'game.fit': oversizedBytes }, { level: 1 });
+
+function understateZipSize(zipBytes) {
+  const bytes = Buffer.from(zipBytes);
+  bytes.writeUInt32LE(1, bytes.lastIndexOf('PK\x01\x02') + 24);
+  return bytes;
+}
 
 test.each([
   ['an empty file', '', /empty/],
   ['a photo', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0), /isn't a FIT, GPX or TCX/],
   ['KML', '<?xml version="1.0"?><kml><Document/></kml>', /isn't a FIT, GPX or TCX/],
-  ['a ZIP archive', zipSync({ 'game.fit': fit }), /Unzip it/],
+  ['a ZIP archive of two games', zipSync({ 'a.fit': fit, 'b.fit': fit }), /holds 2 files. Unzip it/],
+  ['a ZIP archive without a game', zipSync({ 'photo.jpg': fit }), /has no FIT, GPX or TCX/],
+  ['a truncated ZIP archive', zip.subarray(0, 200), /damaged or incomplete/],
+  ['a ZIP entry of more than 25 MB', oversizedZip, /25 MB limit/],
+  ['a ZIP entry that understates its size', understateZipSize(oversizedZip), /25 MB limit/],
   ['UTF-16 text', Buffer.from(`\ufeff${gpx}`, 'utf16le'), /UTF-16/],
   ['GPX without times', gpx.replace(/<time>.*?<\/time>/g, ''), /no points with a time/],
   [
@@ -95,6 +107,7 @@ test.each([
   ['TCX', tcx],
   ['JSON', JSON.stringify(recording)],
   ['gzip', gzipSync(tcx)],
+  ['ZIP', zip],
 ])('%s with spliced bytes gives finite stats or a RecordingError', (_, content) => {
   const bytes = Buffer.from(content);
   const splice = fc.tuple(fc.noBias(fc.nat(bytes.length)), fc.nat(8), insertedBytes);
