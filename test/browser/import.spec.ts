@@ -119,3 +119,16 @@ test('imports a new workout on foreground, and points to one that needs consent'
   await press(page, 'Back');
   await expect(page.getByText('1 game waiting in Health')).toBeHidden();
 });
+
+test.describe('the dev panel', () => {
+  test.use({ viewport: { width: 1000, height: 900 } });
+
+  test('saves workouts that Health import finds', async ({ page }) => {
+    await openSignedInApp(page, await createAccount(), '/import?tab=health');
+    await press(page, 'Save a workout');
+    await press(page, 'Save one without a route');
+    await press(page, 'Allow access');
+    await expect(page.getByText(/^Added · /)).toBeVisible();
+    await expect(page.getByText(/^Waiting · /)).toBeVisible();
+  });
+});

@@ -158,7 +158,7 @@ describe('a recording stamped with another account', () => {
     await deliverFile(JSON.stringify({ accountId: otherUid, ...game }));
     await getInbox().claimFile(`${game.id}.json`);
     expect(listPendingReasons()).toEqual(['otherAccount']);
-    await getInbox().dismissOtherAccountFiles();
+    await getInbox().dismissFile(`${game.id}.json`);
     expect(listSessionIds()).toEqual([]);
 
     await switchAccount(otherUid);
@@ -168,11 +168,18 @@ describe('a recording stamped with another account', () => {
 
   test('stays dismissed after the next sign-in', async () => {
     await deliverFile(JSON.stringify({ accountId: 'other-account', ...buildGame() }));
-    await getInbox().dismissOtherAccountFiles();
+    await getInbox().dismissFile(getInbox().pendingFiles[0].fileName);
     await switchAccount(uid);
 
     expect(listPendingReasons()).toEqual([]);
     expect(await countCopies()).toEqual({ phone: 1, watch: 1 });
+  });
+
+  test('can be deleted from the phone and the watch', async () => {
+    await deliverFile(JSON.stringify({ accountId: 'deleted-account', ...buildGame() }));
+    await getInbox().discardFile(getInbox().pendingFiles[0].fileName);
+
+    expect(await countCopies()).toEqual({ phone: 0, watch: 0 });
   });
 
   test('is not offered for export when it is damaged', async () => {

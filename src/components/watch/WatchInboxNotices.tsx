@@ -4,7 +4,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Watch from 'lucide-react-native/icons/watch';
 import { Banner } from '@/components/ui/Banner';
 import { useFeatureStore } from '@/hooks/useAccount';
-import { useToast } from '@/hooks/useToast';
 import { formatCount } from '@/logic/format/measurement';
 import { formatDuration, formatRelativeGameDate } from '@/logic/format/time';
 import { createWatchInboxStore } from '@/store/watch/watchInboxStore';
@@ -13,16 +12,8 @@ import { PendingGameCard } from './PendingGameCard';
 /** Explains each file from the watch that has not become a game. Renders nothing when there is none. */
 export function WatchInboxNotices() {
   const inbox = useFeatureStore(createWatchInboxStore, (state) => state);
-  const showToast = useToast();
-  const countFiles = (reason: 'storageError' | 'otherAccount') =>
-    inbox.pendingFiles.filter((file) => file.reason === reason).length;
-  const storageErrorCount = countFiles('storageError');
-  const otherAccountCount = countFiles('otherAccount');
+  const storageErrorCount = inbox.pendingFiles.filter((file) => file.reason === 'storageError').length;
   const retryAction = { label: 'Retry', onPress: inbox.scanFiles };
-
-  function dismissOtherAccountFiles(): void {
-    inbox.dismissOtherAccountFiles().catch(() => showToast("That didn't work. Try again.", 'error'));
-  }
 
   return (
     <>
@@ -68,13 +59,19 @@ export function WatchInboxNotices() {
             onDelete={() => inbox.discardFile(fileName)}
           />
         ))}
-      {otherAccountCount > 0 && (
-        <Banner
-          icon={Watch}
-          message={`We're keeping ${formatCount(otherAccountCount, 'watch game')} for another account until it signs in here.`}
-          action={{ label: 'OK', onPress: dismissOtherAccountFiles }}
-        />
-      )}
+      {inbox.pendingFiles
+        .filter((file) => file.reason === 'otherAccount')
+        .map(({ fileName }) => (
+          <PendingGameCard
+            key={fileName}
+            icon={Watch}
+            tone="accent"
+            title="A game for another account"
+            message="We'll keep it until that account signs in here. If that account was deleted, you can delete its game too."
+            action={{ label: 'Keep it', onPress: () => inbox.dismissFile(fileName) }}
+            onDelete={() => inbox.discardFile(fileName)}
+          />
+        ))}
     </>
   );
 }

@@ -10,16 +10,17 @@ import { HEALTH_SCAN_RECORD_NAME, healthScanRecordSchema, type WorkoutEntry } fr
 const DAY_MS = 24 * 60 * 60 * 1000;
 /** A scan reaches this far behind the previous one, because a watch can sync a workout days after it. */
 const LOOKBACK_MS = 30 * DAY_MS;
-/** Stored points never change, so a workout without a route is held back for this long in case one arrives. */
-export const PENDING_TIMEOUT_MS = 2 * DAY_MS;
 
 export interface HealthScanState {
   /** Recent workouts that lack a route, or the player's consent or confirmation. */
   pendingWorkoutIds: string[];
+  /** The number of pending workouts that the player has not reviewed. */
+  unreviewedCount: number;
   /** Imports new workouts and resolves to the number added. Never rejects: the next scan retries a failure. */
   scanWorkouts(): Promise<number>;
   /** Excludes a workout that the player imported from later scans. */
   markWorkoutHandled(workoutId: string): Promise<void>;
+  markWorkoutsReviewed(): Promise<void>;
 }
 
 async function listAllWorkouts(health: HealthSource, since: Date): Promise<HealthWorkout[]> {
@@ -38,19 +39,25 @@ export function createHealthScanStore(account: Account) {
   const queue = new SerialQueue();
   const store = createStore<HealthScanState>(() => ({
     pendingWorkoutIds: [],
+    unreviewedCount: 0,
     scanWorkouts: () => queue.run(runScan).catch(() => 0),
-    markWorkoutHandled: (workoutId) => queue.run(() => markHandled(workoutId)).catch(() => undefined),
+    markWorkoutHandled: (workoutId) =>
+      updateEntries((entries) => {
+        entries[workoutId] = { firstSeenT: Date.now(), state: 'handled' };
+      }),
+    markWorkoutsReviewed: () =>
+      updateEntries((entries) => Object.values(entries).forEach((entry) => (entry.isReviewed = true))),
   }));
 
   const readScanRecord = () => records.readRecord(HEALTH_SCAN_RECORD_NAME, healthScanRecordSchema);
 
   async function writeScanRecord(lastScanT: number, entriesByWorkoutId: Record<string, WorkoutEntry>) {
     if (closeSignal.aborted) return;
-    const pendingWorkoutIds = Object.keys(entriesByWorkoutId).filter((id) => {
-      const { state, firstSeenT } = entriesByWorkoutId[id];
-      return state !== 'handled' && Date.now() - firstSeenT < PENDING_TIMEOUT_MS;
+    const pendingEntries = Object.entries(entriesByWorkoutId).filter(([, { state }]) => state !== 'handled');
+    store.setState({
+      pendingWorkoutIds: pendingEntries.map(([workoutId]) => workoutId),
+      unreviewedCount: pendingEntries.filter(([, { isReviewed }]) => !isReviewed).length,
     });
-    store.setState({ pendingWorkoutIds });
     await records.writeRecord(HEALTH_SCAN_RECORD_NAME, healthScanRecordSchema, {
       version: 1,
       lastScanT,
@@ -58,31 +65,33 @@ export function createHealthScanStore(account: Account) {
     });
   }
 
-  async function markHandled(workoutId: string): Promise<void> {
-    const record = await readScanRecord();
-    if (!record) return;
-    const entry: WorkoutEntry = { firstSeenT: Date.now(), state: 'handled' };
-    await writeScanRecord(record.lastScanT, { ...record.entriesByWorkoutId, [workoutId]: entry });
+  function updateEntries(update: (entriesByWorkoutId: Record<string, WorkoutEntry>) => void): Promise<void> {
+    return queue
+      .run(async () => {
+        const record = await readScanRecord();
+        if (!record) return;
+        update(record.entriesByWorkoutId);
+        await writeScanRecord(record.lastScanT, record.entriesByWorkoutId);
+      })
+      .catch(() => undefined);
   }
 
   /**
    * On an account with a history, a workout that precedes this phone's first scan can be a game that the player
    * deleted under another id: a file, or another phone's copy of the workout.
    */
-  function getFirstScanState(workout: HealthWorkout): WorkoutEntry['state'] {
-    const [newestSession] = sessionStore.getState().sessions;
-    if (newestSession) return workout.startedAt < newestSession.endedAt ? 'handled' : 'manual';
-    return profileStore.getState().profile.freeSessionUsed ? 'manual' : 'pending';
+  function hasAccountHistory(): boolean {
+    return sessionStore.getState().sessions.length > 0 || profileStore.getState().profile.freeSessionUsed;
   }
 
-  async function importWorkout(workoutId: string, entry: WorkoutEntry) {
-    const hasTimedOut = Date.now() - entry.firstSeenT >= PENDING_TIMEOUT_MS;
+  async function importWorkout(workoutId: string) {
     try {
       const { activity, routeStatus } = await services.health.readWorkout(workoutId, {
         shouldRequestRoute: false,
       });
-      const shouldWait = routeStatus === 'consentRequired' || (routeStatus === 'missing' && !hasTimedOut);
-      if (shouldWait || closeSignal.aborted) return { state: hasTimedOut ? 'manual' : 'pending' } as const;
+      // Stored points never change, so only the player may give up a route that can still arrive.
+      const shouldWait = routeStatus === 'consentRequired' || routeStatus === 'missing';
+      if (shouldWait || closeSignal.aborted) return { state: 'pending' } as const;
       const result = await addHealthActivity(account, workoutId, activity);
       return { state: 'handled', isAdded: result.status === 'added' } as const;
     } catch (error) {
@@ -105,9 +114,8 @@ export function createHealthScanStore(account: Account) {
         ([, entry]) => entry.firstSeenT >= since.getTime(),
       ),
     );
-    for (const workout of workouts) {
-      entries[workout.id] ??= { firstSeenT: scanT, state: record ? 'pending' : getFirstScanState(workout) };
-    }
+    const initialState = !record && hasAccountHistory() ? 'manual' : 'pending';
+    for (const workout of workouts) entries[workout.id] ??= { firstSeenT: scanT, state: initialState };
 
     let addedCount = 0;
     for (const workout of workouts) {
@@ -116,7 +124,7 @@ export function createHealthScanStore(account: Account) {
       if (entry.state === 'handled') continue;
       if (findOverlappingSession(sessionStore.getState().sessions, workout)) entry.state = 'handled';
       if (entry.state !== 'pending') continue;
-      const outcome = await importWorkout(workout.id, entry);
+      const outcome = await importWorkout(workout.id);
       entry.state = outcome.state;
       if (outcome.isAdded) addedCount++;
     }

@@ -18,8 +18,8 @@ export interface WatchInboxState {
   /** Deletes a file from the phone and the watch without storing it. */
   discardFile(fileName: string): Promise<void>;
   exportFile(fileName: string): Promise<void>;
-  /** Stops listing the files that now wait for another account. The files stay. */
-  dismissOtherAccountFiles(): Promise<void>;
+  /** Stops listing a file that waits for another account. The file stays. */
+  dismissFile(fileName: string): Promise<void>;
 }
 
 export function createWatchInboxStore(account: Account): StoreApi<WatchInboxState> {
@@ -32,7 +32,7 @@ export function createWatchInboxStore(account: Account): StoreApi<WatchInboxStat
     return (await records.readRecord(DISMISSED_RECORD_NAME, dismissedFileNamesSchema)) ?? [];
   }
 
-  return createStore<WatchInboxState>((set, get) => {
+  return createStore<WatchInboxState>((set) => {
     async function runScan(): Promise<void> {
       if (account.closeSignal.aborted) return;
       try {
@@ -62,12 +62,9 @@ export function createWatchInboxStore(account: Account): StoreApi<WatchInboxStat
         const text = await services.watch.readFile(fileName);
         await services.shareSheet.shareTextFile({ name: fileName, mimeType: 'application/json', text });
       },
-      dismissOtherAccountFiles: () =>
+      dismissFile: (fileName) =>
         operations.run(async () => {
-          const fileNames = get()
-            .pendingFiles.filter(({ reason }) => reason === 'otherAccount')
-            .map(({ fileName }) => fileName);
-          const dismissedFileNames = [...(await readDismissedFileNames()), ...fileNames];
+          const dismissedFileNames = [...(await readDismissedFileNames()), fileName];
           await records.writeRecord(DISMISSED_RECORD_NAME, dismissedFileNamesSchema, dismissedFileNames);
           await runScan();
         }),
