@@ -8,10 +8,12 @@ import { runChildProcess } from './childProcesses';
 const OUTPUT_DIRECTORY = path.resolve('dev/.tmp/web');
 
 /** Exports the dev entry point for the browser and serves it at `basePort`. */
-export async function serveWebExport({ host, basePort }: BackendAddress): Promise<void> {
-  await runChildProcess('npx', ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
-    cwd: 'dev',
-  });
+export async function serveWebExport(
+  { host, basePort }: BackendAddress,
+  exportOptions: string[] = [],
+): Promise<void> {
+  const options = ['--platform', 'web', '--output-dir', OUTPUT_DIRECTORY, ...exportOptions];
+  await runChildProcess('npx', ['expo', 'export', ...options], { cwd: 'dev' });
   // Fonts are exported under assets/node_modules.
   const server = createServer(serveStatic(OUTPUT_DIRECTORY, { single: true, dotfiles: true }));
   await once(server.listen(basePort, host), 'listening');

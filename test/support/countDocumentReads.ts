@@ -1,16 +1,29 @@
-import { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import { DocumentReference, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
 
-/** Returns the billed reads that `run` makes through the `get` methods of firebase-admin in this process. */
-export async function countDocumentReads(run: () => Promise<unknown>): Promise<number> {
-  const spies = [DocumentReference, Query, Transaction].map(({ prototype }) =>
-    jest.spyOn(prototype as any, 'get'),
-  );
+const spyOnMethods = ({ prototype }, ...names: string[]) => names.map((name) => jest.spyOn(prototype, name));
+
+/** Returns the billed reads and writes that `run` makes through firebase-admin in this process. */
+export async function countDocumentOperations(run: () => Promise<unknown>) {
+  const readSpies = [
+    ...spyOnMethods(DocumentReference, 'get'),
+    ...spyOnMethods(Query, 'get'),
+    ...spyOnMethods(Transaction, 'get', 'getAll'),
+  ];
+  // A document and a transaction also write through a batch.
+  const writeSpies = spyOnMethods(WriteBatch, 'create', 'set', 'update', 'delete');
   try {
     await run();
-    const snapshots = await Promise.all(spies.flatMap((spy) => spy.mock.results.map(({ value }) => value)));
-    // A document, an empty query and a count of up to 1,000 documents each cost one read.
-    return snapshots.reduce((readCount, snapshot) => readCount + (snapshot.size || 1), 0);
+    const results = await Promise.all(readSpies.flatMap((spy) => spy.mock.results.map(({ value }) => value)));
+    return {
+      // A document, an empty query and a count of up to 1,000 documents each cost one read.
+      readCount: results.flat().reduce((readCount, snapshot) => readCount + (snapshot.size || 1), 0),
+      writeCount: writeSpies.flatMap((spy) => spy.mock.calls).length,
+    };
   } finally {
-    for (const spy of spies) spy.mockRestore();
+    for (const spy of [...readSpies, ...writeSpies]) spy.mockRestore();
   }
+}
+
+export async function countDocumentReads(run: () => Promise<unknown>): Promise<number> {
+  return (await countDocumentOperations(run)).readCount;
 }
