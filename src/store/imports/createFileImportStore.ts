@@ -3,6 +3,7 @@ import { assertFileSize } from '@/logic/files/fileErrors';
 import { parseRecordingFile } from '@/logic/files/parseRecordingFile';
 import type { Recording } from '@/logic/recording/recording';
 import type { PickedFile } from '@/services/files/filePicker';
+import { yieldToEventLoop } from '@/storage/yieldToEventLoop';
 import type { Account } from '@/store/accountState';
 import { toFailedResult, toImportResult, type ImportResult } from './importResult';
 
@@ -22,11 +23,6 @@ export interface FileImportState {
   cancelImport(): void;
   /** Discards the results of a finished batch. */
   clearResults(): void;
-}
-
-/** Lets the screen render and receive taps between two long synchronous steps. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 export function createFileImportStore({ services, sessionStore, closeSignal }: Account) {
