@@ -28,7 +28,7 @@ test('a saved pitch applies to earlier and later games on it, and not to the pit
 
   await pressGameMenuItem('Map pitch');
   await press('Save');
-  await screen.findByText(/^Pitch saved/);
+  await screen.findByRole('button', { name: 'Game options' });
   await phone.watch.sendRecording(later);
 
   await waitUntil(async () => {

@@ -7,6 +7,8 @@ import { press } from './renderApp';
 
 export async function pressGameMenuItem(label: string): Promise<void> {
   await press('Game options');
+  // Game Detail has a "Map pitch" button of its own until the menu covers it.
+  await screen.findByRole('button', { name: 'Close' });
   await press(label);
 }
 
