@@ -40,22 +40,24 @@ export function PosterHeatmap({ thumbnail, analysis, isTilted }: HeatmapSource &
     [thumbnail, analysis],
   );
   return (
-    <View style={[styles.frame, isTilted && styles.tiltedFrame]}>
-      <TurfView
-        label="Heatmap of where you played"
-        frame={frame}
-        contours={contours}
-        aspectRatio={HEATMAP_ASPECT_RATIO}
-        style={styles.turf}
-      >
-        <SprintLines paths={sprintPaths} unitM={frame.width / 100} />
-      </TurfView>
+    <View style={isTilted && styles.tilt}>
+      <View style={styles.frame}>
+        <TurfView
+          label="Heatmap of where you played"
+          frame={frame}
+          contours={contours}
+          aspectRatio={HEATMAP_ASPECT_RATIO}
+          style={styles.turf}
+        >
+          <SprintLines paths={sprintPaths} unitM={frame.width / 100} />
+        </TurfView>
+      </View>
     </View>
   );
 }
 
 const useStyles = createPosterStylesHook({
   frame: { overflow: 'hidden', borderRadius: radius.picture, borderWidth: 1, borderColor: darkColors.border },
-  tiltedFrame: { transform: [{ rotate: '-3deg' }] },
+  tilt: { transform: [{ rotate: '-3deg' }] },
   turf: { borderRadius: 0 },
 });

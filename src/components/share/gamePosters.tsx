@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 import type { CardFormat } from './cardFormat';
 import { HEATMAP_ASPECT_RATIO, type HeatmapSource, PosterHeatmap } from './PosterHeatmap';
-import { createPosterStylesHook } from './posterScale';
+import { createPosterStylesHook, usePosterScale } from './posterScale';
 import { PosterStat, PosterStatRow, type PosterStatValue } from './PosterStat';
 import { PosterStatGrid } from './PosterStatGrid';
 import { PosterText } from './PosterText';
 
+/** `numberOfLines` clips at the line box, which the title font's descenders leave. */
+const DESCENDER_PADDING = 2;
 const MAX_SHORT_TITLE_LENGTH = 22;
 const TITLE_SIZES = { square: { short: 28, long: 19 }, story: { short: 32, long: 21 } };
 
@@ -19,7 +21,12 @@ interface GamePosterProps {
 function GameTitle({ format, title }: Omit<GamePosterProps, 'stats'>) {
   const size = TITLE_SIZES[format][title.length <= MAX_SHORT_TITLE_LENGTH ? 'short' : 'long'];
   return (
-    <PosterText variant="title" size={size} numberOfLines={2}>
+    <PosterText
+      variant="title"
+      size={size}
+      numberOfLines={2}
+      style={{ paddingBottom: DESCENDER_PADDING * usePosterScale() }}
+    >
       {title}
     </PosterText>
   );
