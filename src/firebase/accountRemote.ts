@@ -22,6 +22,8 @@ export function compareCursors(first: Cursor, second: Cursor): number {
 
 export interface Changes<Value> {
   values: Value[];
+  /** The changed documents that failed validation, such as those that a newer version of the app wrote. */
+  skippedIds: string[];
   /** The position of the latest change; null when nothing changed. */
   cursor: Cursor | null;
 }
@@ -29,6 +31,8 @@ export interface Changes<Value> {
 export interface ChangeFeed<Value> {
   /** Resolves to null when the document is missing or unreadable. */
   fetchValue(id: string): Promise<Value | null>;
+  /** A missing document is in neither list of the result. */
+  fetchByIds(ids: string[]): Promise<Omit<Changes<Value>, 'cursor'>>;
   /** When `hasMore` is false, the remaining changes come from `subscribe(after)`. */
   fetchPage(after: Cursor | null): Promise<Changes<Value> & { hasMore: boolean }>;
   subscribe(

@@ -41,19 +41,39 @@ export function createChangeFeed<Value>(
     return valueSchema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? null;
   }
 
+  function parseSnapshots(snapshots: QueryDocumentSnapshot[]) {
+    const values: Value[] = [];
+    const skippedIds: string[] = [];
+    for (const snapshot of snapshots) {
+      const value = parseValue(snapshot);
+      if (value === null) skippedIds.push(snapshot.id);
+      else values.push(value);
+    }
+    return { values, skippedIds };
+  }
+
+  function fetchSnapshot(id: string) {
+    return client.fetchDocument(client.getReference(collectionName, id));
+  }
+
   function parseChanges(snapshots: QueryDocumentSnapshot[]): Changes<Value> {
     // A document with an unacknowledged write of this client is delivered again after the acknowledgement.
     const committedSnapshots = snapshots.filter((snapshot) => !snapshot.metadata.hasPendingWrites);
     return {
-      values: committedSnapshots.flatMap((snapshot) => parseValue(snapshot) ?? []),
+      ...parseSnapshots(committedSnapshots),
       cursor: committedSnapshots.map(getCursor).sort(compareCursors).pop() ?? null,
     };
   }
 
   return {
     async fetchValue(id) {
-      const snapshot = await client.fetchDocument(client.getReference(collectionName, id));
+      const snapshot = await fetchSnapshot(id);
       return snapshot.exists() ? parseValue(snapshot) : null;
+    },
+
+    async fetchByIds(ids) {
+      const snapshots = await Promise.all(ids.map(fetchSnapshot));
+      return parseSnapshots(snapshots.filter((snapshot) => snapshot.exists()));
     },
 
     async fetchPage(after) {

@@ -12,6 +12,7 @@ export function createSessionStore(
   { outbox, trackLoader }: SyncEngine,
 ): StoreApi<SessionState> {
   const sessionsByDocument = new WeakMap<SessionDocument, Session>();
+  let provisionalFreeSessionId: string | null = null;
 
   /** Returns the same object for as long as the document and its sync state are unchanged. */
   function getSession(document: SessionDocument): Session {
@@ -25,8 +26,12 @@ export function createSessionStore(
 
   /** Predicts the server's choice: a session that is already uploaded, else the first in the outbox. */
   function selectProvisionalFreeSessionId(sessions: Session[]): string | null {
-    if (database.hasUnloadedSessions() || database.getProfile()?.freeSessionUsed) return null;
-    if (sessions.some((session) => session.isFreeUnlocked)) return null;
+    if (database.hasUnloadedSessions() || sessions.some((session) => session.isFreeUnlocked)) return null;
+    if (database.getProfile()?.freeSessionUsed) {
+      // The profile can arrive before `isFreeUnlocked`, which the trigger writes before `venueId`.
+      const session = sessions.find(({ id }) => id === provisionalFreeSessionId);
+      return session?.venueId === null ? session.id : null;
+    }
     const uploadedSessions = sessions.filter(({ id }) => !database.sessions.requireRecord(id).isCreateQueued);
     return (uploadedSessions.at(-1) ?? sessions.at(-1))?.id ?? null;
   }
@@ -34,10 +39,11 @@ export function createSessionStore(
   function selectState() {
     const sessions = database.sessions.getValues().sort(compareNewestFirst).map(getSession);
     const unreadableIds = database.getRepositories().flatMap((repository) => repository.getUnreadableIds());
+    provisionalFreeSessionId = selectProvisionalFreeSessionId(sessions);
     return {
       loadStatus: database.hasUnloadedSessions() ? 'partial' : 'complete',
       sessions,
-      provisionalFreeSessionId: selectProvisionalFreeSessionId(sessions),
+      provisionalFreeSessionId,
       unreadableRecordCount: unreadableIds.length,
     } as const;
   }

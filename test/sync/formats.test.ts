@@ -43,7 +43,7 @@ test('a phone opens Firestore documents of version 1', async () => {
   expect(await phone.sessionState.addRecording(deletedRecording, 'watch')).toEqual({ status: 'deleted' });
 });
 
-test('a session in an unknown format does not stop the others', async () => {
+test('a session in an unknown format does not stop the others, and arrives once it is readable', async () => {
   const uid = await createAccountFromFixture();
   const unknownSession = {
     formatVersion: 2,
@@ -51,10 +51,19 @@ test('a session in an unknown format does not stop the others', async () => {
     rankedInputKey: 'untrimmed',
     updatedAt: new Timestamp(0, 0),
   };
-  await getUserReference(uid).collection('sessions').add(unknownSession);
+  const reference = await getUserReference(uid).collection('sessions').add(unknownSession);
 
   const phone = await EmulatorPhone.start(uid);
 
   await waitUntil(() => expect(phone.syncStatus.hasCompletedFirstPull).toBe(true));
   expect(phone.sessionState.sessions).toMatchObject([{ id: SESSION_ID }]);
+
+  // The timestamp stays before the cursor, as it does when an update of the app makes the document readable.
+  const cursorKey = `v1/accounts/${uid}/cursors/sessions`;
+  await waitUntil(async () => expect(await phone.storage.getItem(cursorKey)).toContain(SESSION_ID));
+  const readableSession = firestoreV1.collections.sessions[SESSION_ID];
+  await reference.set({ ...readableSession, updatedAt: unknownSession.updatedAt });
+  await phone.restart();
+
+  await waitUntil(() => expect(phone.findSession(reference.id)).toBeDefined());
 });

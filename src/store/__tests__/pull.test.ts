@@ -81,6 +81,46 @@ test('a first pull that cannot reach the server is reported until a retry succee
   expect(phone.syncStatus).toMatchObject({ hasCompletedFirstPull: true, hasFirstPullFailed: false });
 });
 
+describe('a game in a format that the app does not know', () => {
+  async function startPhoneWithSkippedGame() {
+    const phone = await startPhone();
+    phone.unknownFormatIds = ['game-0'];
+    addRemoteGames(2);
+    await finishBackgroundWork();
+    expect(phone.sessionState.sessions).toMatchObject([{ id: 'game-1' }]);
+    return phone;
+  }
+
+  async function countRelaunchReads(phone: MemoryPhone) {
+    phone.monitor.documentReadCount = 0;
+    await phone.restart();
+    await finishBackgroundWork();
+    return phone.monitor.documentReadCount;
+  }
+
+  test('arrives after an update of the app, however many launches later', async () => {
+    const phone = await startPhoneWithSkippedGame();
+    await phone.restart();
+    await finishBackgroundWork();
+
+    phone.unknownFormatIds = [];
+    await phone.restart();
+    await finishBackgroundWork();
+
+    expect(phone.sessionState.sessions).toMatchObject([{ id: 'game-1' }, { id: 'game-0' }]);
+  });
+
+  test('is no longer requested once it is deleted', async () => {
+    const phone = await startPhoneWithSkippedGame();
+    expect(await countRelaunchReads(phone)).toBe(11);
+    getRemoteAccount().deleteSession('game-0');
+    phone.unknownFormatIds = [];
+    await countRelaunchReads(phone);
+
+    expect(await countRelaunchReads(phone)).toBe(10);
+  });
+});
+
 describe('a launch with 500 games', () => {
   async function relaunchWithGames() {
     addRemoteGames(500);
@@ -117,5 +157,30 @@ describe('a launch with 500 games', () => {
     expect(phone.sessionState.sessions).toHaveLength(500);
     expect(phone.storage.readKeys.filter((key) => key.includes('/tracks/'))).toEqual([]);
     expect(phone.monitor.documentReadCount).toBe(10);
+  });
+});
+
+describe('the provisional free game, when freeSessionUsed arrives first', () => {
+  async function startPhoneWithUsedFreeSession() {
+    addRemoteGames(1);
+    const phone = await startPhone();
+    getRemoteAccount().setProfile({ ...getRemoteAccount().profile, freeSessionUsed: true });
+    await finishBackgroundWork();
+    return phone;
+  }
+
+  test('stays unlocked', async () => {
+    const phone = await startPhoneWithUsedFreeSession();
+
+    expect(phone.sessionState.provisionalFreeSessionId).toBe('game-0');
+  });
+
+  test('is locked once the trigger has handled it without unlocking it', async () => {
+    const phone = await startPhoneWithUsedFreeSession();
+
+    getRemoteAccount().sessions.update('game-0', { venueId: 'venue' });
+    await finishBackgroundWork();
+
+    expect(phone.sessionState.provisionalFreeSessionId).toBeNull();
   });
 });

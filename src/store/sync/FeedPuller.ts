@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   type ChangeFeed,
   type Changes,
@@ -13,6 +14,9 @@ import type { AccountDatabase } from '@/storage/AccountDatabase';
  */
 export const CURSOR_STORE_DELAY_MS = 2000;
 
+/** `skippedIds` are the documents before the cursor that failed validation. Every pull reads them again. */
+const storedCursorSchema = cursorSchema.extend({ skippedIds: z.array(z.string()).default([]) });
+
 export interface PulledCollection<Value> {
   name: string;
   feed: ChangeFeed<Value>;
@@ -23,6 +27,7 @@ export interface PulledCollection<Value> {
 /** Pulls one collection from its stored cursor until `stopSignal` aborts. */
 export class FeedPuller<Value> {
   private cursor: Cursor | null = null;
+  private skippedIds = new Set<string>();
   private hasFailed = false;
   private readonly cursorPath: string;
   private readonly cursorTimers = new Set<ReturnType<typeof setTimeout>>();
@@ -37,17 +42,16 @@ export class FeedPuller<Value> {
   }
 
   async pullPages(): Promise<void> {
-    this.cursor = await this.database.storage.readValue(this.cursorPath, cursorSchema);
+    const storedCursor = await this.database.storage.readValue(this.cursorPath, storedCursorSchema);
+    this.cursor = storedCursor;
+    this.skippedIds = new Set(storedCursor?.skippedIds);
     for (let hasMore = true; hasMore && !this.stopSignal.aborted;) {
       const page = await this.collection.feed.fetchPage(this.cursor);
       hasMore = page.hasMore;
       // The listener reads the last page again, and so receives a late write that belongs inside it.
-      await this.applyChanges({ values: page.values, cursor: hasMore ? page.cursor : null });
+      await this.applyChanges({ ...page, cursor: hasMore ? page.cursor : null });
     }
-    for (const id of this.collection.getUnreadableIds()) {
-      const value = await this.collection.feed.fetchValue(id);
-      if (value !== null) await this.applyChanges({ values: [value], cursor: null });
-    }
+    await this.pullByIds([...(storedCursor?.skippedIds ?? []), ...this.collection.getUnreadableIds()]);
   }
 
   listen(onError: () => void): void {
@@ -58,7 +62,15 @@ export class FeedPuller<Value> {
     );
   }
 
-  private applyChanges({ values, cursor }: Changes<Value>): Promise<void> {
+  private async pullByIds(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    const { values, skippedIds } = await this.collection.feed.fetchByIds(ids);
+    await this.applyChanges({ values, skippedIds, cursor: null });
+    ids.filter((id) => !skippedIds.includes(id)).forEach((id) => this.skippedIds.delete(id));
+    if (this.cursor) this.advanceCursor(this.cursor);
+  }
+
+  private applyChanges({ values, skippedIds, cursor }: Changes<Value>): Promise<void> {
     return this.database.runTransaction(async () => {
       // After a failure, a later cursor would skip the changes that were not stored.
       if (this.hasFailed || this.stopSignal.aborted) return;
@@ -68,6 +80,7 @@ export class FeedPuller<Value> {
         this.hasFailed = true;
         throw error;
       }
+      skippedIds.forEach((id) => this.skippedIds.add(id));
       if (cursor && (!this.cursor || compareCursors(cursor, this.cursor) > 0)) this.advanceCursor(cursor);
     });
   }
@@ -75,10 +88,13 @@ export class FeedPuller<Value> {
   private advanceCursor(cursor: Cursor): void {
     if (this.stopSignal.aborted) return;
     this.cursor = cursor;
+    const storedCursor = { ...cursor, skippedIds: [...this.skippedIds] };
     const timer = setTimeout(() => {
       this.cursorTimers.delete(timer);
       // With the older cursor, the next pull only repeats these changes.
-      this.database.storage.writeValue(this.cursorPath, cursorSchema, cursor).catch(() => undefined);
+      this.database.storage
+        .writeValue(this.cursorPath, storedCursorSchema, storedCursor)
+        .catch(() => undefined);
     }, CURSOR_STORE_DELAY_MS);
     this.cursorTimers.add(timer);
   }

@@ -88,7 +88,6 @@ export class Puller {
     if (stopSignal.aborted) return;
 
     [...sessionDependencies, sessions].forEach((puller) => puller.listen(onError));
-    // The profile comes last, so that `isFreeUnlocked` arrives before `freeSessionUsed` ends the provisional unlock.
     const onProfile = (profile: Profile | null) => this.applyProfile(profile, stopSignal).catch(onError);
     stopSignal.addEventListener('abort', remote.profile.subscribe(onProfile, onError));
     await this.callbacks.onCaughtUp();

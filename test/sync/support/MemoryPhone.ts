@@ -13,6 +13,8 @@ export class MemoryPhone extends Phone {
   /** False models a connection that the phone reports as online, but that carries nothing. */
   isServerReachable = true;
   listenerDelayMs = 15;
+  /** The remote documents whose format this version of the app does not know. */
+  unknownFormatIds: string[] = [];
 
   constructor(
     private readonly server: MemoryServer,
@@ -61,6 +63,10 @@ export class MemoryPhone extends Phone {
     const link: MemoryLink = {
       isReachable: () => this.isOnline && this.isServerReachable && !storage.hasCrashed,
       listenerDelayMs: this.listenerDelayMs,
+      parseValues: (values) => ({
+        values: values.filter(({ id }) => !this.unknownFormatIds.includes(id)),
+        skippedIds: values.map(({ id }) => id).filter((id) => this.unknownFormatIds.includes(id)),
+      }),
     };
     const callFunction = (handleCall) =>
       sendRequest(link, handleCall).catch((error) => {

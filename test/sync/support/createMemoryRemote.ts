@@ -9,6 +9,8 @@ export interface MemoryLink {
   isReachable(): boolean;
   /** Below 10 ms a change overtakes the reply to the write that caused it; above, it follows. */
   listenerDelayMs: number;
+  /** Separates the documents that the phone's version of the app can read from the others. */
+  parseValues(values: { id: string }[]): { values: any[]; skippedIds: string[] };
 }
 
 /** Runs `handleRequest` on the server. The link can fail before the request arrives, or before the reply does. */
@@ -50,18 +52,20 @@ export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): Ac
 
   const createFeed = (collection: MemoryCollection<any>) => ({
     fetchValue: (id) => read(() => collection.get(id)),
+    fetchByIds: (ids) => read(() => link.parseValues(ids.flatMap((id) => collection.get(id) ?? []))),
     fetchPage: (after) =>
       read(() => {
         const entries = collection.getEntriesAfter(after).slice(0, PAGE_SIZE);
-        const values = entries.map(({ value }) => value);
-        return { values, cursor: entries.at(-1)?.cursor ?? null, hasMore: entries.length === PAGE_SIZE };
+        const changes = link.parseValues(entries.map(({ value }) => value));
+        return { ...changes, cursor: entries.at(-1)?.cursor ?? null, hasMore: entries.length === PAGE_SIZE };
       }),
     subscribe: (after, onChanges) =>
       subscribe(
         collection.listeners,
         collection.getEntriesAfter(after).map(({ value, cursor }) => [value, cursor]),
         (value, cursor) => {
-          if (after === null || compareCursors(cursor, after) > 0) onChanges({ values: [value], cursor });
+          if (after === null || compareCursors(cursor, after) > 0)
+            onChanges({ ...link.parseValues([value]), cursor });
         },
       ),
   });
