@@ -78,12 +78,28 @@ export function createAuthStore(
     if (uid === authUid) active.authenticated.resolve();
   }
 
+  /**
+   * Firebase Auth drops the user of an account that another phone deleted, but also after a revoked token or
+   * a server error. The local copy is therefore removed only when it holds nothing that the server lacks.
+   */
+  async function markDroppedAccountForRemoval(uid: string): Promise<void> {
+    const database = new AccountDatabase(
+      new AccountStorage(services.storage, uid, new AbortController().signal),
+    );
+    await database.loadFirstPage();
+    await database.loadCompletely();
+    if (!database.hasUnsyncedRecords()) await signInStorage.markDeletion(uid);
+  }
+
   /** Brings the open account and the stored data in line with `authUid`. */
   function followAuthUid(): Promise<void> {
     return transitions.run(async () => {
       const uid = authUid;
       if (isDisposed || uid === undefined) return;
       await activateAccount(uid);
+      // A sign-out removes the stored uid first.
+      const droppedUid = uid === null ? signInStorage.getUid() : null;
+      if (droppedUid !== null) await markDroppedAccountForRemoval(droppedUid).catch(ignoreError);
       // Without the stored uid, the next launch waits for Firebase Auth.
       await signInStorage.writeUid(uid).catch(ignoreError);
       await signInStorage.removeDeletedAccountData(uid);

@@ -36,7 +36,7 @@ describe('launching', () => {
     expect(phone.monitor.documentReadCount).toBe(0);
   });
 
-  test('signs out, and keeps the games, when Firebase Auth no longer has the user', async () => {
+  test('signs out, and keeps an unsynced game, when Firebase Auth no longer has the user', async () => {
     const phone = await startPhoneWithUnsyncedGame();
     phone.authUid = null;
 
@@ -45,6 +45,21 @@ describe('launching', () => {
 
     expect(phone.auth.status).toBe('signedOut');
     expect(phone.storage.findKeys(game.id)).toHaveLength(2);
+  });
+
+  test('removes the local copy of an account that was deleted while the app was closed', async () => {
+    const phone = await startPhone();
+    await phone.sessionState.addRecording(game, 'watch');
+    await finishBackgroundWork();
+    await phone.stop();
+    getRemoteAccount().setProfile(null);
+    phone.authUid = null;
+
+    await phone.launch();
+    await finishBackgroundWork();
+
+    expect(phone.auth.status).toBe('signedOut');
+    expect(phone.storage.findKeys('')).toEqual([]);
   });
 
   test('fails offline without a stored profile, and recovers on reconnection', async () => {
