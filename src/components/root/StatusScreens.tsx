@@ -1,12 +1,13 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import { type ErrorBoundaryProps, router, usePathname } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { PitchIllustration } from '@/components/turf/PitchIllustration';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useAuthStore } from '@/hooks/useApp';
 import { useStartPath } from '@/hooks/useAppStage';
@@ -41,10 +42,11 @@ export function AccountFailedScreen() {
   );
 }
 
-export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
+export function RecoveryScreen({ retry, header }: ErrorBoundaryProps & { header?: ReactNode }) {
   useEffect(hideSplashScreen, []);
   return (
     <Screen>
+      {header}
       <ScreenScroll>
         <EmptyState
           icon={TriangleAlert}
@@ -56,6 +58,12 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps) {
       </ScreenScroll>
     </Screen>
   );
+}
+
+/** Replaces only the route that threw, so navigation and the background tasks keep working. */
+export function RouteRecoveryScreen(props: ErrorBoundaryProps) {
+  const isHome = usePathname() === '/';
+  return <RecoveryScreen {...props} header={!isHome && <ScreenHeader />} />;
 }
 
 export function NotFoundScreen() {

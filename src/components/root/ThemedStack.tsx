@@ -2,12 +2,14 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '@/theme/theme';
+import { RouteRecoveryScreen } from './StatusScreens';
 
 export function ThemedStack({ children }: { children?: ReactNode }) {
   const { colors } = useTheme();
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <Stack
+      unstable_screenErrorBoundary={RouteRecoveryScreen}
       screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.background } }}
     >
       {children}
