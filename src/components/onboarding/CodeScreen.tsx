@@ -5,7 +5,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { useAuthStore } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToast } from '@/hooks/useToast';
-import { LOGIN_CODE_LENGTH } from '@/logic/auth/login';
+import { LOGIN_CODE_LENGTH, LOGIN_CODE_LIFETIME_MINUTES } from '@/logic/auth/login';
 import { LoginCodeField } from './LoginCodeField';
 import { OnboardingStep } from './OnboardingStep';
 import { getSignInErrorMessage } from './signInMessages';
@@ -36,7 +36,7 @@ export function CodeScreen({ email }: { email: string }) {
       canGoBack
       title="Check your"
       accentTitle="inbox"
-      message={`Enter the code we sent to ${email}. It works for 10 minutes.`}
+      message={`Enter the code we sent to ${email}. It works for ${LOGIN_CODE_LIFETIME_MINUTES} minutes.`}
       footer={
         <Button
           label="Sign in"
@@ -49,7 +49,6 @@ export function CodeScreen({ email }: { email: string }) {
       <View style={styles.field}>
         <LoginCodeField value={code} isInvalid={Boolean(verify.error)} onChange={handleChange} />
         <FieldError message={getSignInErrorMessage(verify.error ?? resend.error)} />
-
         <Button label="Send a new code" variant="plain" isLoading={resend.isPending} onPress={resend.run} />
       </View>
     </OnboardingStep>

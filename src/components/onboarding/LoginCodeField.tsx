@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { AppText } from '@/components/ui/AppText';
 import { LOGIN_CODE_LENGTH } from '@/logic/auth/login';
@@ -23,7 +23,8 @@ export function LoginCodeField({ value, isInvalid, onChange }: LoginCodeFieldPro
       maxLength={undefined}
       onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, LOGIN_CODE_LENGTH))}
       autoFocus
-      autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+      // With a hidden caret, an empty field shows no Paste menu.
+      caretHidden={value !== ''}
       keyboardAppearance={scheme}
       keyboardType="number-pad"
       rootStyle={styles.row}

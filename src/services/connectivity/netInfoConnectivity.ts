@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Connectivity } from './connectivity';
 
 export function createNetInfoConnectivity(): Connectivity {
@@ -12,6 +13,10 @@ export function createNetInfoConnectivity(): Connectivity {
     if (isConnected === isOnline) return;
     isOnline = isConnected;
     listeners.forEach((listener) => listener(isOnline));
+  });
+  // iOS sends no event for a change that happens in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') NetInfo.refresh().catch(() => undefined);
   });
   return {
     isOnline: () => isOnline,

@@ -4,14 +4,23 @@ import { Linking } from 'react-native';
 import type { HealthSource } from '../health/healthSource';
 import { createNotificationChannel } from '../notifications/createNotifications';
 import { openHealthSettings } from './openHealthSettings';
-import type { Permissions } from './permissions';
+import type { Permissions, PermissionStatus } from './permissions';
+
+/** Android 13 reports notifications as denied before the first request, so `canAskAgain` decides. */
+function getPermissionStatus({
+  status,
+  granted,
+  canAskAgain,
+}: Location.PermissionResponse): PermissionStatus {
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
 
 export function createPermissions(health: HealthSource): Permissions {
   return {
     async getStatus(kind) {
       if (kind === 'health') return health.getAuthorizationStatus();
-      if (kind === 'location') return (await Location.getForegroundPermissionsAsync()).status;
-      return (await Notifications.getPermissionsAsync()).status;
+      if (kind === 'location') return getPermissionStatus(await Location.getForegroundPermissionsAsync());
+      return getPermissionStatus(await Notifications.getPermissionsAsync());
     },
     async requestPermission(kind) {
       if (kind === 'health') return health.requestAuthorization();

@@ -1,4 +1,5 @@
 export type PermissionKind = 'health' | 'location' | 'notifications';
+/** 'undetermined': a request would show the system's prompt. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 
 export interface Permissions {
