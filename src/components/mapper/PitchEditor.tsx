@@ -9,6 +9,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
 import { playCommitHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
+import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -62,7 +63,7 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
     try {
       await savePitch(createMappedPitch(measurement, session, existingPitch, createId));
     } catch {
-      return showToast("Couldn't save. Check your phone's storage and try again.", 'error');
+      return showToast(SAVE_FAILED_MESSAGE, 'error');
     }
     playCommitHaptic();
     leaveScreen('Pitch saved for all your games on it.');

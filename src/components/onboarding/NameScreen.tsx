@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { TextField } from '@/components/ui/TextField';
 import { useProfileStore } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -30,7 +31,7 @@ export function NameScreen() {
       <TextField
         label="Your name"
         value={text}
-        error={save.error ? "Couldn't save. Check your phone's storage and try again." : null}
+        error={save.error ? SAVE_FAILED_MESSAGE : null}
         onChangeText={setText}
         onSubmitEditing={() => save.run()}
         maxLength={MAX_DISPLAY_NAME_LENGTH}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { playCommitHaptic } from '@/components/ui/haptics';
+import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import { useProfileStore, useUnits } from '@/hooks/useAccount';
 import { usePreferencesStore } from '@/hooks/useApp';
@@ -30,9 +31,7 @@ interface ChoiceRowProps<Value> {
 function ChoiceRow<Value>({ onSave, ...group }: ChoiceRowProps<Value>) {
   const showToast = useToast();
   const saveValue = (value: Value) =>
-    onSave(value).then(playCommitHaptic, () =>
-      showToast("Couldn't save. Check your phone's storage and try again.", 'error'),
-    );
+    onSave(value).then(playCommitHaptic, () => showToast(SAVE_FAILED_MESSAGE, 'error'));
   return (
     <View style={styles.row}>
       <AppText>{group.label}</AppText>

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
 import { FieldError } from '@/components/ui/FieldError';
 import { playCommitHaptic } from '@/components/ui/haptics';
+import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { useGameAnalysis } from '@/hooks/game/useGameAnalysis';
 import { useHasSessionAccess } from '@/hooks/useAccess';
 import { useSessionStore } from '@/hooks/useAccount';
@@ -58,9 +59,7 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
             previewsEachHalf={hasAccess}
             onChange={(changes) => setDraftEdits({ ...edits, ...changes })}
           />
-          <FieldError
-            message={save.error ? "Couldn't save. Check your phone's storage and try again." : null}
-          />
+          <FieldError message={save.error ? SAVE_FAILED_MESSAGE : null} />
           <Button label="Save" isDisabled={!hasChanges} isLoading={save.isPending} onPress={save.run} />
           <Button
             label="Reset to automatic"

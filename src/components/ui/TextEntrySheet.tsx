@@ -3,6 +3,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { playCommitHaptic } from './haptics';
+import { SAVE_FAILED_MESSAGE } from './messages';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface TextEntrySheetProps {
@@ -25,7 +26,7 @@ export function TextEntrySheet({
   submitLabel = 'Save',
   validateText,
   onSubmit,
-  getErrorMessage = () => "Couldn't save. Check your phone's storage and try again.",
+  getErrorMessage = () => SAVE_FAILED_MESSAGE,
   onClose,
 }: TextEntrySheetProps) {
   const [text, setText] = useState(initialText);
