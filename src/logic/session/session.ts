@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { rankedValuesSchema } from '@/logic/ranking/ranking';
 import { timeRangeSchema } from '@/logic/recording/timeRange';
 import { periodSchema, sessionStatsSchema } from './sessionStats';
 
@@ -28,6 +29,8 @@ export const sessionServerFieldsSchema = z.object({
   venueId: z.string().nullable().default(null),
   gameKey: z.string().nullable().default(null),
   isFreeUnlocked: z.boolean().default(false),
+  /** The month in which the leaderboard counts the game. */
+  ranked: rankedValuesSchema.pick({ month: true }).nullish(),
 });
 
 /** The part of a session that the phone and the server share. */
