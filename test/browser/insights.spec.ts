@@ -76,6 +76,12 @@ test('Insights of old games without GPS or heart rate', async ({ page }) => {
   await checkScreen(page, 'insights-no-sensors');
 });
 
+test('Insights of a recording that is too short to count', async ({ page }) => {
+  await openInsights(page, [buildSession(new Date(), { pacesM: [100], periodMinutes: 2 })]);
+  await page.getByText('No full games yet').waitFor();
+  await checkScreen(page, 'insights-no-full-games');
+});
+
 test('Insights without Pro', async ({ page }) => {
   await openInsights(page, generateCareer(5), false);
   await page.getByText('See the whole season').waitFor();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createAccount } from '@test/support/accounts';
 import { buildCareer, createSessionEntries } from '@test/support/careerSessions';
+import { collectRenderedNumbers } from '@test/support/collectRenderedNumbers';
 import { createSignedInPhone, press, renderApp } from '@test/support/renderApp';
 
 async function renderCareer(sessions, profile, path = '/insights') {
@@ -36,7 +37,9 @@ test('without Pro only the latest game is rendered', async () => {
   await renderCareer(CAREER, { isPro: false });
   await screen.findByRole('button', { name: /^Open Friendly/ });
   expect(screen.getByRole('button', { name: 'Upgrade' })).toBeOnTheScreen();
-  expect(screen.queryByText(/28\.8|32\.4|Cup tie|Derby/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/Cup tie|Derby/, { includeHiddenElements: true })).toBeNull();
+  // Distance, top speed, sprints, distance per minute, effort and calories.
+  expect(collectRenderedNumbers()).toEqual(new Set([9, 27, 4, 100, 60, 1065]));
 });
 
 test('Home marks the games that hold a personal best', async () => {
@@ -44,4 +47,9 @@ test('Home marks the games that hold a personal best', async () => {
   await screen.findByRole('button', { name: /^Cup tie.*Best speed/ });
   expect(screen.getByRole('button', { name: /^Derby.*2 personal bests/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Drive|Friendly).*best/i })).toBeNull();
+});
+
+test('Pro with only a short recording says which games count', async () => {
+  await renderCareer(buildCareer([{ pacesM: [100], periodMinutes: 2 }]), { isPro: true });
+  expect(await screen.findByText('No full games yet')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getAdminClients } from '@dev/backend/admin';
 import { buildRecording } from '@test/support/recordings';
 import { enterText, press, renderHome } from '@test/support/renderApp';
@@ -65,11 +65,22 @@ test('a permission is requested first, and opens the system settings once it is 
   expect(phone.permissions.openedSettings).toEqual(['notifications']);
 });
 
+test('Restore purchase says when there is nothing to restore, and when the phone is offline', async () => {
+  const { phone } = await renderHome();
+  await press('Settings');
+  await press('Restore purchase');
+  await screen.findByText(/didn't find a Pro purchase/);
+  await act(() => phone.connectivity.setOnline(false));
+  await press('Restore purchase');
+  expect(await screen.findByText('Try again when online.')).toBeOnTheScreen();
+});
+
 test('restoring a purchase from another phone changes the plan', async () => {
   const { phone } = await renderHome();
   await press('Settings');
   await screen.findByRole('button', { name: /^Free plan/ });
   await phone.billing.purchaseOnOtherPhone();
   await press('Restore purchase');
+  await screen.findByText('Pro is unlocked.');
   expect(await screen.findByRole('button', { name: /^Turfprint Pro/ })).toBeOnTheScreen();
 });
