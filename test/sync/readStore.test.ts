@@ -3,6 +3,7 @@ import { selectReadFacts } from '@/logic/read/selectReadFacts';
 import { createReadStore } from '@/store/read/readStore';
 import { getAdminClients } from '@dev/backend/admin';
 import { createAccount } from '@test/support/accounts';
+import { createWeeklyGame } from '@test/support/readScenarios';
 import { buildRecording } from '@test/support/recordings';
 import { waitUntil } from '@test/support/waitUntil';
 import { EmulatorPhone } from './support/EmulatorPhone';
@@ -49,9 +50,24 @@ test('a trim made offline reaches the server before its read is requested', asyn
 });
 
 test('opening a current read queues no request', async () => {
-  const { store, openRead, waitForCurrentText } = await startPhoneWithGame();
+  const { store, readReference, computeFactsHash, openRead, waitForCurrentText } = await startPhoneWithGame();
   await openRead();
   await waitForCurrentText();
+  expect((await readReference.get()).get('factsHash')).toBe(computeFactsHash());
+  await openRead();
+  expect(store.getState().queuedIds).toEqual([]);
+});
+
+test('a read stays current when the server selects other facts than the phone', async () => {
+  const { phone, store, readReference, computeFactsHash, openRead, waitForCurrentText } =
+    await startPhoneWithGame();
+  await phone.waitUntilSynced();
+  // Without `updatedAt`, the phone never pulls this session.
+  await readReference.parent.parent.collection('sessions').add(createWeeklyGame(0));
+  await openRead();
+  await waitForCurrentText();
+  expect((await readReference.get()).get('factsHash')).not.toBe(computeFactsHash());
+
   await openRead();
   expect(store.getState().queuedIds).toEqual([]);
 });

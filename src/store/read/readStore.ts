@@ -4,6 +4,8 @@ import { hasCallErrorCode } from '@/firebase/callFunction';
 import { generateRead } from '@/firebase/gameReads';
 import { hasSessionAccess } from '@/logic/access/access';
 import { type ReadyRead, readyReadSchema } from '@/logic/read/gameRead';
+import { hashReadFacts } from '@/logic/read/readFacts';
+import { selectReadFacts } from '@/logic/read/selectReadFacts';
 import type { Account } from '../accountState';
 import { BackgroundTask } from '../sync/BackgroundTask';
 
@@ -92,9 +94,11 @@ export function createReadStore(account: Account): StoreApi<ReadState> {
 
   function canSendRequest(sessionId: string): boolean {
     const { isOnline, pendingWriteCount, failedWriteCount } = syncStatusStore.getState();
-    const session = sessionStore.getState().sessions.find(({ id }) => id === sessionId);
+    const { sessions, loadStatus } = sessionStore.getState();
+    const session = sessions.find(({ id }) => id === sessionId);
     return (
       isOnline &&
+      loadStatus === 'complete' &&
       !closeSignal.aborted &&
       pendingWriteCount === failedWriteCount &&
       session?.syncState === 'synced' &&
@@ -103,19 +107,26 @@ export function createReadStore(account: Account): StoreApi<ReadState> {
     );
   }
 
-  function getInputKey(sessionId: string): string {
-    const session = sessionStore.getState().sessions.find(({ id }) => id === sessionId);
-    return JSON.stringify([session?.stats.inputKey, profileStore.getState().profile]);
+  function computeFactsHash(sessionId: string): string | undefined {
+    const { sessions } = sessionStore.getState();
+    const session = sessions.find(({ id }) => id === sessionId);
+    return session && hashReadFacts(selectReadFacts(session, sessions, profileStore.getState().profile));
   }
 
   /** Resolves to false when the request must be repeated after a delay. */
   async function sendRequest(sessionId: string): Promise<boolean> {
-    const inputKey = getInputKey(sessionId);
+    const factsHash = computeFactsHash(sessionId);
+    const isServerCurrent = syncStatusStore.getState().pendingWriteCount === 0;
     try {
       const result = await generateRead(account.services.firebase.functions, sessionId);
-      if (result.status === 'pending') return false;
-      if (result.status === 'ready') await saveRead(sessionId, result);
-      if (getInputKey(sessionId) !== inputKey) return false;
+      if (result.status === 'pending' || computeFactsHash(sessionId) !== factsHash) return false;
+      if (result.status === 'ready') {
+        // A server that holds every write may still select other facts, as another version of the code does.
+        // With the server's hash, the read would then be requested each time that it is opened.
+        await saveRead(sessionId, isServerCurrent && factsHash ? { ...result, factsHash } : result);
+      }
+      // The facts can also change while the read is being saved.
+      if (computeFactsHash(sessionId) !== factsHash) return false;
       finishRequest(sessionId, result.status === 'failed' ? 'error' : undefined);
     } catch (error) {
       if (!syncStatusStore.getState().isOnline) return false;
