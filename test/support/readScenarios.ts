@@ -1,6 +1,7 @@
-import { addDays } from 'date-fns';
+import { addDays, addMinutes } from 'date-fns';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
-import type { ReadGame, ReadProfile } from '@/logic/read/candidate';
+import type { HistoryGame } from '@/logic/history/gameHistory';
+import type { ReadProfile } from '@/logic/read/candidate';
 import { buildRecording } from './recordings';
 
 export const READ_PROFILE: ReadProfile = {
@@ -23,11 +24,11 @@ export interface WeeklyGameOptions {
   /** Null omits heart rate. */
   bpm?: number | null;
   hasGps?: boolean;
-  stats?: Partial<ReadGame['stats']>;
+  stats?: Partial<HistoryGame['stats']>;
 }
 
 /** Returns the game of week `weekIndex`. The default is two halves of 45 minutes at 100 m a minute and 140 bpm. */
-export function createWeeklyGame(weekIndex: number, options: WeeklyGameOptions = {}): ReadGame {
+export function createWeeklyGame(weekIndex: number, options: WeeklyGameOptions = {}): HistoryGame {
   const { periodMinutes = 45, peakSpeedMps = 7.5, bpm = 140, hasGps = true } = options;
   const { pacesM = hasGps ? [100, 100] : [0], sprintMinutes = hasGps ? [10, 30, 60, 70] : [] } = options;
   const periodMs = periodMinutes * 60_000;
@@ -69,6 +70,20 @@ export function createWeeklyGame(weekIndex: number, options: WeeklyGameOptions =
 }
 
 /** Returns the games of the first `gameCount` weeks. */
-export function createSeason(gameCount: number, options?: WeeklyGameOptions): ReadGame[] {
+export function createSeason(gameCount: number, options?: WeeklyGameOptions): HistoryGame[] {
   return Array.from({ length: gameCount }, (_, weekIndex) => createWeeklyGame(weekIndex, options));
+}
+
+/** Returns a shorter, and so not preferred, recording of the game of week `weekIndex`. */
+export function createSecondRecording(
+  weekIndex: number,
+  offsetMinutes: number,
+  options?: WeeklyGameOptions,
+): HistoryGame {
+  const game = createWeeklyGame(weekIndex, { periodMinutes: 40, ...options });
+  return {
+    ...game,
+    id: `${game.id}-second`,
+    startedAt: addMinutes(game.startedAt, offsetMinutes).toISOString(),
+  };
 }

@@ -11,7 +11,7 @@ import { checkRateLimit, consumeRateLimit, DAY_MS, HOUR_MS, type RateLimit } fro
 import { redactError } from '../platform/redactError';
 import { getUserCollection } from '../platform/references';
 import { runTransaction } from '../platform/runTransaction';
-import { parseReadGame, readEarlierGames } from './readEarlierGames';
+import { parseHistoryGame, readGameHistory } from './readGameHistory';
 import type { TextGenerator } from './textGenerator';
 import { validateReadText } from './validateReadText';
 
@@ -43,12 +43,12 @@ function createNotFoundError(): HttpsError {
 
 async function readFacts(sessionId: string, { uid, profile }: Caller): Promise<ReadFacts> {
   const snapshot = await getUserCollection(uid, 'sessions').doc(sessionId).get();
-  const game = parseReadGame(snapshot);
+  const game = parseHistoryGame(snapshot);
   if (game === null) throw createNotFoundError();
   if (!hasSessionAccess(profile, { isFreeUnlocked: snapshot.get('isFreeUnlocked') === true }, Date.now())) {
     throw new HttpsError('permission-denied', 'The read of sessionId requires Pro or the free session.');
   }
-  return selectReadFacts(game, await readEarlierGames(uid, game.startedAt), profile);
+  return selectReadFacts(game, await readGameHistory(uid, game), profile);
 }
 
 /** Resolves to the result that another call has or will have, or to null after it has written 'pending'. */

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -22,8 +23,13 @@ interface PatternsCardProps {
 export function PatternsCard({ sessions, games, activity }: PatternsCardProps) {
   const styles = useStyles();
   const units = useUnits();
-  const distancePerMinute = findPattern(sessions, games, computeDistancePerMinuteM);
-  const secondHalf = findPattern(sessions, games, computeSecondHalfChangeRatio);
+  const [distancePerMinute, secondHalf] = useMemo(
+    () =>
+      [computeDistancePerMinuteM, computeSecondHalfChangeRatio].map((getValue) =>
+        findPattern(sessions, games, getValue),
+      ),
+    [sessions, games],
+  );
   const patterns = [
     distancePerMinute && describeDistancePerMinute(distancePerMinute, units),
     secondHalf && describeSecondHalf(secondHalf),

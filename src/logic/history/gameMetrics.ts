@@ -1,13 +1,7 @@
-import { getRankingExclusion } from '@/logic/ranking/eligibility';
 import type { SessionStats } from '@/logic/session/sessionStats';
 
 /** A shorter period is a warm-up or a few last minutes, and its pace says nothing about a half. */
 const MIN_HALF_DURATION_SEC = 5 * 60;
-
-/** False for a game under five minutes and for a run or a drive. Those set no usual value and no best. */
-export function isComparableGame(stats: SessionStats): boolean {
-  return getRankingExclusion(stats) === null;
-}
 
 /** Returns the time in play, which excludes pauses and the half-time break. */
 export function getPlayingTimeSec({ periods }: SessionStats): number {

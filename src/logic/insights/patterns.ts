@@ -1,6 +1,4 @@
-import { computeUsualValue } from '@/logic/history/usual';
-import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
-import { RECENT_GAME_COUNT } from '@/logic/read/selectReadFacts';
+import { computeUsualGameValue, selectGameHistory } from '@/logic/history/gameHistory';
 import type { Session } from '@/logic/session/session';
 import type { SessionStats } from '@/logic/session/sessionStats';
 
@@ -23,9 +21,8 @@ export function findPattern(
   for (const game of games) {
     const value = getValue(game.stats);
     if (value === null) continue;
-    const priorSessions = sessions.filter(({ startedAt }) => startedAt < game.startedAt);
-    const recentGames = selectRankedSessions(priorSessions.slice(0, RECENT_GAME_COUNT));
-    return { game, value, usualValue: computeUsualValue(recentGames, ({ stats }) => getValue(stats)) };
+    const history = selectGameHistory(game, sessions, games);
+    return { game, value, usualValue: computeUsualGameValue(history, ({ stats }) => getValue(stats)) };
   }
   return null;
 }

@@ -1,22 +1,18 @@
 import type { CardioProfile } from '@/logic/cardio/cardioStats';
 import { formatLength, joinMeasurement } from '@/logic/format/measurement';
+import type { GameHistory } from '@/logic/history/gameHistory';
 import type { ProfileSettings, Units } from '@/logic/profile/profile';
-import type { Session } from '@/logic/session/session';
 import type { Direction, Highlight, PaceChange } from './readFacts';
 
 /** A change of less than this many standard deviations is level. */
 export const LEVEL_DEVIATIONS = 0.65;
 
-export type ReadGame = Pick<Session, 'id' | 'startedAt' | 'stats'>;
 export type ReadProfile = CardioProfile & Pick<ProfileSettings, 'units'>;
 
-export interface ReadContext {
-  game: ReadGame;
+export interface ReadContext extends GameHistory {
   profile: ReadProfile;
-  /** The ranked games among the latest earlier ones, newest first. */
-  recentGames: ReadGame[];
-  /** Comparable earlier games that include the holder of each personal best. */
-  earlierGames: ReadGame[];
+  /** False for the second recording of a game, which sets no personal best. */
+  isRanked: boolean;
 }
 
 export interface Candidate {

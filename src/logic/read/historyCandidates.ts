@@ -1,9 +1,8 @@
 import { computeCardioStats } from '@/logic/cardio/cardioStats';
 import { formatDistance, formatInteger, formatSpeed, joinMeasurement } from '@/logic/format/measurement';
+import { computeUsualGameValue, type HistoryGame } from '@/logic/history/gameHistory';
 import { computeDistancePerMinuteM, getPlayingTimeSec } from '@/logic/history/gameMetrics';
 import { getDistanceM, getPeakSpeedMps, getSprintCount } from '@/logic/history/recordedValues';
-import { computeUsualValue } from '@/logic/history/usual';
-import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
 import {
   type Candidate,
   convertToMinutes,
@@ -11,12 +10,12 @@ import {
   formatLengthText,
   LEVEL_DEVIATIONS,
   type ReadContext,
-  type ReadGame,
 } from './candidate';
 import type { Comparison } from './readFacts';
 
 const PERSONAL_BEST_SCORE = 6;
 const SHORT_APPEARANCE_RATIO = 0.6;
+const MAX_CAMEO_MINUTES = 35;
 
 // Estimates of how much each metric ordinarily varies between one player's games.
 export const PACE_DEVIATION_RATIO = 0.05;
@@ -25,11 +24,11 @@ const EFFORT_SCORE_DEVIATION = 5;
 const ATTACKING_SHARE_DEVIATION = 0.08;
 
 interface Metric {
-  getValue(game: ReadGame): number | null;
+  getValue(game: HistoryGame): number | null;
   formatValue(value: number): string;
 }
 
-function getAttackingShare({ stats: { zoneDistanceM: zones } }: ReadGame): number | null {
+function getAttackingShare({ stats: { zoneDistanceM: zones } }: HistoryGame): number | null {
   const totalM = zones ? zones.def + zones.mid + zones.att : 0;
   return zones && totalM > 0 ? zones.att / totalM : null;
 }
@@ -68,12 +67,13 @@ function createMetrics({ game, profile }: ReadContext) {
 
 /** `getDeviation` returns the metric's ordinary standard deviation between games, given its baseline. */
 function compareWithBaseline(
-  { game, recentGames }: ReadContext,
+  context: ReadContext,
   { getValue, formatValue }: Metric,
   getDeviation: (baselineValue: number) => number,
 ) {
+  const { game, recentGames } = context;
   const value = getValue(game);
-  const usualValue = computeUsualValue(recentGames, getValue);
+  const usualValue = computeUsualGameValue(context, getValue);
   const baselineValue = usualValue ?? (recentGames.length > 0 ? getValue(recentGames[0]) : null);
   if (value === null || !baselineValue) return null;
   const deviation = getDeviation(baselineValue);
@@ -87,16 +87,13 @@ function compareWithBaseline(
 }
 
 function findPersonalBests(context: ReadContext): Candidate[] {
-  const isSecondRecording = !selectRankedSessions([context.game, ...context.recentGames]).includes(
-    context.game,
-  );
-  if (isSecondRecording) return [];
+  if (!context.isRanked) return [];
   const metrics = createMetrics(context);
   const topics = { distance: 'distance', topSpeed: 'speed', sprintCount: 'sprintCount' } as const;
   return (['topSpeed', 'distance', 'sprintCount'] as const).flatMap((metric) => {
     const { getValue, formatValue } = metrics[metric];
     const value = getValue(context.game);
-    if (value === null || computeUsualValue(context.recentGames, getValue) === null) return [];
+    if (value === null || computeUsualGameValue(context, getValue) === null) return [];
     const bestValue = Math.max(...context.earlierGames.map((game) => getValue(game) ?? 0));
     const texts = { value: formatValue(value), previousBest: formatValue(bestValue) };
     if (value <= bestValue || texts.value === texts.previousBest) return [];
@@ -108,12 +105,15 @@ function findPersonalBests(context: ReadContext): Candidate[] {
   });
 }
 
-function findShortAppearance({ game, recentGames }: ReadContext): Candidate | null {
-  const playingTimeSec = getPlayingTimeSec(game.stats);
-  const usualTimeSec = computeUsualValue(recentGames, ({ stats }) => getPlayingTimeSec(stats));
+function findShortAppearance(context: ReadContext): Candidate | null {
+  const playingTimeSec = getPlayingTimeSec(context.game.stats);
+  const usualTimeSec = computeUsualGameValue(context, ({ stats }) => getPlayingTimeSec(stats));
   if (usualTimeSec === null || playingTimeSec > usualTimeSec * SHORT_APPEARANCE_RATIO) return null;
   const times = { minutes: convertToMinutes(playingTimeSec), usualMinutes: convertToMinutes(usualTimeSec) };
-  return { highlight: { kind: 'shortAppearance', ...times }, topic: 'time', score: PERSONAL_BEST_SCORE - 1 };
+  const isCameo = times.minutes <= MAX_CAMEO_MINUTES;
+  // A longer one is probably a whole game of a shorter format, and its length is context, not the headline.
+  const score = isCameo ? PERSONAL_BEST_SCORE - 1 : 1;
+  return { highlight: { kind: 'shortAppearance', ...times, isCameo }, topic: 'time', score };
 }
 
 /** Returns the highlights that compare the game with the player's earlier games. */

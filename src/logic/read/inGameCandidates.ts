@@ -1,7 +1,7 @@
 import { computeCardioStats } from '@/logic/cardio/cardioStats';
 import { formatSpeed, joinMeasurement } from '@/logic/format/measurement';
+import { computeUsualGameValue } from '@/logic/history/gameHistory';
 import { computeHalfPacesM, computeSecondHalfChangeRatio } from '@/logic/history/gameMetrics';
-import { computeUsualValue } from '@/logic/history/usual';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import type { SessionStats, Sprint } from '@/logic/session/sessionStats';
 import {
@@ -37,11 +37,12 @@ function getClockMinute({ periods }: SessionStats, t: number): number {
   return Math.max(1, Math.ceil((t - periods[0].startT) / MINUTE_MS));
 }
 
-function compareHalfPaces({ game, recentGames, profile }: ReadContext): Candidate | null {
+function compareHalfPaces(context: ReadContext): Candidate | null {
+  const { game, profile } = context;
   const paces = computeHalfPacesM(game.stats);
   if (paces === null) return null;
   const changeRatio = paces.second / paces.first - 1;
-  const usualRatio = computeUsualValue(recentGames, ({ stats }) => computeSecondHalfChangeRatio(stats));
+  const usualRatio = computeUsualGameValue(context, ({ stats }) => computeSecondHalfChangeRatio(stats));
   const levelRatio = HALF_PACE_DEVIATION_RATIO * LEVEL_DEVIATIONS;
   const change = describeChange(changeRatio, levelRatio);
   return {
@@ -54,7 +55,7 @@ function compareHalfPaces({ game, recentGames, profile }: ReadContext): Candidat
     },
     topic: 'halves',
     score: Math.min(4, 0.4 + Math.abs(changeRatio - (usualRatio ?? 0)) / HALF_PACE_DEVIATION_RATIO),
-    isWeakness: change.direction === 'down' && changeRatio < (usualRatio ?? 0),
+    isWeakness: change.direction === 'down' && changeRatio <= (usualRatio ?? 0) - levelRatio,
   };
 }
 

@@ -25,7 +25,7 @@ export interface HighlightFields {
   sprintCount: Comparison;
   effortScore: Comparison;
   attackingThirdShare: Omit<Comparison, 'changePercent'>;
-  shortAppearance: { minutes: number; usualMinutes: number };
+  shortAppearance: { minutes: number; usualMinutes: number; isCameo: boolean };
   distancePerMinuteByHalf: PaceChange & { firstHalf: string; secondHalf: string; usual: PaceChange | null };
   sprintsByHalf: { firstHalf: number; secondHalf: number; direction: Direction };
   sprintBurst: { sprintCount: number; totalSprintCount: number; fromMinute: number; toMinute: number };

@@ -1,21 +1,12 @@
 import { formatDuration } from '@/logic/format/time';
-import { computeDistancePerMinuteM, getPlayingTimeSec, isComparableGame } from '@/logic/history/gameMetrics';
+import { type HistoryGame, selectGameHistory } from '@/logic/history/gameHistory';
+import { computeDistancePerMinuteM, getPlayingTimeSec } from '@/logic/history/gameMetrics';
 import { getRankingExclusion } from '@/logic/ranking/eligibility';
 import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
-import { compareNewestFirst } from '@/logic/session/sessionOrder';
-import {
-  type Candidate,
-  formatLengthText,
-  type ReadContext,
-  type ReadGame,
-  type ReadProfile,
-} from './candidate';
+import { type Candidate, formatLengthText, type ReadContext, type ReadProfile } from './candidate';
 import { findHistoryCandidates } from './historyCandidates';
 import { findInGameCandidates, findTimeInTopZones } from './inGameCandidates';
 import type { HighlightKind, ReadFacts } from './readFacts';
-
-/** The usual values come from this many games before the one that is read. */
-export const RECENT_GAME_COUNT = 20;
 
 const MIN_HIGHLIGHT_COUNT = 2;
 const MAX_HIGHLIGHT_COUNT = 3;
@@ -67,7 +58,7 @@ function addDistinctTopics(
 
 /** Takes the best comparison with earlier games and the best between halves, then the best of the rest. */
 function selectCandidates(context: ReadContext): Candidate[] {
-  const isComparable = isComparableGame(context.game.stats);
+  const isComparable = getRankingExclusion(context.game.stats) === null;
   const history = isComparable ? findHistoryCandidates(context).sort(compareByScore) : [];
   const inGame = isComparable ? findInGameCandidates(context).sort(compareByScore) : [];
   if (isComparable && context.earlierGames.length === 0)
@@ -92,20 +83,16 @@ function selectCandidates(context: ReadContext): Candidate[] {
   return selected.sort(compareByScore);
 }
 
-/**
- * Selects what is notable about `game`. Only the `games` that started before it count, so a later game never
- * changes the result. Of those, it needs the latest `RECENT_GAME_COUNT` and the holder of each personal best.
- */
-export function selectReadFacts(game: ReadGame, games: readonly ReadGame[], profile: ReadProfile): ReadFacts {
-  const priorGames = games.filter(({ startedAt }) => startedAt < game.startedAt).sort(compareNewestFirst);
-
-  const selected = selectCandidates({
-    game,
-    profile,
-    recentGames: selectRankedSessions(priorGames.slice(0, RECENT_GAME_COUNT)),
-    // A second recording of a game stays here, because the server's query for a best cannot exclude it.
-    earlierGames: priorGames.filter(({ stats }) => isComparableGame(stats)),
-  });
+/** Selects what is notable about `game`, against the games among `sessions` that were played before it. */
+export function selectReadFacts(
+  game: HistoryGame,
+  sessions: readonly HistoryGame[],
+  profile: ReadProfile,
+): ReadFacts {
+  const allSessions = [game, ...sessions.filter(({ id }) => id !== game.id)];
+  const rankedGames = selectRankedSessions(allSessions);
+  const history = selectGameHistory(game, allSessions, rankedGames);
+  const selected = selectCandidates({ ...history, profile, isRanked: rankedGames.includes(game) });
   return {
     highlights: selected.map(({ highlight }) => highlight),
     suggestionIndex: Math.max(

@@ -1,6 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
+import type { HistoryGame } from '@/logic/history/gameHistory';
 import type { Profile } from '@/logic/profile/profile';
-import type { ReadGame } from '@/logic/read/candidate';
 import { requireActiveProfile } from '@functions/platform/activeAccount';
 import { getUserCollection } from '@functions/platform/references';
 import { generateRead } from '@functions/read/generateRead';
@@ -8,7 +8,7 @@ import type { TextGenerator } from '@functions/read/textGenerator';
 import { createAccount } from '@test/support/isolatedProject';
 
 /** Creates a Pro account with `games` in the isolated project. Its helpers concern the last game. */
-export async function createReadAccount(games: ReadGame[], profile: Partial<Profile> = {}) {
+export async function createReadAccount(games: HistoryGame[], profile: Partial<Profile> = {}) {
   const uid = await createAccount({ isPro: true, ...profile });
   const sessions = getUserCollection(uid, 'sessions');
   const batch = getFirestore().batch();

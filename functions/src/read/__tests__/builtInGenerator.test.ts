@@ -53,6 +53,32 @@ test('every wording of every game is valid and complete', () => {
   expect(seenKinds.size).toBe(16);
 });
 
+test('any numbers in stats give a text, and no string of stats reaches the facts', () => {
+  const number = fc.oneof(
+    fc.constantFrom(0, -1, 600, 1e6, Number.MAX_VALUE, -Number.MAX_VALUE),
+    fc.double({ noNaN: true, noDefaultInfinity: true }),
+  );
+  const range = { startT: number, endT: number, distanceM: number };
+  const statsArbitrary = fc.record({
+    inputKey: fc.constant('free text'),
+    pitchId: fc.constant('free text'),
+    sprintCount: fc.maxSafeInteger(),
+    sprints: fc.array(fc.record({ ...range, peakSpeedMps: number })),
+    periods: fc.array(fc.record({ ...range, durationSec: number }), { maxLength: 2 }),
+    heartRateHistogram: fc.record({ minBpm: fc.maxSafeInteger(), seconds: fc.array(number) }),
+    zoneDistanceM: fc.record({ def: number, mid: number, att: number }),
+  });
+  fc.assert(
+    fc.property(fc.array(statsArbitrary, { minLength: 1 }), (season) => {
+      const games = season.map((stats: any, weekIndex) => createWeeklyGame(weekIndex, { stats }));
+      const facts = selectReadFacts(games.at(-1), games, READ_PROFILE);
+      expect(JSON.stringify(facts)).not.toContain('free text');
+      expect(composeReadText(facts).split('\n')).toHaveLength(facts.highlights.length + 2);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
 test('similar games get different wordings', () => {
   const texts = [70, 72, 74, 76, 78, 80, 82, 84].map((paceM) =>
     composeReadText(

@@ -1,7 +1,6 @@
 import type { HighlightFields } from '@/logic/read/readFacts';
 import type { Phrases, PhraseWriters } from './phrases';
 
-const MAX_CAMEO_MINUTES = 35;
 const RECORD_BOTH_HALVES =
   'Record from kick-off to the final whistle, so that the next read can compare your halves.';
 
@@ -45,22 +44,37 @@ function describePlayingTime({ playingTime, distancePerMinute }: HighlightFields
   return `You played for ${playingTime}${distancePerMinute === null ? '' : ` and covered ${distancePerMinute} a minute`}.`;
 }
 
+function writeShortAppearance({
+  minutes,
+  usualMinutes,
+  isCameo,
+}: HighlightFields['shortAppearance']): Phrases {
+  const paragraphs = [
+    `You played ${minutes} minutes, against your usual ${usualMinutes}, so this game is judged minute for minute.`,
+    `This was an outing of ${minutes} minutes, where you usually play ${usualMinutes}, so don't read much into the totals.`,
+  ];
+  return isCameo
+    ? {
+        headlines: ['A cameo appearance', 'A short shift'],
+        paragraphs,
+        suggestions: [
+          'With only a short spell to play, warm up fully first and go at full tempo from your first touch.',
+          'In a short spell there is no need to pace yourself. Run at the players who have been on all game.',
+        ],
+      }
+    : {
+        headlines: ['A shorter game than usual', 'Short and sharp'],
+        paragraphs,
+        suggestions: [
+          'A shorter game leaves no time to ease in. Warm up fully, and press from the first whistle.',
+          'With less time to play, you can afford a higher tempo. Follow every pass with a run.',
+        ],
+      };
+}
+
 export const contextPhrases: PhraseWriters<'shortAppearance' | 'firstGame' | 'playingTime' | 'limitedData'> =
   {
-    shortAppearance: ({ minutes, usualMinutes }) => ({
-      headlines:
-        minutes <= MAX_CAMEO_MINUTES
-          ? ['A cameo appearance', 'A short shift']
-          : ['A shorter game than usual'],
-      paragraphs: [
-        `You played ${minutes} minutes, against your usual ${usualMinutes}, so this game is judged minute for minute.`,
-        `This was an outing of ${minutes} minutes, where you usually play ${usualMinutes}. Your totals will look low for that reason.`,
-      ],
-      suggestions: [
-        'With only a short spell to play, warm up fully first and go at full tempo from your first touch.',
-        'In a short spell there is no need to pace yourself. Run at the players who have been on all game.',
-      ],
-    }),
+    shortAppearance: writeShortAppearance,
 
     firstGame: (fields) => ({
       headlines: ['Your benchmark is set', 'The first of many'],

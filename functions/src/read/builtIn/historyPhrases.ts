@@ -25,6 +25,7 @@ function writePersonalBest({ metric, value, previousBest }: HighlightFields['per
       paragraphs: [
         `You hit ${value}, faster than in any game before it. The old mark was ${previousBest}.`,
         `Your top speed of ${value} was a personal best, up from ${previousBest}.`,
+        `Your speed record stood at ${previousBest}. You took it to ${value}.`,
       ],
       suggestions: [
         'Put that pace to work: start on the shoulder of the last defender and go as the pass is struck.',
@@ -32,10 +33,17 @@ function writePersonalBest({ metric, value, previousBest }: HighlightFields['per
       ],
     },
     distance: {
-      headlines: ['More ground than ever', 'Your biggest shift yet', 'Every blade of grass'],
+      headlines: [
+        'More ground than ever',
+        'Your biggest shift yet',
+        'Every blade of grass',
+        'A new distance record',
+      ],
       paragraphs: [
         `At ${value}, this was the furthest you'd gone in a game. Your best before it was ${previousBest}.`,
         `You had never run this far in a game: ${value}, beating the ${previousBest} you managed before.`,
+        `You pushed your distance record from ${previousBest} to ${value}.`,
+        `Your ${value} was a personal best. Until this game, ${previousBest} was as far as you'd gone.`,
       ],
       suggestions: [
         'The engine is there. Turn some of that steady running into late runs into the box.',
@@ -47,6 +55,7 @@ function writePersonalBest({ metric, value, previousBest }: HighlightFields['per
       paragraphs: [
         `You'd never sprinted so often. Your count of ${value} beat your record of ${previousBest}.`,
         `No earlier game of yours had as many sprints: ${value}, against an old best of ${previousBest}.`,
+        `You raised your record for sprints in a game from ${previousBest} to ${value}.`,
       ],
       suggestions: [
         'You can repeat a sprint, so double up: check towards the ball, then spin in behind.',
@@ -158,7 +167,7 @@ function writeSprintCount({ value, baseline, baselineValue, direction }: Compari
     },
     level: {
       headlines: ['Your normal share of runs'],
-      paragraphs: [`You made ${sprints}, close to the ${baselineValue} or so you'd expect in that time.`],
+      paragraphs: [`You made ${sprints}. That's nothing out of the ordinary, as ${expected}.`],
       suggestions: addSprints,
     },
   }[direction];

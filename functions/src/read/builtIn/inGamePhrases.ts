@@ -6,13 +6,15 @@ type Halves = HighlightFields['distancePerMinuteByHalf'];
 /** Two changes that differ by less than this many percentage points are the same pattern. */
 const SAME_PATTERN_POINTS = 4;
 
-function describeUsualHalves({ direction, changePercent, usual }: Halves): string {
+function isUsualPattern({ direction, changePercent, usual }: Halves): boolean {
+  if (usual?.direction !== direction) return false;
+  return direction === 'level' || Math.abs(usual.changePercent - changePercent) < SAME_PATTERN_POINTS;
+}
+
+function describeUsualHalves(halves: Halves): string {
+  const { usual } = halves;
   if (usual === null) return '';
-  if (usual.direction === direction) {
-    const isSamePattern =
-      direction === 'level' || Math.abs(usual.changePercent - changePercent) < SAME_PATTERN_POINTS;
-    if (isSamePattern) return " That's your normal pattern.";
-  }
+  if (isUsualPattern(halves)) return " That's your normal pattern.";
   return {
     up: ` You usually pick up by ${usual.changePercent}%.`,
     down: ` You usually drop by ${usual.changePercent}%.`,
@@ -23,11 +25,14 @@ function describeUsualHalves({ direction, changePercent, usual }: Halves): strin
 function writeHalves(halves: Halves): Phrases {
   const { firstHalf, secondHalf, changePercent, direction, usual } = halves;
   const hasFadedLessThanUsual = usual?.direction === 'down' && usual.changePercent > changePercent;
+  const fadeHeadlines = hasFadedLessThanUsual
+    ? ['Less of a fade than usual', 'You held on better']
+    : ['Faded after the break', 'A game of two halves', 'Your best came early', 'Heavier legs late on'];
   const phrases = {
     down: {
-      headlines: hasFadedLessThanUsual
-        ? ['Less of a fade than usual', 'You held on better']
-        : ['Faded after the break', 'A game of two halves', 'Your best came early', 'Heavier legs late on'],
+      headlines: isUsualPattern(halves)
+        ? ['A familiar shape', 'The usual dip after the break']
+        : fadeHeadlines,
       paragraphs: [
         `You slowed by ${changePercent}% after the break, from ${firstHalf} a minute to ${secondHalf}.`,
         `You went from ${firstHalf} a minute to ${secondHalf} after half-time, a drop of ${changePercent}%.`,

@@ -1,5 +1,6 @@
 import {
   createSeason,
+  createSecondRecording,
   createWeeklyGame,
   READ_PROFILE,
   type WeeklyGameOptions,
@@ -75,7 +76,12 @@ test('the suggestion addresses a fade, even beside a personal best', () => {
 
 test('a substitute is compared per minute, and is not marked down', () => {
   const facts = selectFacts({ pacesM: [100], periodMinutes: 22.5, sprintMinutes: [5], peakSpeedMps: 6 });
-  expect(facts.highlights[0]).toEqual({ kind: 'shortAppearance', minutes: 23, usualMinutes: 90 });
+  expect(facts.highlights[0]).toEqual({
+    kind: 'shortAppearance',
+    minutes: 23,
+    usualMinutes: 90,
+    isCameo: true,
+  });
   expect(JSON.stringify(facts)).not.toContain('"down"');
 });
 
@@ -120,4 +126,35 @@ test('a later game does not change the facts', () => {
 test('a game that was recorded twice counts once toward the usual value', () => {
   const games = [...createSeason(2), { ...createWeeklyGame(1), id: 'second-recording' }];
   expect(selectFacts({ pacesM: [80, 80] }, games).highlights[0]).toMatchObject({ baseline: 'lastGame' });
+});
+
+test('an old second recording does not hold the previous best', () => {
+  const games = [...createSeason(30), createSecondRecording(2, 1, { peakSpeedMps: 8.5 })];
+  expect(selectFacts({ peakSpeedMps: 9 }, games).highlights[0]).toMatchObject({ previousBest: '27.0 km/h' });
+});
+
+test.each([-1, 1])('two recordings of a first game, %d minute apart, are not compared', (offsetMinutes) => {
+  const games = [createWeeklyGame(0), createSecondRecording(0, offsetMinutes)];
+  for (const game of games) {
+    expect(selectReadFacts(game, games, READ_PROFILE).highlights[0].kind).toBe('firstGame');
+  }
+});
+
+test('a second recording sets no best when the preferred one started later', () => {
+  const game = createSecondRecording(4, -1, { peakSpeedMps: 9 });
+  expect(JSON.stringify(selectReadFacts(game, createSeason(5), READ_PROFILE))).not.toContain('personalBest');
+});
+
+test('a regular shorter game is compared with the others of its length', () => {
+  const fives = { pacesM: [70], periodMinutes: 50, sprintMinutes: [10, 30] };
+  const games = [...[-3, -2, -1].map((weekIndex) => createWeeklyGame(weekIndex, fives)), ...createSeason(12)];
+  const { highlights } = selectFacts({ ...fives, pacesM: [77] }, games);
+  expect(highlights[0]).toMatchObject({ kind: 'distancePerMinute', baselineValue: '70 m', direction: 'up' });
+  expect(highlights.map(({ kind }) => kind)).not.toContain('shortAppearance');
+});
+
+test('the suggestion does not address the usual fade', () => {
+  const games = createSeason(5, { pacesM: [100, 90] });
+  const { highlights, suggestionIndex } = selectFacts({ peakSpeedMps: 9, pacesM: [100, 89] }, games);
+  expect(highlights[suggestionIndex].kind).toBe('personalBest');
 });
