@@ -1,9 +1,9 @@
 import type { MonthlyStat } from '@/logic/ranking/ranking';
-import type { Leaderboard, LeaderboardMember } from '@/logic/squad/leaderboard';
+import { createLeaderboard, type Leaderboard, type MemberStat } from '@/logic/squad/leaderboard';
 import { getUserCollection } from '../platform/references';
 import { readDisplayName, requireMemberSquad } from './squadDocuments';
 
-async function readMember(uid: string, month: string): Promise<LeaderboardMember | null> {
+async function readMember(uid: string, month: string): Promise<MemberStat | null> {
   const [displayName, statSnapshot] = await Promise.all([
     readDisplayName(uid),
     getUserCollection(uid, 'monthlyStats').doc(month).get(),
@@ -16,5 +16,5 @@ async function readMember(uid: string, month: string): Promise<LeaderboardMember
 export async function readLeaderboard(uid: string, squadId: string, month: string): Promise<Leaderboard> {
   const { memberIds } = await requireMemberSquad(uid, squadId);
   const members = await Promise.all(memberIds.map((memberId) => readMember(memberId, month)));
-  return { members: members.filter((member) => member !== null) };
+  return createLeaderboard(members.filter((member) => member !== null));
 }

@@ -1,4 +1,4 @@
-import { addMonths, format } from 'date-fns';
+import { addMonths } from 'date-fns';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -9,6 +9,7 @@ import { type Option, PillGroup } from '@/components/ui/Pill';
 import { useLeaderboard } from '@/hooks/squad/useSquads';
 import { useAccount, useUnits } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
+import { getMonth } from '@/logic/recap/month';
 import type { Leaderboard, LeaderboardMetric } from '@/logic/squad/leaderboard';
 import type { Squad } from '@/logic/squad/squad';
 import { createLeaderboardRows } from './leaderboardRows';
@@ -56,7 +57,7 @@ export function LeaderboardSection({ squad, onInvite }: { squad: Squad; onInvite
   const [metric, setMetric] = useState<LeaderboardMetric>('distanceM');
   const date = addMonths(useNow(), monthOffset);
   const isLatest = monthOffset === 0;
-  const leaderboard = useLeaderboard(squad, format(date, 'yyyy-MM'));
+  const leaderboard = useLeaderboard(squad, getMonth(date));
   return (
     <SquadScroll onRefresh={leaderboard.refresh}>
       <MonthPicker date={date} isLatest={isLatest} onStep={(count) => setMonthOffset(monthOffset + count)} />

@@ -31,7 +31,7 @@ export function MemberList({ squad, members }: { squad: Squad; members: Leaderbo
                 {member.uid === ownUid ? `${member.displayName} (you)` : member.displayName}
               </AppText>
               <AppText variant="caption" color="textSecondary">
-                {`${member.stat ? formatCount(member.stat.sessions, 'game') : 'No games'} this month`}
+                {`${member.totals.sessions > 0 ? formatCount(member.totals.sessions, 'game') : 'No games'} this month`}
               </AppText>
             </View>
             {member.uid === squad.ownerId && <Badge label="Owner" />}

@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { ListCard } from '@/components/ui/ListCard';
@@ -8,6 +7,7 @@ import { useLeaderboard } from '@/hooks/squad/useSquads';
 import { useIsOnline } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { formatCount } from '@/logic/format/measurement';
+import { getMonth } from '@/logic/recap/month';
 import type { Squad } from '@/logic/squad/squad';
 import { MemberList } from './MemberList';
 import { ServerValueFallback } from './ServerValueFallback';
@@ -21,7 +21,7 @@ interface MembersSectionProps {
 }
 
 export function MembersSection({ squad, onInvite, onJoin }: MembersSectionProps) {
-  const leaderboard = useLeaderboard(squad, format(useNow(), 'yyyy-MM'));
+  const leaderboard = useLeaderboard(squad, getMonth(useNow()));
   const isOnline = useIsOnline();
   const members = leaderboard.value?.members;
   return (

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand';
 import { hasCallErrorCode } from '@/firebase/callFunction';
+import { subscribeToMonthlyTotals } from '@/firebase/monthlyStats';
 import { createSquadClient } from '@/firebase/squads';
+import type { MonthlyTotals } from '@/logic/squad/leaderboard';
 import type { Squad, SquadPreview } from '@/logic/squad/squad';
 import type { Teammate } from '@/logic/squad/teammates';
 import type { Account } from '@/store/accountState';
@@ -31,6 +33,8 @@ export interface SquadState extends SquadCache {
   selectSquad(squadId: string): void;
   loadSquads(): Promise<void>;
   loadLeaderboard(squadId: string, month: string): Promise<void>;
+  /** Returns the unsubscribe function. */
+  subscribeToOwnTotals(month: string, onTotals: (totals: MonthlyTotals) => void): () => void;
   loadTeammates(sessionId: string, includeTracks: boolean): Promise<void>;
   previewSquad(code: string): Promise<SquadPreview>;
   createSquad(name: string): Promise<void>;
@@ -41,7 +45,7 @@ export interface SquadState extends SquadCache {
   removeMember(squadId: string, memberUid: string): Promise<void>;
 }
 
-export function createSquadStore({ services, records }: Account) {
+export function createSquadStore({ uid, services, records }: Account) {
   const client = createSquadClient(services.firebase.functions);
   /** A reply to a request that started before the latest change is out of date. */
   let changeCount = 0;
@@ -63,6 +67,9 @@ export function createSquadStore({ services, records }: Account) {
         throw error;
       }
     },
+
+    subscribeToOwnTotals: (month, onTotals) =>
+      subscribeToMonthlyTotals(services.firebase.firestore, uid, month, onTotals),
 
     async loadTeammates(sessionId, includeTracks) {
       const requestNumber = ++teammateRequestCount;

@@ -51,8 +51,8 @@ test('months continue across the end of a year', () => {
 
 test('getOwnRanks omits the lists on which the player has no value', () => {
   const members = [
-    { uid: 'a', stat: { distanceM: 0, peakSpeedMps: 0, sessions: 1 } },
-    { uid: 'b', stat: { distanceM: 5000, peakSpeedMps: 7, sessions: 2 } },
+    { uid: 'a', totals: {}, ranks: { distanceM: null, peakSpeedMps: null, sessions: 2 } },
+    { uid: 'b', totals: {}, ranks: { distanceM: 1, peakSpeedMps: 1, sessions: 1 } },
   ];
   expect(getOwnRanks(members, 'a')).toEqual([{ metric: 'sessions', label: 'Games', rank: 2 }]);
 });
