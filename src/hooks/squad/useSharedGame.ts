@@ -23,7 +23,7 @@ async function buildSharedGame(analysis: GameAnalysis, teammates: readonly Teamm
   for (const { track } of teammates) {
     await yieldToEventLoop();
     const recording =
-      track === null ? { startedAt: analysis.startedAt, locations: [] } : decodeRecording(track);
+      track === null ? { startedAt: analysis.startedAt, locations: [], pauses: [] } : decodeRecording(track);
     await yieldToEventLoop();
     views.push(createTeammateView(analysis, recording));
   }

@@ -1,7 +1,8 @@
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { createTeammateView } from '@/logic/analysis/teammateView';
 import { isInsideFrame, projectToFrame } from '@/logic/pitch/frame';
-import { buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
+import { getFramePositionAt } from '@/logic/pitch/paths';
+import { buildPitch, buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
 import { getSharedReplayRanges } from '../replayRanges';
 import { fitSharedFrame } from '../sharedFrame';
 
@@ -15,6 +16,20 @@ test('unmarked turf grows to hold a teammate who played at the other end', () =>
     (sample) => !isInsideFrame(frame, ...projectToFrame(frame, sample), 0),
   );
   expect(outsideSamples).toEqual([]);
+});
+
+test("two players on one spot are drawn on one spot in both halves of the player's pitch", () => {
+  const periods = [
+    { startT: 0, endT: 280_000, isRotated: false },
+    { startT: 320_000, endT: 600_000, isRotated: true },
+  ];
+  const ownView = analyzeRecording(ownRecording, { pitches: [buildPitch()], periods });
+  const teammateView = createTeammateView(ownView, buildRecording());
+  expect(ownView.pitch).not.toBeNull();
+  for (const t of [100_000, 500_000]) {
+    const [x, y] = getFramePositionAt(ownView, t);
+    expect(getFramePositionAt(teammateView, t)).toEqual([expect.closeTo(x, 1), expect.closeTo(y, 1)]);
+  }
 });
 
 test('a replay covers the time that the player shares with a teammate', () => {
