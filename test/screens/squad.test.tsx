@@ -1,10 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { getMonth } from '@/logic/recap/month';
 import { findLoginCode } from '@dev/backend/inbox';
 import { createSeedSquad } from '@dev/seed/createSeedSquad';
 import { removeMember } from '@functions/squad/membership';
 import { createAccount } from '@test/support/accounts';
 import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
+import { getGameStart } from '@test/support/recapMonths';
+import { buildRecording } from '@test/support/recordings';
 import { createNewPhone, createSignedInPhone, enterText, press, renderApp } from '@test/support/renderApp';
+import { storeGame } from '@test/support/storeGame';
 
 async function renderSquadAsMember() {
   const [ownerUid, uid] = await Promise.all(
@@ -26,6 +31,12 @@ test('the shared invite holds the code and the link', async () => {
       new RegExp(`^Join Sunday Rovers .* ${squad.inviteCode}\nhttp.*=${squad.inviteCode}$`),
     ),
   ]);
+});
+
+test("an open leaderboard follows the server's recount of the player's games", async () => {
+  const { uid } = await renderSquadAsMember();
+  await act(() => storeGame(uid, buildRecording({ startedAt: getGameStart(getMonth(new Date()), 2) })));
+  expect(await screen.findByLabelText('1. You, 1.8 km')).toBeOnTheScreen();
 });
 
 test('after an offline restart the squad still shows, and leaving is disabled', async () => {
@@ -74,4 +85,22 @@ test('an invite link opens the join screen after sign-up, also when the app rest
   }
   await press('Join squad');
   expect(await screen.findByLabelText('Player B, not ranked')).toBeOnTheScreen();
+});
+
+test('an invite link that arrives during sign-in returns to the same step', async () => {
+  renderApp(createNewPhone());
+  await press('Get started');
+  await enterText('E-mail address', 'player@example.com');
+  act(() => router.navigate('/join/K7M2PX'));
+  await press('Continue');
+  expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('player@example.com');
+});
+
+test('an invite link that starts the app before the player has a name opens after that step', async () => {
+  const { inviteCode } = await createSeedSquad('Sunday Rovers', await createAccount());
+  renderApp(await createSignedInPhone(await createAccount({ displayName: null })), `/join/${inviteCode}`);
+  await press('Continue');
+  await enterText('Your name', 'Player B');
+  await press('Continue');
+  expect(await screen.findByText('What the squad will see')).toBeOnTheScreen();
 });

@@ -5,19 +5,17 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { useStorePendingInvite } from '@/hooks/squad/usePendingInvite';
-import { type AppStage, useAppStage } from '@/hooks/useAppStage';
+import { useAppStage, useStartPath } from '@/hooks/useAppStage';
 import { parseInviteCode } from '@/logic/squad/inviteCode';
 import { InviteCodeText } from './InviteCodeText';
 import { JoinScreen } from './JoinScreen';
 import { SquadIllustration } from './SquadIllustration';
 
-const PATHS_BY_STAGE: Partial<Record<AppStage, string>> = {
-  name: '/setup/name',
-  permissions: '/setup/permissions',
-};
-
-function SignInFirstScreen({ code, stage }: { code: string; stage: AppStage }) {
+function SignInFirstScreen({ code }: { code: string }) {
   useStorePendingInvite(code);
+  const startPath = useStartPath();
+  // A link that arrives during sign-in opens above the player's step, which keeps what they have typed.
+  const resumeOnboarding = () => (router.canGoBack() ? router.back() : router.replace(startPath));
   return (
     <Screen>
       <ScreenScroll>
@@ -30,7 +28,7 @@ function SignInFirstScreen({ code, stage }: { code: string; stage: AppStage }) {
         </EmptyState>
       </ScreenScroll>
       <ScreenFooter>
-        <Button label="Continue" onPress={() => router.dismissTo(PATHS_BY_STAGE[stage] ?? '/welcome')} />
+        <Button label="Continue" onPress={resumeOnboarding} />
       </ScreenFooter>
     </Screen>
   );
@@ -41,7 +39,7 @@ export function JoinRoute() {
   const code = parseInviteCode(useLocalSearchParams().code);
   const stage = useAppStage();
   if (code === null) return <NotFoundScreen />;
-  if (stage !== 'ready') return <SignInFirstScreen code={code} stage={stage} />;
+  if (stage !== 'ready') return <SignInFirstScreen code={code} />;
   return (
     <SignedInBoundary>
       <JoinScreen key={code} code={code} />
