@@ -10,6 +10,7 @@ import { createAccount } from '@test/support/accounts';
 import { backendAddress } from '@test/support/backendAddress';
 import { collectConsoleProblems, openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
+import { saveCard } from '@test/support/browser/downloadCard';
 import { storeGame } from '@test/support/storeGame';
 
 const ROLES = Object.keys(ROLE_POSITIONS) as Role[];
@@ -59,6 +60,10 @@ test('two players go through invite, join, leaderboard and head-to-head', async 
   await press(pageA, 'Invite your squad');
   const code = await pageA.getByRole('img', { name: /^Invite code/ }).innerText();
   await checkScreen(pageA, 'squad-invite');
+  await pageA.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await press(pageA, 'Copy code');
+  await expect(pageA.getByText('Code copied')).toBeVisible();
+  expect(await pageA.evaluate(() => navigator.clipboard.readText())).toBe(code);
   const [gamePath] = await Promise.all([storeMatch(uidA, 0, false), storeMatch(uidB, 5, false)]);
 
   const contextB = await browser.newContext();
@@ -89,6 +94,8 @@ test('two players go through invite, join, leaderboard and head-to-head', async 
   await checkScreen(pageA, 'head-to-head-no-pitch');
   await press(pageA, 'Heatmaps', 'radio');
   await checkScreen(pageA, 'head-to-head-no-pitch-heatmaps');
+  await press(pageA, 'Share head-to-head');
+  await saveCard(pageA, 'head-to-head-no-pitch');
 });
 
 test('a squad of seven ranks, replays and manages its members', async ({ page }) => {
@@ -119,6 +126,12 @@ test('a squad of seven ranks, replays and manages its members', async ({ page })
   await checkScreen(page, 'head-to-head-pitch');
   await press(page, 'Replay', 'radio');
   await checkScreen(page, 'head-to-head-replay');
+  await press(page, 'Share head-to-head');
+  await expect(page.getByRole('img', { name: /^Head-to-head card/ })).toBeVisible();
+  await checkScreen(page, 'head-to-head-share');
+  await saveCard(page, 'head-to-head-square');
+  await press(page, 'Story', 'radio');
+  await saveCard(page, 'head-to-head-story');
 
   await page.goto('/squad');
   await press(page, 'Members', 'tab');

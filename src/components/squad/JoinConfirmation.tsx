@@ -27,7 +27,7 @@ function SharedDataList() {
         <ListRow
           icon={Route}
           label="Games you play together"
-          description="Your distance, speed, sprints and time, and where you moved on the pitch. Past games too."
+          description="Your distance, speed, sprints and time, and where you moved on the pitch. Past games too. They can post a head-to-head card, with your initials only."
         />
         <ListRow
           icon={EyeOff}

@@ -1,21 +1,24 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GameRoute } from '@/components/game/GameRoute';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import type { SharedGame } from '@/hooks/squad/useSharedGame';
 import { useProfileStore } from '@/hooks/useAccount';
 import type { GameTotals } from '@/logic/squad/teammates';
 import { useTheme } from '@/theme/theme';
-import { spacing, turfColors } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { PlayerHeatmap } from './PlayerHeatmap';
 import { SharedGameScreen } from './SharedGameScreen';
 import { SharedReplay } from './SharedReplay';
 import { StatComparison } from './StatComparison';
 import { TrackComparison } from './TrackComparison';
 import { TrackPaths } from './TrackPaths';
+import { useHeadToHeadPlayers } from './useHeadToHeadPlayers';
 
 type ViewMode = 'tracks' | 'replay' | 'heatmaps';
 
@@ -51,13 +54,7 @@ function HeadToHead({ game, ownTotals }: { game: SharedGame; ownTotals: GameTota
   const [viewMode, setViewMode] = useState<ViewMode>('tracks');
   const { ownView } = game;
   const [{ displayName, totals, view }] = game.teammates;
-  const players = useMemo(
-    () => [
-      { id: 'teammate', view, color: turfColors.teammate },
-      { id: 'own', view: ownView, color: turfColors.player },
-    ],
-    [view, ownView],
-  );
+  const players = useHeadToHeadPlayers(game);
   return (
     <>
       <PlayerNames teammateName={displayName} />
@@ -95,7 +92,18 @@ export function HeadToHeadScreen() {
   return (
     <GameRoute>
       {(session) => (
-        <SharedGameScreen title="Head-to-head" session={session} teammateUid={uid}>
+        <SharedGameScreen
+          title="Head-to-head"
+          session={session}
+          teammateUid={uid}
+          actions={
+            <IconButton
+              icon={Share}
+              label="Share head-to-head"
+              onPress={() => router.push(`/game/${session.id}/head-to-head/${uid}/share`)}
+            />
+          }
+        >
           {(game) => <HeadToHead game={game} ownTotals={session.stats} />}
         </SharedGameScreen>
       )}

@@ -35,12 +35,14 @@ interface SharedGameScreenProps {
   session: Session;
   /** Limits the game to one teammate. */
   teammateUid?: string;
+  /** The header shows these once there is a teammate. */
+  actions?: ReactNode;
   /** Receives a game with at least one teammate. */
   children: RenderGame;
 }
 
 /** The header and the loading, offline, error and empty states of a screen that shows teammates' tracks. */
-export function SharedGameScreen({ title, session, teammateUid, children }: SharedGameScreenProps) {
+export function SharedGameScreen({ title, session, teammateUid, actions, children }: SharedGameScreenProps) {
   const subtitle = `${formatGameDate(session.startedAt)} · ${useSessionTitle(session)}`;
   const analysisState = useGameAnalysis(session);
   const teammateState = useTeammates(session, { includeTracks: true });
@@ -70,7 +72,7 @@ export function SharedGameScreen({ title, session, teammateUid, children }: Shar
 
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={subtitle} />
+      <ScreenHeader title={title} subtitle={subtitle} actions={teammates?.length ? actions : null} />
       <ScreenScroll>
         <OfflineBanner message="You're offline. Teammates will update later." />
         {teammateState.isWaitingForUpload ? (

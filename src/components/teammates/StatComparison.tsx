@@ -3,31 +3,10 @@ import { AppText } from '@/components/ui/AppText';
 import { StackedBar } from '@/components/ui/Bars';
 import { Card } from '@/components/ui/Card';
 import { useUnits } from '@/hooks/useAccount';
-import { formatDistance, formatInteger, formatLength, formatSpeed } from '@/logic/format/measurement';
-import type { Units } from '@/logic/profile/profile';
 import type { GameTotals } from '@/logic/squad/teammates';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
-
-interface ComparedStat {
-  label: string;
-  getValue(totals: GameTotals): number;
-  formatValue(value: number, units: Units): { value: string; unit?: string };
-}
-
-const formatPlainNumber = (value: number) => ({ value: formatInteger(value) });
-
-const COMPARED_STATS: ComparedStat[] = [
-  { label: 'Distance', getValue: (totals) => totals.distanceM, formatValue: formatDistance },
-  { label: 'Top speed', getValue: (totals) => totals.peakSpeedMps, formatValue: formatSpeed },
-  { label: 'Minutes', getValue: (totals) => totals.durationSec / 60, formatValue: formatPlainNumber },
-  { label: 'Sprints', getValue: (totals) => totals.sprintCount, formatValue: formatPlainNumber },
-  {
-    label: 'Per minute',
-    getValue: (totals) => totals.distanceM / (totals.durationSec / 60),
-    formatValue: formatLength,
-  },
-];
+import { compareTotals } from './compareTotals';
 
 interface StatComparisonProps {
   ownTotals: GameTotals;
@@ -40,41 +19,36 @@ export function StatComparison({ ownTotals, teammateTotals, teammateName }: Stat
   const { colors } = useTheme();
   return (
     <Card>
-      {COMPARED_STATS.map(({ label, getValue, formatValue }) => {
-        const values = [ownTotals, teammateTotals].map(getValue);
-        const [own, teammate] = values.map((value) => formatValue(value, units));
-        const caption = own.unit === undefined ? label : `${label}, ${own.unit}`;
-        // Two zeros are a draw, and not an empty bar.
-        const [ownShare, teammateShare] = values.some((value) => value > 0) ? values : [1, 1];
-        return (
+      {compareTotals(ownTotals, teammateTotals, units).map(
+        ({ caption, ownValue, teammateValue, ownFraction }) => (
           <View
-            key={label}
+            key={caption}
             accessible
             role="group"
-            aria-label={`${caption}: you ${own.value}, ${teammateName} ${teammate.value}`}
+            aria-label={`${caption}: you ${ownValue}, ${teammateName} ${teammateValue}`}
             style={styles.stat}
           >
             <View style={styles.row}>
               <AppText variant="figureSmall" color="accent" style={styles.value}>
-                {own.value}
+                {ownValue}
               </AppText>
               <AppText variant="caption" color="textSecondary">
                 {caption}
               </AppText>
               <AppText variant="figureSmall" color="comparison" align="right" style={styles.value}>
-                {teammate.value}
+                {teammateValue}
               </AppText>
             </View>
             <StackedBar
               height={6}
               segments={[
-                { value: ownShare, color: colors.accent },
-                { value: teammateShare, color: colors.comparison },
+                { value: ownFraction, color: colors.accent },
+                { value: 1 - ownFraction, color: colors.comparison },
               ]}
             />
           </View>
-        );
-      })}
+        ),
+      )}
     </Card>
   );
 }

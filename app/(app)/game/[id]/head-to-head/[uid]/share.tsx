@@ -1,0 +1,1 @@
+export { HeadToHeadShareScreen as default } from '@/components/teammates/HeadToHeadShareScreen';
