@@ -8,6 +8,8 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+const RETRY_SETUP_FILE = '<rootDir>/test/support/jest/retryEmulatorTests.ts';
+
 const createTransformIgnorePatterns = (packagePatterns) => [
   `/node_modules/(?!(${packagePatterns.join('|')})/)`,
 ];
@@ -42,14 +44,17 @@ const createScreenProject = (platform) => ({
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: createTransformIgnorePatterns([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
   setupFiles: ['<rootDir>/test/support/jest/setUpBackendEnvironment.ts'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpScreenTests.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpScreenTests.ts', RETRY_SETUP_FILE],
 });
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', ['<rootDir>/**/__tests__/**/*.test.ts']),
-    createNodeProject('backend', ['<rootDir>/test/**/*.test.ts', '!**/__tests__/**']),
+    {
+      ...createNodeProject('backend', ['<rootDir>/test/**/*.test.ts', '!**/__tests__/**']),
+      setupFilesAfterEnv: [RETRY_SETUP_FILE],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],

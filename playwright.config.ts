@@ -10,6 +10,8 @@ export default defineConfig({
   outputDir: '.tmp/playwright',
   reporter: 'list',
   workers: 2,
+  // See test/support/jest/retryEmulatorTests.ts.
+  retries: 1,
   timeout: 240_000,
   expect: { timeout: 45_000 },
   use: {

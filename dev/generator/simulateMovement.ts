@@ -12,7 +12,12 @@ export const ROLE_POSITIONS = {
   leftWinger: { x: 0.25, y: 0.58 },
   rightWinger: { x: 0.25, y: -0.58 },
   striker: { x: 0.42, y: 0 },
+  boxToBox: { x: -0.1, y: -0.22 },
 };
+
+/** The share of the ball's displacement that a player follows. */
+const BALL_FOLLOW_RATIO = { x: 0.55, y: 0.35 };
+const BOX_TO_BOX_BALL_FOLLOW_RATIO = { x: 1.05, y: 0.95 };
 
 export type Role = keyof typeof ROLE_POSITIONS;
 
@@ -110,6 +115,7 @@ export function simulateMovement(options: MovementOptions): MovementSample[] {
   const ballPositions = simulateBall(options.matchSeed, durationSec);
   const half = { x: options.lengthM / 2, y: options.widthM / 2 };
   const role = ROLE_POSITIONS[options.role];
+  const followRatio = options.role === 'boxToBox' ? BOX_TO_BOX_BALL_FOLLOW_RATIO : BALL_FOLLOW_RATIO;
   const bench = { x: random.getUniform(-6, 6), y: -half.y - 2 };
 
   let position = { x: role.x * half.x, y: role.y * half.y };
@@ -128,7 +134,10 @@ export function simulateMovement(options: MovementOptions): MovementSample[] {
     const ball = ballPositions[timeSec];
     const origin = episode.isSprint
       ? position
-      : { x: side * (role.x + ball.x * 0.55) * half.x, y: side * (role.y + ball.y * 0.35) * half.y };
+      : {
+          x: side * (role.x + ball.x * followRatio.x) * half.x,
+          y: side * (role.y + ball.y * followRatio.y) * half.y,
+        };
     const target = {
       x: clampMagnitude(origin.x + side * episode.offset.x, half.x - 3),
       y: clampMagnitude(origin.y + side * episode.offset.y, half.y - 1.5),

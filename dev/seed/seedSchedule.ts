@@ -9,14 +9,14 @@ const ATTENDANCE_PROBABILITY = 0.65;
 
 /** The first player has the long career and owns the squad. */
 export const SEED_PLAYERS: { letter: string; role: Role; fitness: number }[] = [
-  { letter: 'A', role: 'rightBack', fitness: 1.1 },
+  { letter: 'A', role: 'boxToBox', fitness: 1.1 },
   { letter: 'B', role: 'leftWinger', fitness: 1.1 },
   { letter: 'C', role: 'midfielder', fitness: 1.25 },
   { letter: 'D', role: 'leftBack', fitness: 1.05 },
   { letter: 'E', role: 'striker', fitness: 0.95 },
   { letter: 'F', role: 'centreBack', fitness: 0.8 },
   { letter: 'G', role: 'rightWinger', fitness: 1 },
-  { letter: 'H', role: 'midfielder', fitness: 0.9 },
+  { letter: 'H', role: 'rightBack', fitness: 0.9 },
 ];
 
 export const HOME_GROUND = {

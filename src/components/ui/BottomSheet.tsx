@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import {
@@ -30,8 +31,9 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** A sheet that is open while it is mounted. */
+/** A sheet that is open while it is mounted. It hides while a link or notification opens another screen. */
 export function BottomSheet(props: BottomSheetProps) {
+  if (!useIsFocused()) return null;
   return (
     <Overlay>
       <SheetView {...props} />

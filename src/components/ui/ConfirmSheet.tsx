@@ -30,8 +30,14 @@ export function ConfirmSheet({
     playCommitHaptic();
     onClose();
   });
+
+  // The sheet stays open until the result is known, so that an error is shown.
+  function handleCancel() {
+    if (!confirm.isPending) onClose();
+  }
+
   return (
-    <BottomSheet title={title} onClose={onClose} isDismissible={!confirm.isPending}>
+    <BottomSheet title={title} onClose={handleCancel}>
       <AppText color="textSecondary">{message}</AppText>
       <FieldError message={confirm.error ? getErrorMessage(confirm.error) : null} />
       <Button
