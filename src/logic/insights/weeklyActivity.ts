@@ -26,8 +26,9 @@ export function computeWeeklyActivity(games: readonly Session[], now: Date | num
   const sumByWeek = (getAmount: (game: Session) => number) =>
     sumByBand(boundsMs, startTimesMs, recentGames.map(getAmount)).slice(0, WEEK_COUNT);
 
-  const gpsGameCount = recentGames.filter(({ stats }) => stats.centroid !== null).length;
-  const metric = gpsGameCount * 2 >= recentGames.length ? 'distanceM' : 'durationSec';
+  const sampleGames = recentGames.length > 0 ? recentGames : games;
+  const gpsGameCount = sampleGames.filter(({ stats }) => stats.centroid !== null).length;
+  const metric = gpsGameCount * 2 >= sampleGames.length ? 'distanceM' : 'durationSec';
   const values = sumByWeek(({ stats }) => stats[metric]);
   return {
     metric,

@@ -31,3 +31,8 @@ test('the weeks hold time when most games have no GPS', () => {
   expect(activity.metric).toBe('durationSec');
   expect(activity.weeks.at(-1)).toMatchObject({ gameCount: 1, value: 2700 });
 });
+
+test('without a game in the twelve weeks, older games select the metric', () => {
+  const games = [buildSession(new Date(2025, 0, 5), { hasGps: false })];
+  expect(computeWeeklyActivity(games, NOW).metric).toBe('durationSec');
+});
