@@ -1,9 +1,10 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { formatMonthName, getMonthStart } from '@/logic/recap/month';
+import { createSeedSquad } from '@dev/seed/createSeedSquad';
 import { createAccount } from '@test/support/accounts';
 import { getGameStart, getPastMonth } from '@test/support/recapMonths';
 import { buildRecording } from '@test/support/recordings';
-import { createSignedInPhone, press, renderApp } from '@test/support/renderApp';
+import { createSignedInPhone, press, renderApp, renderHome } from '@test/support/renderApp';
 import { storeGame } from '@test/support/storeGame';
 
 const LAST_MONTH = getPastMonth(1);
@@ -30,6 +31,32 @@ test('the card on Home opens the recap, which shares the current page, and is th
   await press('Close recap');
   await screen.findByRole('heading', { name: 'Your games' });
   expect(screen.queryByRole('button', { name: 'Dismiss recap' })).toBeNull();
+});
+
+test('Dismiss removes the card from Home', async () => {
+  await renderWithGame(LAST_MONTH);
+  await press('Dismiss recap');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Dismiss recap' })).toBeNull());
+});
+
+test('a month that the server has not ranked has no rank to share', async () => {
+  const uid = await createAccount();
+  await createSeedSquad('Sunday Rovers', uid);
+  await storeGame(uid, buildRecording({ startedAt: getGameStart(LAST_MONTH) }), { track: 'unreadable' });
+  renderApp(await createSignedInPhone(uid), `/recap/${LAST_MONTH}`);
+  await press('Squad rank', 'tab');
+  await screen.findByText('Not ranked yet', { includeHiddenElements: true });
+  expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+});
+
+test('a phone whose first download is incomplete does not claim that a month had no games', async () => {
+  const { uid, phone } = await renderHome();
+  await screen.findByText('Record your first session on your watch.');
+  screen.unmount();
+  await phone.connectivity.setOnline(false);
+  await phone.storage.multiRemove([`v1/accounts/${uid}/hasCompletedFirstPull`]);
+  renderApp(phone, `/recap/${LAST_MONTH}`);
+  expect(await screen.findByText("Your games aren't on this phone yet")).toBeOnTheScreen();
 });
 
 test('a month without games says so', async () => {

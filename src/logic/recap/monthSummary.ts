@@ -42,7 +42,8 @@ function summarizeMonth(month: string, games: Session[]): MonthSummary {
 export function summarizeMonths(sessions: readonly Session[]): MonthSummary[] {
   const gamesByMonth = new Map<string, Session[]>();
   for (const game of selectRankedSessions(sessions)) {
-    const month = getMonth(new Date(game.startedAt));
+    // The server's month stays fixed when the phone changes time zone.
+    const month = game.ranked?.month ?? getMonth(new Date(game.startedAt));
     gamesByMonth.set(month, [...(gamesByMonth.get(month) ?? []), game]);
   }
   return [...gamesByMonth]

@@ -58,6 +58,32 @@ test('a game belongs to the local month of its start, and months are ordered new
   expect(summaries.map(({ month }) => month)).toEqual(['2027-02', '2026-12']);
 });
 
+test("an uploaded game stays in the leaderboard's month after the phone changes time zone", () => {
+  const recording = buildRecording({ startedAt: new Date(2026, 7, 31, 23).toISOString() });
+  const session = { ...createSessionDocument(recording, 'watch', []), ranked: { month: '2026-09' } };
+  expect(summarizeMonths([session])).toMatchObject([{ month: '2026-09' }]);
+});
+
+test("totals equal the leaderboard's after a trim that ends an overlap", () => {
+  const trims = [
+    { startT: 0, endT: 320_000 },
+    { startT: 280_000, endT: 600_000 },
+  ];
+  const games = trims.map((trim) => ({ recording: buildGame(1), trim }));
+  const expectedStat = computeMonthlyStat(
+    '2026-08',
+    games.map(({ recording, trim }) => ({
+      id: recording.id,
+      ...computeRankedValues(recording, trim, 'UTC'),
+    })),
+  );
+  const [{ gameCount, movement }] = summarizeMonths(
+    games.map(({ recording, trim }) => createSessionDocument(recording, 'watch', [], { trim })),
+  );
+  expect([gameCount, expectedStat.sessions]).toEqual([2, 2]);
+  expect(movement.distanceM).toBe(expectedStat.distanceM);
+});
+
 test('a month with only a short game has no summary', () => {
   expect(summarizeRecordings([buildGame(1, { durationSec: 120 })])).toEqual([]);
 });
