@@ -122,8 +122,11 @@ test('a squad of seven ranks, replays and manages its members', async ({ page })
   await press(page, 'Average positions', 'radio');
   await checkScreen(page, 'squad-average-positions');
   await press(page, `Head-to-head with ${LONGEST_NAME}`);
-  await press(page, 'Pitch', 'radio');
+  await press(page, 'Next minutes');
+  await expect(page.getByText(/^Minutes [1-9]\d* to \d+$/)).toBeVisible();
   await checkScreen(page, 'head-to-head-pitch');
+  await press(page, 'Map', 'radio');
+  await expect(page.getByLabel(/^Your track and .* on the map$/)).toBeVisible();
   await press(page, 'Replay', 'radio');
   await checkScreen(page, 'head-to-head-replay');
   await press(page, 'Share head-to-head');

@@ -1,11 +1,10 @@
-import { format as formatDate } from 'date-fns';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AnalysisFallback } from '@/components/game/AnalysisFallback';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { type Option, PillGroup } from '@/components/ui/Pill';
+import type { Option } from '@/components/ui/Pill';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionTabs } from '@/components/ui/SectionTabs';
@@ -17,6 +16,8 @@ import type { Session } from '@/logic/session/session';
 import { spacing } from '@/theme/tokens';
 import type { CardFormat } from './cardFormat';
 import { CardPreview } from './CardPreview';
+import { formatCardDate } from './formatCardDate';
+import { FormatPicker } from './FormatPicker';
 import { getGameCardStats } from './gameCardStats';
 import { HeatmapPoster, SummaryPoster } from './gamePosters';
 import { formatSpokenValue } from './PosterStat';
@@ -27,10 +28,6 @@ type CardKind = 'Summary' | 'Heatmap';
 const KIND_OPTIONS: Option<CardKind>[] = [
   { value: 'Summary', label: 'Summary' },
   { value: 'Heatmap', label: 'Heatmap' },
-];
-const FORMAT_OPTIONS: Option<CardFormat>[] = [
-  { value: 'square', label: 'Square' },
-  { value: 'story', label: 'Story' },
 ];
 
 export function ShareScreen({ session }: { session: Session }) {
@@ -49,7 +46,7 @@ export function ShareScreen({ session }: { session: Session }) {
     ) : (
       heatmap && <HeatmapPoster {...posterProps} heatmap={heatmap} />
     );
-  const card = { format, caption: formatDate(session.startedAt, 'd MMM yyyy'), children: poster };
+  const card = { format, caption: formatCardDate(session.startedAt), children: poster };
 
   return (
     <Screen>
@@ -67,9 +64,7 @@ export function ShareScreen({ session }: { session: Session }) {
               {...card}
               label={`${kind} card, ${format}: ${title}, ${formatSpokenValue(stats[0])}`}
             />
-            <View style={styles.formats}>
-              <PillGroup label="Size" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
-            </View>
+            <FormatPicker format={format} onChange={setFormat} />
           </>
         ) : (
           <EmptyState
@@ -88,5 +83,4 @@ export function ShareScreen({ session }: { session: Session }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xs },
-  formats: { alignItems: 'center' },
 });

@@ -1,4 +1,3 @@
-import { addMonths } from 'date-fns';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -9,15 +8,15 @@ import { type Option, PillGroup } from '@/components/ui/Pill';
 import { useLeaderboard } from '@/hooks/squad/useSquads';
 import { useAccount, useUnits } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
-import { getMonth } from '@/logic/recap/month';
+import { formatMonthWithYear, getMonth, offsetMonth } from '@/logic/recap/month';
 import type { Leaderboard, LeaderboardMetric } from '@/logic/squad/leaderboard';
 import type { Squad } from '@/logic/squad/squad';
 import { createLeaderboardRows } from './leaderboardRows';
-import { MonthPicker } from './MonthPicker';
 import { Podium, PODIUM_SIZE } from './Podium';
 import { RankingList } from './RankingList';
 import { ServerValueFallback } from './ServerValueFallback';
 import { SquadScroll } from './SquadScroll';
+import { Stepper } from './Stepper';
 
 const METRIC_OPTIONS: Option<LeaderboardMetric>[] = [
   { value: 'distanceM', label: 'Distance' },
@@ -55,12 +54,17 @@ function Ranking({
 export function LeaderboardSection({ squad, onInvite }: { squad: Squad; onInvite(): void }) {
   const [monthOffset, setMonthOffset] = useState(0);
   const [metric, setMetric] = useState<LeaderboardMetric>('distanceM');
-  const date = addMonths(useNow(), monthOffset);
+  const month = offsetMonth(getMonth(useNow()), monthOffset);
   const isLatest = monthOffset === 0;
-  const leaderboard = useLeaderboard(squad, getMonth(date));
+  const leaderboard = useLeaderboard(squad, month);
   return (
     <SquadScroll onRefresh={leaderboard.refresh}>
-      <MonthPicker date={date} isLatest={isLatest} onStep={(count) => setMonthOffset(monthOffset + count)} />
+      <Stepper
+        label={formatMonthWithYear(month)}
+        stepName="month"
+        isLast={isLatest}
+        onStep={(count) => setMonthOffset(monthOffset + count)}
+      />
       <PillGroup label="Rank by" options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
       <ServerValueFallback state={leaderboard} subject="the leaderboard" skeletonHeights={[230, 156]} />
       {leaderboard.value && (

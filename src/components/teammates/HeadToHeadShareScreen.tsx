@@ -44,7 +44,7 @@ export function HeadToHeadShareScreen() {
   return (
     <GameRoute>
       {(session) => (
-        <SharedGameScreen title="Share head-to-head" session={session} teammateUid={uid}>
+        <SharedGameScreen title="Share the card" session={session} teammateUid={uid}>
           {(game) => <HeadToHeadShare game={game} session={session} />}
         </SharedGameScreen>
       )}

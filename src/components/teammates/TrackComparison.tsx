@@ -2,48 +2,64 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import type { ReplayPlayer } from '@/components/replay/ReplayMarkers';
+import { Stepper } from '@/components/squad/Stepper';
 import { TurfView } from '@/components/turf/TurfView';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import { useServices } from '@/hooks/useApp';
 import { getFrameCorners, isInsideFrame, projectToFrame } from '@/logic/pitch/frame';
 import { getSimplifiedMapPaths } from '@/logic/pitch/paths';
+import type { TimeRange } from '@/logic/recording/timeRange';
+import { divideIntoTrackWindows, getSharedReplayRanges } from '@/logic/squad/replayRanges';
 import { radius } from '@/theme/tokens';
 import { TrackPaths } from './TrackPaths';
 
-const SURFACE_OPTIONS: Option<'map' | 'pitch'>[] = [
-  { value: 'map', label: 'Map' },
+type Surface = 'pitch' | 'map';
+
+const SURFACE_OPTIONS: Option<Surface>[] = [
   { value: 'pitch', label: 'Pitch' },
+  { value: 'map', label: 'Map' },
 ];
-/** The alpha of a track's colour in hexadecimal: the lower track shows through the upper one. */
-const TRACK_ALPHA = 'B3';
+/** The alpha of the whole game's lines on the map, in hexadecimal. */
+const MAP_BACKGROUND_ALPHA = '26';
+const PITCH_BACKGROUND_OPACITY = 0.1;
 
 interface TracksProps {
   label: string;
   /** The last player is drawn on top. */
   players: readonly ReplayPlayer[];
+  /** Drawn in full colour over the faint lines of the whole game; undefined draws all of it in full colour. */
+  range?: TimeRange;
 }
 
-function MapTracks({ label, players }: TracksProps) {
+function createPolylines(
+  players: TracksProps['players'],
+  range: TimeRange | undefined,
+  alpha: string,
+  width: number,
+) {
+  return players.flatMap(({ view, color }) =>
+    getSimplifiedMapPaths(view, range).map((coordinates) => ({ coordinates, color: color + alpha, width })),
+  );
+}
+
+function MapTracks({ label, players, range }: TracksProps) {
   const { MapView } = useServices();
-  const polylines = useMemo(
-    () =>
-      players.flatMap(({ view, color }) =>
-        getSimplifiedMapPaths(view).map((coordinates) => ({
-          coordinates,
-          color: color + TRACK_ALPHA,
-          width: 1,
-        })),
-      ),
+  const gamePolylines = useMemo(
+    () => createPolylines(players, undefined, MAP_BACKGROUND_ALPHA, 1),
     [players],
+  );
+  const polylines = useMemo(
+    () => [...(range ? gamePolylines : []), ...createPolylines(players, range, 'FF', 1.5)],
+    [players, range, gamePolylines],
   );
   const { frame } = players[0].view;
   // The camera leaves out a walk to or from the pitch.
   const playCoordinates = useMemo(
     () =>
-      polylines
+      gamePolylines
         .flatMap(({ coordinates }) => coordinates)
         .filter((position) => isInsideFrame(frame, ...projectToFrame(frame, position), 0)),
-    [polylines, frame],
+    [gamePolylines, frame],
   );
   return (
     <MapView
@@ -55,21 +71,53 @@ function MapTracks({ label, players }: TracksProps) {
   );
 }
 
-function PitchTracks({ label, players }: TracksProps) {
+function PitchTracks({ label, players, range }: TracksProps) {
   return (
     <TurfView label={`${label} on the pitch`} frame={getTurfFrame(players[0].view)}>
-      <TrackPaths players={players} opacity={0.7} />
+      {range && <TrackPaths players={players} opacity={PITCH_BACKGROUND_OPACITY} />}
+      <TrackPaths players={players} range={range} opacity={1} />
     </TurfView>
   );
 }
 
-export function TrackComparison(props: TracksProps) {
-  const [surface, setSurface] = useState<'map' | 'pitch'>('map');
-  if (props.players[0].view.pitch === null) return <MapTracks {...props} />;
+/** Returns, for example, "Minutes 10 to 20", on the replay's clock. */
+function formatWindow({ startT, endT }: TimeRange, originT: number): string {
+  const getMinute = (t: number) => Math.round((t - originT) / 60_000);
+  return `Minutes ${getMinute(startT)} to ${getMinute(endT)}`;
+}
+
+/** `players` is the teammate and then the player. */
+export function TrackComparison({ label, players }: Omit<TracksProps, 'range'>) {
+  const [{ view: teammateView }, { view: ownView }] = players;
+  const [surface, setSurface] = useState<Surface>('pitch');
+  const windows = useMemo(
+    () => divideIntoTrackWindows(getSharedReplayRanges(ownView, [teammateView])),
+    [ownView, teammateView],
+  );
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const windowIndex = Math.min(selectedIndex, windows.length - 1);
+  const range = windows.length > 1 ? windows[windowIndex] : undefined;
+  const Tracks = ownView.pitch && surface === 'pitch' ? PitchTracks : MapTracks;
   return (
     <>
-      {surface === 'map' ? <MapTracks {...props} /> : <PitchTracks {...props} />}
-      <PillGroup label="Show the tracks on" options={SURFACE_OPTIONS} value={surface} onChange={setSurface} />
+      <Tracks label={label} players={players} range={range} />
+      {range && (
+        <Stepper
+          label={formatWindow(range, ownView.periods[0].startT)}
+          stepName="minutes"
+          isFirst={windowIndex === 0}
+          isLast={windowIndex === windows.length - 1}
+          onStep={(stepCount) => setSelectedIndex(windowIndex + stepCount)}
+        />
+      )}
+      {ownView.pitch && (
+        <PillGroup
+          label="Show the tracks on"
+          options={SURFACE_OPTIONS}
+          value={surface}
+          onChange={setSurface}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { createTeammateView } from '@/logic/analysis/teammateView';
 import { isInsideFrame, projectToFrame } from '@/logic/pitch/frame';
 import { getFramePositionAt } from '@/logic/pitch/paths';
 import { buildPitch, buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
-import { getSharedReplayRanges } from '../replayRanges';
+import { divideIntoTrackWindows, getSharedReplayRanges } from '../replayRanges';
 import { fitSharedFrame } from '../sharedFrame';
 
 const ownRecording = buildRecording();
@@ -40,4 +40,13 @@ test('a replay covers the time that the player shares with a teammate', () => {
 test("a teammate without a track leaves the player's whole game in the replay", () => {
   const view = createTeammateView(analysis, buildRecording({ hasGps: false }));
   expect(getSharedReplayRanges(analysis, [view])).toEqual(analysis.periods);
+});
+
+test('track windows are equal within a period, and never span the break', () => {
+  const createRange = (startMin, endMin) => ({ startT: startMin * 60_000, endT: endMin * 60_000 });
+  expect(divideIntoTrackWindows([createRange(0, 22), createRange(30, 33)])).toEqual([
+    createRange(0, 11),
+    createRange(11, 22),
+    createRange(30, 33),
+  ]);
 });
