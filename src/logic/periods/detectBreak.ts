@@ -9,6 +9,8 @@ const MIN_REST_BREAK_MS = 180_000;
 const MIN_PERIOD_SEC = 300;
 /** The shorter period's least share of the play, which tells half-time from a late start or an early substitution. */
 const MIN_PERIOD_FRACTION = 0.3;
+/** A longer spell is no more likely to be half-time: it may as well be one on the bench. */
+const TYPICAL_BREAK_MS = 600_000;
 const BIN_MS = 10_000;
 /** A bin counts towards a rest when its distance is below this share of the game's mean. */
 const REST_DISTANCE_RATIO = 0.5;
@@ -56,32 +58,42 @@ function findWalkEndT(track: Track, restT: number, stepMs: number): number {
 
 const getDurationMs = ({ startT, endT }: TimeRange) => endT - startT;
 
-/** Returns the half-time break: the longest pause or rest that leaves two periods of similar length. */
+/** Scores a candidate by its duration and by how evenly it divides the play. 0 rules it out. */
+function scoreBreak(candidate: TimeRange, activeRanges: readonly TimeRange[]): number {
+  const periodsSec = [
+    { startT: -Infinity, endT: candidate.startT },
+    { startT: candidate.endT, endT: Infinity },
+  ].map((period) => getTotalDurationSec(clipRanges(activeRanges, period)));
+  const [shorterSec, longerSec] = periodsSec.sort((a, b) => a - b);
+  if (shorterSec < Math.max(MIN_PERIOD_SEC, MIN_PERIOD_FRACTION * (shorterSec + longerSec))) return 0;
+  return Math.min(getDurationMs(candidate), TYPICAL_BREAK_MS) * (shorterSec / longerSec) ** 2;
+}
+
+function selectBreak(candidates: readonly TimeRange[], activeRanges: readonly TimeRange[]) {
+  return candidates
+    .map((candidate) => ({ ...candidate, score: scoreBreak(candidate, activeRanges) }))
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score)
+    .at(0);
+}
+
+/** Returns the half-time break: a long pause or rest that leaves two periods of similar length. */
 export function detectBreak(
   track: Track,
   range: TimeRange,
   activeRanges: readonly TimeRange[],
 ): TimeRange | null {
-  const isBetweenPeriods = (candidate: TimeRange) => {
-    const beforeSec = getTotalDurationSec(clipRanges(activeRanges, { ...range, endT: candidate.startT }));
-    const afterSec = getTotalDurationSec(clipRanges(activeRanges, { ...range, startT: candidate.endT }));
-    return (
-      Math.min(beforeSec, afterSec) >= Math.max(MIN_PERIOD_SEC, MIN_PERIOD_FRACTION * (beforeSec + afterSec))
-    );
-  };
-  const activeSec = getTotalDurationSec(activeRanges);
-  if (activeSec < 2 * MIN_PERIOD_SEC) return null;
   const pauses = subtractRanges(range, activeRanges).filter(
-    ({ startT, endT }) => endT - startT >= MIN_PAUSE_BREAK_MS,
+    (pause) => getDurationMs(pause) >= MIN_PAUSE_BREAK_MS,
   );
-  const [pause, rest] = [pauses, findRests(track, range, activeSec)].map((candidates) =>
-    candidates
-      .filter(isBetweenPeriods)
-      .sort((a, b) => getDurationMs(b) - getDurationMs(a))
-      .at(0),
-  );
-  // The player's own pause gives exact times, unless it covers only a small part of the longest rest.
-  if (!rest || (pause && getDurationMs(pause) >= getDurationMs(rest) / 2)) return pause ?? null;
+  const pause = selectBreak(pauses, activeRanges);
+  // The time after the last fix, such as the drive home, is not play.
+  const trackedRange = { ...range, endT: track.t[track.t.length - 1] ?? range.startT };
+  const trackedRanges = clipRanges(activeRanges, trackedRange);
+  const rest = selectBreak(findRests(track, trackedRange, getTotalDurationSec(trackedRanges)), trackedRanges);
+  // The player's own pause gives exact times, unless a rest is far more likely to be the break.
+  if (pause && pause.score >= (rest?.score ?? 0) / 2) return { startT: pause.startT, endT: pause.endT };
+  if (!rest) return null;
   return {
     startT: findWalkEndT(track, rest.startT, -WALK_STEP_MS),
     endT: findWalkEndT(track, rest.endT, WALK_STEP_MS),

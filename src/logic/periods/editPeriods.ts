@@ -22,10 +22,11 @@ export function replaceBreak({ track, frame, periods }: TrackView, breakRange: T
   ];
 }
 
-export function swapPeriodEnds(periods: readonly Period[], periodIndex: number): Period[] {
+/** Turns one period round, or all of them for null. */
+export function swapPeriodEnds(periods: readonly Period[], periodIndex: number | null): Period[] {
   return periods.map(({ startT, endT, isRotated }, index) => ({
     startT,
     endT,
-    isRotated: isRotated !== (index === periodIndex),
+    isRotated: isRotated !== (periodIndex === null || index === periodIndex),
   }));
 }

@@ -1,10 +1,15 @@
 import type { LatLon } from '@/logic/geo/latLon';
 import { projectToLatLon } from '@/logic/geo/projection';
-import { clamp } from '@/logic/math/statistics';
+import { clamp, computeQuantiles } from '@/logic/math/statistics';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { findSampleIndexes } from '@/logic/track/track';
 import type { Track } from '@/logic/track/track';
-import { computeExtent, computePrincipalAngleRad, samplePositions } from '@/logic/track/trackShape';
+import {
+  computeExtent,
+  computeMedianPoint,
+  computePrincipalAngleRad,
+  samplePositions,
+} from '@/logic/track/trackShape';
 import type { Frame } from './frame';
 import { createFrame, getFrameCorners } from './frame';
 import { PITCH_LENGTH_RANGE_M, PITCH_WIDTH_RANGE_M } from './pitchCorners';
@@ -18,6 +23,9 @@ const PITCH_TAIL_FRACTION = 0.002;
 /** Pitches are seldom narrower than this share of their length, even when a player keeps to one side. */
 const MIN_PITCH_WIDTH_RATIO = 0.6;
 const RUN_DURATION_MS = 10_000;
+/** The core of the play is the circle around the median position that holds this share of the positions. */
+const CORE_FRACTION = 0.8;
+const MAX_CORE_RADIUS_M = PITCH_LENGTH_RANGE_M.max;
 
 /**
  * Play flows between the goals, so the pitch's length is the main axis of the player's runs. The main axis
@@ -40,8 +48,26 @@ function estimatePlayAngleRad(track: Track, playRanges: readonly TimeRange[]): n
   return computePrincipalAngleRad(runs);
 }
 
+/** Narrows `range` to the first and last position in the core of its play, which cuts off the walk from the car. */
+function excludeApproach(track: Track, range: TimeRange): TimeRange {
+  const points = samplePositions(track, [range]);
+  if (points.x.length === 0) return range;
+  const [centerX, centerY] = computeMedianPoint(points);
+  const getOffsetM = (x: number, y: number) => Math.hypot(x - centerX, y - centerY);
+  const offsetsM = points.x.map((x, index) => getOffsetM(x, points.y[index]));
+  const [coreRadiusM] = computeQuantiles(offsetsM, [CORE_FRACTION]);
+  // A run or a drive has no core, and is framed whole.
+  if (coreRadiusM > MAX_CORE_RADIUS_M) return range;
+  const isOutsideCore = (index: number) => getOffsetM(track.x[index], track.y[index]) > coreRadiusM;
+  let { startIndex, endIndex } = findSampleIndexes(track, range);
+  while (isOutsideCore(startIndex)) startIndex++;
+  while (isOutsideCore(endIndex - 1)) endIndex--;
+  return { startT: track.t[startIndex], endT: track.t[endIndex - 1] };
+}
+
 /** Returns the rectangle along the play's axis that leaves out `tailFraction` of the positions on each side. */
-function fitRectangle(track: Track, playRanges: readonly TimeRange[], tailFraction: number): Frame {
+function fitRectangle(track: Track, periods: readonly TimeRange[], tailFraction: number): Frame {
+  const playRanges = periods.map((period) => excludeApproach(track, period));
   const points = samplePositions(track, playRanges);
   if (points.x.length === 0) return createFrame(track.projection.origin, 0, 0, 0);
   const angleRad = estimatePlayAngleRad(track, playRanges);

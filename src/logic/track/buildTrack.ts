@@ -1,12 +1,14 @@
 import type { LocationSample } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
-import { filterFixes, MAX_SPEED_MPS } from './filterFixes';
-import type { Fix } from './filterFixes';
-import { computeSpeeds, getChordSpeedMps } from './speed';
+import { filterFixes } from './filterFixes';
+import { type Fix, getChordSpeedMps, MAX_SPEED_MPS } from './fix';
+import { computeSpeeds } from './speed';
 import type { Segment, Track } from './track';
 
 /** Over a longer step, the speeds at its ends say less about its length than its end positions do. */
-const MAX_INTEGRATED_STEP_MS = 3000;
+const MAX_INTEGRATED_STEP_MS = { deviceSpeed: 10_000, derivedSpeed: 3000 };
+/** An odometer that does not advance for this long, while the player moves at this speed, has stalled. */
+const MIN_STALL = { durationMs: 30_000, speedMps: 1 };
 
 /** A field counts as recorded when most fixes have it and it is not always 0. */
 function hasDeviceField(fixGroups: readonly Fix[][], field: 'speedMps' | 'distanceM'): boolean {
@@ -22,28 +24,38 @@ function hasDeviceField(fixGroups: readonly Fix[][], field: 'speedMps' | 'distan
   return hasNonZeroValue && balance > 0;
 }
 
-/** Returns the length of each step from the device's odometer, which may update less often than the fixes. */
-function readDeviceSteps(fixes: readonly Fix[]): Float64Array {
+/**
+ * Returns the length of each step from the device's odometer, which may update less often than the fixes.
+ * While it is stalled, the lengths are those of `integratedStepsM`.
+ */
+function readDeviceSteps(fixes: readonly Fix[], integratedStepsM: Float64Array): Float64Array {
   const stepsM = new Float64Array(fixes.length);
-  let previousM: number | undefined;
-  let previousT = 0;
-  for (let index = 0; index < fixes.length; index++) {
-    const { t, distanceM } = fixes[index].sample;
-    if (distanceM === undefined || distanceM === previousM) continue;
-    const stepM = distanceM - (previousM ?? distanceM);
-    if (stepM > 0) stepsM[index] = Math.min(stepM, (MAX_SPEED_MPS * (t - previousT)) / 1000);
+  let previousM = fixes[0].sample.distanceM;
+  let previousIndex = 0;
+  let integratedM = 0;
+  for (let index = 1; index < fixes.length; index++) {
+    const { t, distanceM = previousM } = fixes[index].sample;
+    integratedM += integratedStepsM[index];
+    if (distanceM === previousM && index < fixes.length - 1) continue;
+    const elapsedMs = t - fixes[previousIndex].t;
+    if (elapsedMs > MIN_STALL.durationMs && integratedM > (MIN_STALL.speedMps * elapsedMs) / 1000) {
+      stepsM.set(integratedStepsM.subarray(previousIndex + 1, index + 1), previousIndex + 1);
+    } else if (distanceM !== undefined && previousM !== undefined && distanceM > previousM) {
+      stepsM[index] = Math.min(distanceM - previousM, (MAX_SPEED_MPS * elapsedMs) / 1000);
+    }
     previousM = distanceM;
-    previousT = t;
+    previousIndex = index;
+    integratedM = 0;
   }
   return stepsM;
 }
 
-function integrateSteps(fixes: readonly Fix[], speeds: Float64Array): Float64Array {
+function integrateSteps(fixes: readonly Fix[], speeds: Float64Array, maxStepMs: number): Float64Array {
   const stepsM = new Float64Array(fixes.length);
   for (let index = 1; index < fixes.length; index++) {
     const stepMs = fixes[index].t - fixes[index - 1].t;
     const meanSpeedMps = (speeds[index - 1] + speeds[index]) / 2;
-    const isGap = stepMs > MAX_INTEGRATED_STEP_MS && meanSpeedMps > 0;
+    const isGap = stepMs > maxStepMs && meanSpeedMps > 0;
     stepsM[index] =
       ((isGap ? getChordSpeedMps(fixes[index - 1], fixes[index]) : meanSpeedMps) * stepMs) / 1000;
   }
@@ -54,6 +66,7 @@ export function buildTrack(locations: readonly LocationSample[], activeRanges: r
   const { projection, fixGroups } = filterFixes(locations, activeRanges);
   const hasDeviceSpeed = hasDeviceField(fixGroups, 'speedMps');
   const hasDeviceDistance = hasDeviceField(fixGroups, 'distanceM');
+  const maxStepMs = MAX_INTEGRATED_STEP_MS[hasDeviceSpeed ? 'deviceSpeed' : 'derivedSpeed'];
   const sampleCount = fixGroups.reduce((count, fixes) => count + fixes.length, 0);
   const [t, x, y, speedMps, cumulativeDistanceM] = Array.from(
     { length: 5 },
@@ -65,7 +78,8 @@ export function buildTrack(locations: readonly LocationSample[], activeRanges: r
   let distanceM = 0;
   for (const fixes of fixGroups) {
     const speeds = computeSpeeds(fixes, hasDeviceSpeed);
-    const stepsM = hasDeviceDistance ? readDeviceSteps(fixes) : integrateSteps(fixes, speeds);
+    const integratedStepsM = integrateSteps(fixes, speeds, maxStepMs);
+    const stepsM = hasDeviceDistance ? readDeviceSteps(fixes, integratedStepsM) : integratedStepsM;
     segments.push({ startIndex: sampleIndex, endIndex: sampleIndex + fixes.length });
     speedMps.set(speeds, sampleIndex);
     for (let index = 0; index < fixes.length; index++, sampleIndex++) {

@@ -1,13 +1,12 @@
 import type { LatLon } from '@/logic/geo/latLon';
-import { createLocalProjection, wrapLongitude } from '@/logic/geo/projection';
+import { createLocalProjection, getDistanceM, wrapLongitude } from '@/logic/geo/projection';
 import { computeMedian } from '@/logic/math/statistics';
 import type { LocationSample } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
+import { removeExcursions } from './excursions';
+import { type Fix, isRunningSpeed, MAX_GAP_MS, MAX_SPEED_MPS } from './fix';
 
-export const MAX_ACCURACY_M = 20;
-export const MAX_SPEED_MPS = 12;
-
-const MAX_GAP_MS = 30_000;
+const MAX_ACCURACY_M = 20;
 /** A chain, the fixes between two jumps, is an outlier unless it reaches both of these. */
 const MIN_CHAIN_LENGTH = 5;
 const MIN_CHAIN_DURATION_MS = 10_000;
@@ -17,21 +16,25 @@ const MAX_SHIFT_M = 100;
 const MAX_ACCELERATION_MPS2 = 8;
 const POSITION_TOLERANCE_M = 1;
 const MEDIAN_SAMPLE_COUNT = 200;
+const MIN_RUNNING_SAMPLE_COUNT = 8;
 
-/** A recorded sample, its position in metres and the index of the active range that holds it. */
-export interface Fix {
-  t: number;
-  x: number;
-  y: number;
-  rangeIndex: number;
-  sample: LocationSample;
-}
-
-/** Returns an evenly spaced subset's median, which is enough to tell the game from stray fixes. */
-function estimateMedianPosition(samples: readonly LatLon[]): LatLon {
-  const stride = Math.ceil(samples.length / MEDIAN_SAMPLE_COUNT);
-  const subset: LatLon[] = [];
-  for (let index = 0; index < samples.length; index += stride) subset.push(samples[index]);
+/**
+ * Returns the median position at which the player ran, from an evenly spaced subset. The median of all fixes
+ * would be at home when the watch is left running there for longer than the game.
+ */
+function estimatePlayPosition(fixes: readonly Fix[]): LatLon {
+  const stride = Math.ceil(fixes.length / MEDIAN_SAMPLE_COUNT);
+  const samples: LatLon[] = [];
+  const runningSamples: LatLon[] = [];
+  for (let index = 0; index < fixes.length; index += stride) {
+    const { sample } = fixes[index];
+    const next = fixes[index + 1]?.sample;
+    samples.push(sample);
+    if (next && isRunningSpeed((getDistanceM(sample, next) * 1000) / (next.t - sample.t))) {
+      runningSamples.push(sample);
+    }
+  }
+  const subset = runningSamples.length >= MIN_RUNNING_SAMPLE_COUNT ? runningSamples : samples;
   // Longitudes are unwrapped around the middle one, so the antimeridian splits no game.
   const referenceLon = subset.map(({ lon }) => lon).sort((a, b) => a - b)[subset.length >> 1];
   const lonOffset = computeMedian(subset.map(({ lon }) => wrapLongitude(lon - referenceLon)));
@@ -55,10 +58,9 @@ function selectAccurateFixes(
   return fixes;
 }
 
-/** Sets each fix's x and y in a projection around their median, and returns that projection. */
+/** Sets each fix's x and y in a projection around the play, and returns that projection. */
 function projectFixes(fixes: readonly Fix[]) {
-  const origin =
-    fixes.length > 0 ? estimateMedianPosition(fixes.map((fix) => fix.sample)) : { lat: 0, lon: 0 };
+  const origin = fixes.length > 0 ? estimatePlayPosition(fixes) : { lat: 0, lon: 0 };
   const projection = createLocalProjection(origin);
   const { metersPerLonDegree, metersPerLatDegree } = projection;
   for (let index = 0; index < fixes.length; index++) {
@@ -114,7 +116,7 @@ function splitFixes(fixes: readonly Fix[], isConnected: (from: Fix, to: Fix) => 
 }
 
 /**
- * Keeps the chains that the player can reach, working outwards from the one at the median position.
+ * Keeps the chains that the player can reach, working outwards from the one nearest the play.
  * Starting from the first fix instead would anchor on a receiver's cold start.
  */
 function selectReachableChains(chains: readonly Fix[][]): Fix[][] {
@@ -139,7 +141,7 @@ function joinChains(chains: readonly Fix[][]): Fix[] {
 export function filterFixes(locations: readonly LocationSample[], activeRanges: readonly TimeRange[]) {
   const accurateFixes = selectAccurateFixes(locations, activeRanges);
   let projection = projectFixes(accurateFixes);
-  const chains = splitFixes(removeSpikes(accurateFixes), isReachable).filter(
+  const chains = splitFixes(removeExcursions(removeSpikes(accurateFixes)), isReachable).filter(
     (chain) =>
       chain.length >= MIN_CHAIN_LENGTH && chain[chain.length - 1].t - chain[0].t >= MIN_CHAIN_DURATION_MS,
   );

@@ -1,9 +1,12 @@
 import { clamp, computeQuantiles } from '@/logic/math/statistics';
-import { MAX_SPEED_MPS } from './filterFixes';
-import type { Fix } from './filterFixes';
+import { type Fix, getChordSpeedMps, MAX_SPEED_MPS } from './fix';
 
 /** A lone sample that exceeds both neighbours by more than this at 1 Hz is a receiver error. */
 const MAX_SPIKE_MPS = 2.5;
+/** A reading that repeats for this long is compared with the positions. */
+const MIN_REPEAT = { durationMs: 4000, sampleCount: 4 };
+/** Above the speed that position noise gives a player who stands still. */
+const MAX_REPEAT_ERROR_MPS = 0.8;
 const ACQUISITION_MS = 5000;
 const STANDSTILL_SPEED_MPS = 0.5;
 const STANDSTILL_HALF_WINDOW_MS = 2500;
@@ -16,12 +19,6 @@ const NOISE_SAMPLE_COUNT = 300;
 const NOISE_QUARTILE_SIGMAS = 1.073;
 /** One second each way, and an allowance for timing jitter. */
 const DISPLACEMENT_HALF_WINDOW_MS = 1200;
-
-export function getChordSpeedMps(from: Fix, to: Fix): number {
-  const dx = to.x - from.x;
-  const dy = to.y - from.y;
-  return (Math.sqrt(dx * dx + dy * dy) * 1000) / (to.t - from.t);
-}
 
 /** Estimates the noise in a step's velocity from the smallest changes of velocity, which are not real turns. */
 function estimateSpeedNoiseMps(fixes: readonly Fix[]): number {
@@ -72,14 +69,23 @@ function derivePositionSpeeds(fixes: readonly Fix[]): Float64Array {
   return speeds;
 }
 
-/** Reads the device's speeds, and derives those that are missing or above the 12 m/s limit. */
+/** Reads the device's speeds, and derives those that are missing, above the 12 m/s limit or stale. */
 function readDeviceSpeeds(fixes: readonly Fix[]): Float64Array {
   const speeds = new Float64Array(fixes.length);
   let positionSpeeds: Float64Array | undefined;
+  const getPositionSpeeds = () => (positionSpeeds ??= derivePositionSpeeds(fixes));
   for (let index = 0; index < fixes.length; index++) {
     const { speedMps = Infinity } = fixes[index].sample;
-    speeds[index] =
-      speedMps <= MAX_SPEED_MPS ? speedMps : (positionSpeeds ??= derivePositionSpeeds(fixes))[index];
+    speeds[index] = speedMps <= MAX_SPEED_MPS ? speedMps : getPositionSpeeds()[index];
+  }
+  for (let startIndex = 0, endIndex = 1; startIndex < fixes.length; startIndex = endIndex++) {
+    const repeatedMps = speeds[startIndex];
+    while (speeds[endIndex] === repeatedMps) endIndex++;
+    if (endIndex - startIndex < MIN_REPEAT.sampleCount) continue;
+    if (fixes[endIndex - 1].t - fixes[startIndex].t < MIN_REPEAT.durationMs) continue;
+    const derivedSpeeds = getPositionSpeeds().subarray(startIndex, endIndex);
+    const errorSumMps = derivedSpeeds.reduce((sum, speedMps) => sum + Math.abs(speedMps - repeatedMps), 0);
+    if (errorSumMps > MAX_REPEAT_ERROR_MPS * derivedSpeeds.length) speeds.set(derivedSpeeds, startIndex);
   }
   return speeds;
 }

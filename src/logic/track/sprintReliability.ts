@@ -1,7 +1,7 @@
 import type { Track } from './track';
 
-/** A typical sprint lasts two to three seconds, so a longer step can hide one. */
-const MAX_STEP_MS = 2000;
+/** A typical sprint lasts two to three seconds, and a fix every two seconds misses up to one in four. */
+const MAX_STEP_MS = 1500;
 const MIN_COVERED_FRACTION = 0.8;
 /** The mean absolute second difference of speed at 1 Hz; real play stays well below it. */
 const MAX_SPEED_ROUGHNESS_MPS = 1.2;

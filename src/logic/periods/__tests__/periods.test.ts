@@ -28,6 +28,15 @@ describe('the break', () => {
     expect(getBoundariesSec(recording)).toEqual([0, 1200, 1800, 3000]);
   });
 
+  test('is the rest in the middle, not a longer spell on the bench', () => {
+    const isResting = (timeSec) => (timeSec > 2700 && timeSec < 3100) || (timeSec > 3600 && timeSec < 4500);
+    const recording = buildRecording({
+      durationSec: 5800,
+      speedMps: (timeSec) => (isResting(timeSec) ? 0 : 3),
+    });
+    expect(getBoundariesSec(recording)).toEqual([0, 2700, 3100, 5800]);
+  });
+
   test('includes the walk to the touchline', () => {
     const [, startSec, endSec] = getBoundariesSec(generateMatch({ seed: 31 }).recording);
     expect(Math.abs(startSec - 2700)).toBeLessThanOrEqual(20);
@@ -66,6 +75,10 @@ describe("the player's edits", () => {
   test('swap the ends of one period', () => {
     const { stats } = analyzeRecording(recording, { pitches, periods: swapPeriodEnds(analysis.periods, 1) });
     expect(stats.zoneDistanceM.att).toBe(stats.periods[1].distanceM);
+  });
+
+  test('swap the ends of the full game', () => {
+    expect(getRotations(swapPeriodEnds(analysis.periods, null))).toEqual([true, false]);
   });
 
   test('move the break and keep the ends', () => {

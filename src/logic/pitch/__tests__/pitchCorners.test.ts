@@ -76,6 +76,15 @@ test.each(['leftBack', 'centreBack', 'rightWinger'])(
   },
 );
 
+test('the walk from the car does not stretch the suggestion', () => {
+  const getPosition = (timeSec) => [
+    30 * Math.sin(timeSec / 10),
+    15 * Math.sin(timeSec / 7) + 1.5 * Math.max(0, 150 - timeSec),
+  ];
+  const corners = suggestPitchCorners(analyzeRecording(buildRecording({ durationSec: 1800, getPosition })));
+  expect(measurePitch(corners).lengthM).toBeCloseTo(60, -1);
+});
+
 test.each([2, 400])('the suggestion for a track of radius %i m is a valid pitch', (radiusM) => {
   expect(measurePitch(suggestPitchCorners(analyzeRecording(buildRecording({ radiusM })))).isValid).toBe(true);
 });

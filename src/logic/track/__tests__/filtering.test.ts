@@ -1,5 +1,6 @@
 import { computeTrackTotals } from '@/logic/analysis/trackTotals';
 import { getDistanceM } from '@/logic/geo/projection';
+import { clamp } from '@/logic/math/statistics';
 import { createRandom } from '@dev/generator/random';
 import { buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
 
@@ -11,6 +12,12 @@ function computeAlteredTotals(options, changeSample) {
     ...changeSample(sample, index),
   }));
   return computeTrackTotals({ ...recording, locations }, null);
+}
+
+/** The same run, which stops after ten minutes. */
+function getRunPosition(timeSec) {
+  const angleRad = (3 * Math.min(timeSec, 600)) / 25;
+  return [25 * Math.cos(angleRad), 25 * Math.sin(angleRad)];
 }
 
 function expectSteadyRun(totals, expectedDistanceM = 1800) {
@@ -73,6 +80,39 @@ describe.each([true, false])('with hasDeviceSpeed %p', (hasDeviceSpeed) => {
     );
   });
 
+  test('a stale position before a gap in the fixes is dropped', () => {
+    const staleSample = { ...offsetPosition(DEFAULT_CENTER, 900, 0), speedMps: 0 };
+    expectSteadyRun(
+      computeAlteredTotals(options, (_, index) =>
+        index < 100 ? staleSample : index < 200 && { accuracyM: 99 },
+      ),
+      1200,
+    );
+  });
+
+  test.each([
+    { speedMps: 10, homeSec: 0 },
+    { speedMps: 25, homeSec: 0 },
+    { speedMps: 25, homeSec: 1500 },
+  ])('a drive at $speedMps m/s and $homeSec s at home are left out', ({ speedMps, homeSec }) => {
+    const getPosition = (timeSec) => {
+      const [x, y] = getRunPosition(timeSec);
+      return [x + speedMps * clamp(timeSec - 660, 0, 240), y];
+    };
+    expectSteadyRun(
+      computeTrackTotals(buildRecording({ ...options, durationSec: 900 + homeSec, getPosition }), null),
+    );
+  });
+
+  test('a walk away from the pitch keeps its distance', () => {
+    const getPosition = (timeSec) => {
+      const [x, y] = getRunPosition(timeSec);
+      return [x + 1.5 * Math.max(0, timeSec - 600), y];
+    };
+    const totals = computeTrackTotals(buildRecording({ ...options, durationSec: 800, getPosition }), null);
+    expect(Math.abs(totals.distanceM / 2100 - 1)).toBeLessThan(0.02);
+  });
+
   test('nothing accumulates across a pause with travel', () => {
     const pauses = [{ startT: 300_000, endT: 500_000 }];
     const totals = computeAlteredTotals(
@@ -113,6 +153,22 @@ test('missing and impossible speeds are derived from positions', () => {
 
 test('a speed that is always 0 is derived from positions', () => {
   expectSteadyRun(computeAlteredTotals({}, () => ({ speedMps: 0 })));
+});
+
+test.each([0, 7])('a speed that stays at %i m/s against the positions is derived from them', (speedMps) => {
+  expectSteadyRun(computeAlteredTotals({}, (_, index) => index > 200 && index < 400 && { speedMps }));
+});
+
+test("sparse fixes keep the length of turns when they have the device's speed", () => {
+  expectSteadyRun(computeTrackTotals(buildRecording({ intervalSec: 5, radiusM: 8 }), null));
+});
+
+test.each([
+  ['stops', (index) => 3 * Math.min(index, 100)],
+  ['goes missing', (index) => (index < 400 ? 3 * index : undefined)],
+  ['stalls and then catches up', (index) => (index > 100 && index < 300 ? 300 : 3 * index)],
+])("the distance is complete when the device's distance %s", (_, getOdometerM) => {
+  expectSteadyRun(computeAlteredTotals({}, (_, index) => ({ distanceM: getOdometerM(index) })));
 });
 
 test("the device's distance is used, also when it updates every ten fixes", () => {
