@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, memo, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
@@ -13,7 +13,10 @@ import { createLocalProjection } from '@/logic/geo/projection';
 import { computeMapRegion } from './computeMapRegion';
 import type { MapCircle, MapPolygon, MapPolyline, MapViewProps } from './mapView';
 
-/** Google Maps draws overlays of equal `zIndex` in an arbitrary order, so each overlay has its own. */
+/**
+ * Google Maps promises no order for overlays of equal `zIndex`, so each overlay has its own. On Android,
+ * react-native-maps 1.27 ignores a polygon's, so polygons are also added lowest first.
+ */
 const POLYLINE_BASE_Z_INDEX = 10_000;
 const CIRCLE_BASE_Z_INDEX = 20_000;
 
@@ -33,8 +36,7 @@ function createInitialRegion(coordinates: LatLon[]): Region {
 const PolygonLayer = memo(function PolygonLayer({ polygons = [] }: { polygons?: MapPolygon[] }) {
   return polygons.map(({ coordinates, holes = [], fillColor }, index) => (
     <Polygon
-      // The iOS polygon ignores an empty `holes`, so a reused one would keep its previous holes.
-      key={`${index}/${holes.length}`}
+      key={index}
       coordinates={coordinates.map(convertToLatLng)}
       holes={holes.map((hole) => hole.map(convertToLatLng))}
       fillColor={fillColor}
@@ -73,6 +75,26 @@ const CircleLayer = memo(function CircleLayer({ circles = [] }: { circles?: MapC
   ));
 });
 
+/**
+ * Overlays are added and removed only at the end: on Android, one inserted earlier overwrites another's entry,
+ * which then stays on the map. Polygons are never updated: iOS keeps a path whose vertex count is unchanged.
+ */
+function Overlays({
+  polygons,
+  polylines,
+  circles,
+}: Pick<MapViewProps, 'polygons' | 'polylines' | 'circles'>) {
+  const [mounted, setMounted] = useState({ polygons, version: 0 });
+  if (mounted.polygons !== polygons) setMounted({ polygons, version: mounted.version + 1 });
+  return (
+    <Fragment key={mounted.version}>
+      <PolygonLayer polygons={mounted.polygons} />
+      <PolylineLayer polylines={polylines} />
+      <CircleLayer key={polylines?.length} circles={circles} />
+    </Fragment>
+  );
+}
+
 export function GoogleMapView({
   ref,
   initialCoordinates,
@@ -88,6 +110,8 @@ export function GoogleMapView({
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => createInitialRegion(initialCoordinates));
+  // Both native maps fit `initialRegion` once, also at a size of 0, and do not fit it again after layout.
+  const [hasSize, setHasSize] = useState(false);
 
   useImperativeHandle(ref, () => {
     function requireMap(): MapView {
@@ -110,29 +134,30 @@ export function GoogleMapView({
       accessible
       role="img"
       aria-label={accessibilityLabel}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setHasSize(true)}
       style={[styles.container, !isInteractive && styles.inert, style]}
     >
-      <MapView
-        ref={mapRef}
-        provider={PROVIDER_GOOGLE}
-        mapType="satellite"
-        initialRegion={initialRegion}
-        scrollEnabled={isInteractive}
-        zoomEnabled={isInteractive}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        toolbarEnabled={false}
-        showsMyLocationButton={false}
-        showsUserLocation={showsUserLocation}
-        onMapReady={() => onCameraSettle?.()}
-        onRegionChangeStart={() => onCameraMoveStart?.()}
-        onRegionChangeComplete={() => onCameraSettle?.()}
-        style={StyleSheet.absoluteFill}
-      >
-        <PolygonLayer polygons={polygons} />
-        <PolylineLayer polylines={polylines} />
-        <CircleLayer circles={circles} />
-      </MapView>
+      {hasSize && (
+        <MapView
+          ref={mapRef}
+          provider={PROVIDER_GOOGLE}
+          mapType="satellite"
+          initialRegion={initialRegion}
+          scrollEnabled={isInteractive}
+          zoomEnabled={isInteractive}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          toolbarEnabled={false}
+          showsMyLocationButton={false}
+          showsUserLocation={showsUserLocation}
+          onMapReady={() => onCameraSettle?.()}
+          onRegionChangeStart={() => onCameraMoveStart?.()}
+          onRegionChangeComplete={() => onCameraSettle?.()}
+          style={StyleSheet.absoluteFill}
+        >
+          <Overlays polygons={polygons} polylines={polylines} circles={circles} />
+        </MapView>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import MapView, { Circle, Polygon, Polyline } from 'react-native-maps';
 import { GoogleMapView } from '../GoogleMapView';
@@ -21,8 +21,34 @@ const coordinates = [
 ];
 const baseProps = { initialCoordinates: coordinates, accessibilityLabel: 'Map' };
 
-test('the initial region contains coordinates on both sides of the antimeridian', () => {
+function layOutMap(height) {
+  fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { width: 300, height } } });
+}
+
+function renderMap(element) {
+  render(element);
+  layOutMap(200);
+}
+
+test('the native map is not mounted until it has a size', () => {
   render(<GoogleMapView {...baseProps} />);
+  layOutMap(0);
+  expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+});
+
+test.each([
+  { layer: 'polygons', overlay: { coordinates, fillColor: 'red' } },
+  { layer: 'polylines', overlay: { coordinates, color: 'white', width: 2 } },
+])('new $layer remount the circles, so that none is inserted before them', ({ layer, overlay }) => {
+  const circles = [{ center: coordinates[0], radiusM: 1, fillColor: 'white' }];
+  renderMap(<GoogleMapView {...baseProps} circles={circles} />);
+  const initialCircle = screen.UNSAFE_getByType(Circle);
+  screen.rerender(<GoogleMapView {...baseProps} circles={circles} {...{ [layer]: [overlay] }} />);
+  expect(screen.UNSAFE_getByType(Circle) === initialCircle).toBe(false);
+});
+
+test('the initial region contains coordinates on both sides of the antimeridian', () => {
+  renderMap(<GoogleMapView {...baseProps} />);
   const { initialRegion } = screen.UNSAFE_getByType(MapView).props;
   expect(Math.abs(initialRegion.longitude)).toBeCloseTo(180, 6);
   expect(initialRegion.latitude).toBeCloseTo(-16.8005, 6);
@@ -30,7 +56,7 @@ test('the initial region contains coordinates on both sides of the antimeridian'
 });
 
 test('overlays are stacked in order: polygons, polylines, circles', () => {
-  render(
+  renderMap(
     <GoogleMapView
       {...baseProps}
       polygons={[
@@ -50,7 +76,7 @@ test('overlays are stacked in order: polygons, polylines, circles', () => {
 
 test('the handle converts between points and coordinates', async () => {
   const ref = createRef<MapViewHandle>();
-  render(<GoogleMapView {...baseProps} ref={ref} />);
+  renderMap(<GoogleMapView {...baseProps} ref={ref} />);
   expect(await ref.current!.getCoordinateForPoint({ x: 3, y: 4 })).toEqual({ lat: 4, lon: 3 });
   expect(await ref.current!.getPointForCoordinate({ lat: 4, lon: 3 })).toEqual({ x: 3, y: 4 });
 });
