@@ -35,8 +35,13 @@ export interface ChartProps {
   height?: number;
 }
 
+export interface Plot {
+  width: number;
+  selectedIndex: number | null;
+}
+
 interface ChartFrameProps extends ChartProps {
-  children(plot: { width: number; selectedIndex: number | null }): ReactNode;
+  children(plot: Plot): ReactNode;
 }
 
 /** Returns the horizontal centre of a point's column, from 0 to 1. */
@@ -107,7 +112,9 @@ export function ChartFrame({ label, points, axis, height, children }: ChartFrame
         }
         style={{ height }}
       >
-        {children({ width, selectedIndex })}
+        <View aria-hidden style={styles.plot}>
+          {width > 0 && children({ width, selectedIndex })}
+        </View>
         {selectedIndex !== null && (
           <Tooltip point={points[selectedIndex]} fraction={getPointFraction(selectedIndex, points.length)} />
         )}
@@ -119,6 +126,7 @@ export function ChartFrame({ label, points, axis, height, children }: ChartFrame
 
 const useStyles = createStylesHook((colors) => ({
   chart: { gap: 6 },
+  plot: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   middleLabel: { position: 'absolute', width: MIDDLE_LABEL_WIDTH, marginLeft: -MIDDLE_LABEL_WIDTH / 2 },
   tooltipRow: {

@@ -1,10 +1,11 @@
 import { useId } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { Point } from '@/logic/geo/projection';
 import { clamp } from '@/logic/math/statistics';
 import { useTheme } from '@/theme/theme';
 import { AreaMarks } from './AreaMarks';
-import { ChartFrame, type ChartProps, getPointFraction } from './ChartFrame';
+import { ChartFrame, type ChartProps, getPointFraction, type Plot } from './ChartFrame';
 import { createLinePath } from './linePath';
 
 const DEFAULT_HEIGHT = 140;
@@ -50,59 +51,63 @@ export function LineChart({
   );
   const lineColor = color ?? colors.accent;
 
-  function renderPlot({ width, selectedIndex }: { width: number; selectedIndex: number | null }) {
+  function renderPlot({ width, selectedIndex }: Plot) {
     const getX = (index: number) => getPointFraction(index, values.length) * width;
     const positions = values.map((value, index): Point | null =>
       value === null ? null : [getX(index), getY(value)],
     );
     const dot = positions[selectedIndex ?? highlightedIndex ?? -1];
     return (
-      <Svg width="100%" height={height}>
-        {colorStops && (
-          <Defs>
-            <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} y1={height} x2={0} y2={0}>
-              {colorStops.map((stop) => (
-                <Stop
-                  key={stop.value}
-                  offset={clamp(1 - getY(stop.value) / height, 0, 1)}
-                  stopColor={stop.color}
-                />
-              ))}
-            </LinearGradient>
-          </Defs>
-        )}
-        {GRID_FRACTIONS.map((fraction) => (
-          <Line
-            key={fraction}
-            x2={width}
-            y1={fraction * height}
-            y2={fraction * height}
-            stroke={colors.border}
-          />
-        ))}
-        {selectedIndex !== null && (
-          <Line x1={getX(selectedIndex)} x2={getX(selectedIndex)} y2={height} stroke={colors.accentMuted} />
-        )}
-        {variant === 'area' ? (
+      <>
+        {variant === 'area' && (
           <AreaMarks
-            positions={positions.filter((position) => position !== null)}
-            baselineY={height}
+            pointHeights={positions.map((position) => height - (position?.[1] ?? height))}
+            width={width}
+            height={height}
             color={lineColor}
           />
-        ) : (
-          <Path
-            d={createLinePath(positions)}
-            fill="none"
-            stroke={colorStops ? `url(#${gradientId})` : lineColor}
-            strokeWidth={2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
         )}
-        {dot && (
-          <Circle cx={dot[0]} cy={dot[1]} r={5} fill={lineColor} stroke={colors.surface} strokeWidth={2} />
-        )}
-      </Svg>
+        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+          {colorStops && (
+            <Defs>
+              <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} y1={height} x2={0} y2={0}>
+                {colorStops.map((stop) => (
+                  <Stop
+                    key={stop.value}
+                    offset={clamp(1 - getY(stop.value) / height, 0, 1)}
+                    stopColor={stop.color}
+                  />
+                ))}
+              </LinearGradient>
+            </Defs>
+          )}
+          {GRID_FRACTIONS.map((fraction) => (
+            <Line
+              key={fraction}
+              x2={width}
+              y1={fraction * height}
+              y2={fraction * height}
+              stroke={colors.border}
+            />
+          ))}
+          {selectedIndex !== null && (
+            <Line x1={getX(selectedIndex)} x2={getX(selectedIndex)} y2={height} stroke={colors.accentMuted} />
+          )}
+          {variant === 'curve' && (
+            <Path
+              d={createLinePath(positions)}
+              fill="none"
+              stroke={colorStops ? `url(#${gradientId})` : lineColor}
+              strokeWidth={2}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          )}
+          {dot && (
+            <Circle cx={dot[0]} cy={dot[1]} r={5} fill={lineColor} stroke={colors.surface} strokeWidth={2} />
+          )}
+        </Svg>
+      </>
     );
   }
 
