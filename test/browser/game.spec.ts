@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { subDays } from 'date-fns';
+import { FieldValue } from 'firebase-admin/firestore';
 import { parseRecording } from '@/logic/recording/parseRecording';
+import { getAdminClients } from '@dev/backend/admin';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { createAccount } from '@test/support/accounts';
 import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/support/browser/app';
@@ -137,4 +139,27 @@ test('shows the summary while the track loads', async ({ page }) => {
   await expect(page.getByRole('progressbar', { name: 'Loading game details' })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Avg heart rate: \d+ bpm/ })).toBeVisible();
   await checkScreen(page, 'game-loading');
+});
+
+test('shows a game that another phone deleted, and one that has not been downloaded', async ({ page }) => {
+  const uid = await createAccount();
+  const recording = buildRecording();
+  await openSignedInApp(page, uid, await storeGame(uid, recording));
+  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+  await getAdminClients()
+    .firestore.doc(`users/${uid}/sessionTombstones/${recording.id}`)
+    .set({ updatedAt: FieldValue.serverTimestamp() });
+  await expect(page.getByText('Game deleted')).toBeVisible();
+  await checkScreen(page, 'game-deleted');
+
+  await page.evaluate(async () => {
+    const { storage } = turfprintDev.services;
+    await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.endsWith('FirstPull')));
+  });
+  await page.route(/Listen\/channel/, () => undefined);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await setOnline(page, false);
+  await expect(page.getByText("This game isn't on your phone yet")).toBeVisible();
+  await checkScreen(page, 'game-not-downloaded');
 });

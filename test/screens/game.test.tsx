@@ -1,9 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAdminClients } from '@dev/backend/admin';
 import { createGameDocuments } from '@dev/seed/createGameDocuments';
-import { buildPitchCorners, buildRecording, createSprintProfile } from '@test/support/recordings';
-import { press } from '@test/support/renderApp';
+import { createSignedInClient } from '@test/support/players';
+import {
+  buildPitchCorners,
+  buildRecording,
+  buildTwoHalves,
+  createSprintProfile,
+} from '@test/support/recordings';
+import { enterText, press, renderApp, renderHome } from '@test/support/renderApp';
 import { renderGame } from '@test/support/renderGame';
+import { storeGame } from '@test/support/storeGame';
+import { deleteGame } from '@test/support/uploadGame';
 
 const HIDDEN = { includeHiddenElements: true };
 const corners = buildPitchCorners();
@@ -24,6 +32,13 @@ describe('the Pitch view', () => {
 
     expect(await screen.findByLabelText('Distance: 3.6 km')).toBeOnTheScreen();
     expect(screen.getAllByTestId('sprint-line', HIDDEN)).toHaveLength(1);
+  });
+
+  test('swaps the ends of the full game with one tap', async () => {
+    await renderGame(buildTwoHalves([30, 20], [-30, -20]), { corners });
+    await screen.findByLabelText(/average position was in defence, on the right/);
+    await press('Attacking to the right. Swap ends');
+    expect(await screen.findByLabelText(/average position was in attack, on the left/)).toBeOnTheScreen();
   });
 
   test('hides the sprints when Sprints is turned off', async () => {
@@ -131,4 +146,40 @@ test('deleting the game returns to Home', async () => {
   await press('Delete');
   await press('Delete game');
   expect(await screen.findByText('Record your first session on your watch.')).toBeOnTheScreen();
+});
+
+test('renaming the game changes its heading', async () => {
+  await renderGame(buildRecording());
+  await press('Game options');
+  await press('Rename');
+  await enterText('Title', 'Sunday 5s');
+  await press('Save');
+  expect(await screen.findByRole('heading', { name: 'Sunday 5s' })).toBeOnTheScreen();
+});
+
+test('an open game that another phone deletes says so, and leads to Home', async () => {
+  const recording = buildRecording();
+  const { uid } = await renderGame(recording);
+  const otherPhone = await createSignedInClient(uid);
+
+  await act(() => deleteGame(otherPhone, recording.id));
+
+  expect(await screen.findByText('Game deleted')).toBeOnTheScreen();
+  await press('See your games');
+  expect(await screen.findByText('Record your first session on your watch.')).toBeOnTheScreen();
+});
+
+test('a link to a game that has not been downloaded opens it on reconnection', async () => {
+  const { uid, phone } = await renderHome();
+  await screen.findByText('Record your first session on your watch.');
+  await act(() => phone.connectivity.setOnline(false));
+  screen.unmount();
+  const keys = await phone.storage.getAllKeys();
+  await phone.storage.multiRemove(keys.filter((key) => key.endsWith('FirstPull')));
+  renderApp(phone, await storeGame(uid, buildRecording()));
+  await screen.findByText("This game isn't on your phone yet");
+
+  await act(() => phone.connectivity.setOnline(true));
+
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
 });

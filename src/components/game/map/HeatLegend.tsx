@@ -1,15 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { useTheme } from '@/theme/theme';
 import { heatRamp, radius, spacing, turfColors } from '@/theme/tokens';
 
 const [firstColor, secondColor, ...otherColors] = heatRamp;
 
 interface HeatLegendProps {
   showsAveragePosition?: boolean;
-  showsAttackDirection?: boolean;
+  children?: ReactNode;
 }
 
 function LegendText({ children }: { children: string }) {
@@ -20,12 +19,11 @@ function LegendText({ children }: { children: string }) {
   );
 }
 
-/** It is hidden from screen readers, for which the heatmap has a description of its own. */
-export function HeatLegend({ showsAveragePosition, showsAttackDirection }: HeatLegendProps) {
-  const { colors } = useTheme();
+/** Its entries are hidden from screen readers, for which the heatmap has a description of its own. */
+export function HeatLegend({ showsAveragePosition, children }: HeatLegendProps) {
   return (
-    <View aria-hidden style={styles.legend}>
-      <View style={styles.entry}>
+    <View style={styles.legend}>
+      <View aria-hidden style={styles.entry}>
         <LegendText>Less</LegendText>
         <LinearGradient
           colors={[firstColor, secondColor, ...otherColors]}
@@ -36,19 +34,14 @@ export function HeatLegend({ showsAveragePosition, showsAttackDirection }: HeatL
         <LegendText>More</LegendText>
       </View>
       {showsAveragePosition && (
-        <View style={styles.entry}>
+        <View aria-hidden style={styles.entry}>
           <View style={styles.markerRing}>
             <View style={styles.markerDot} />
           </View>
           <LegendText>Average</LegendText>
         </View>
       )}
-      {showsAttackDirection && (
-        <View style={styles.entry}>
-          <LegendText>Attacking</LegendText>
-          <ArrowRight size={14} color={colors.textSecondary} />
-        </View>
-      )}
+      {children}
     </View>
   );
 }

@@ -62,7 +62,7 @@ function MapContent({ session, analysisState, options, hasAccess }: MapTabProps 
   const isPitchMode = options.mode === 'pitch';
   if (isPitchMode && !hasAccess) return <LockedPitchView />;
   if (isPitchMode && analysisState.status === 'ready') {
-    return <PitchView analysis={analysisState.analysis} options={options} />;
+    return <PitchView session={session} analysis={analysisState.analysis} options={options} />;
   }
   return (
     <>

@@ -5,12 +5,14 @@ import { ListCard } from '@/components/ui/ListCard';
 import { PillGroup } from '@/components/ui/Pill';
 import type { MapOptions } from '@/hooks/game/useMapOptions';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
+import type { Session } from '@/logic/session/session';
 import { spacing } from '@/theme/tokens';
 import { HeatLegend } from './HeatLegend';
 import { getPitchLayers, type SprintPath } from './layers';
 import { PitchCanvas } from './PitchCanvas';
 import { SprintStepper } from './SprintStepper';
 import { SummaryCard } from './SummaryCard';
+import { SwapEndsButton } from './SwapEndsButton';
 
 const PERIOD_OPTIONS = [
   { value: null, label: 'Full game' },
@@ -18,7 +20,13 @@ const PERIOD_OPTIONS = [
   { value: 1, label: '2nd half' },
 ];
 
-export function PitchView({ analysis, options }: { analysis: GameAnalysis; options: MapOptions }) {
+interface PitchViewProps {
+  session: Session;
+  analysis: GameAnalysis;
+  options: MapOptions;
+}
+
+export function PitchView({ session, analysis, options }: PitchViewProps) {
   const { periodIndex, showsSprints, sprintStartT, updateOptions } = options;
   const layers = getPitchLayers(analysis, periodIndex);
   const clock = useReplayClock(layers.playRanges);
@@ -39,7 +47,9 @@ export function PitchView({ analysis, options }: { analysis: GameAnalysis; optio
         clock={clock}
         onTapSprint={selectSprint}
       />
-      <HeatLegend showsAveragePosition showsAttackDirection={analysis.pitch !== null} />
+      <HeatLegend showsAveragePosition>
+        {analysis.pitch && <SwapEndsButton session={session} periodIndex={periodIndex} />}
+      </HeatLegend>
       {analysis.periods.length > 1 && (
         <View style={styles.periodFilter}>
           <PillGroup
