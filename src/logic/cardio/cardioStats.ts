@@ -2,8 +2,8 @@ import { clamp, sumByBand } from '@/logic/math/statistics';
 import type { ProfileSettings } from '@/logic/profile/profile';
 import type { SessionStats } from '@/logic/session/sessionStats';
 
-export const DEFAULT_MAX_HR = 190;
-export const HR_ZONE_LOWER_PERCENTS = [50, 60, 70, 80, 90];
+const DEFAULT_MAX_HR = 190;
+const HR_ZONE_LOWER_PERCENTS = [50, 60, 70, 80, 90];
 
 const DEFAULT_AGE_YEARS = 30;
 const DEFAULT_WEIGHT_KG = 75;

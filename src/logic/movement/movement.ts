@@ -7,8 +7,8 @@ import type { Sprint } from '@/logic/session/sessionStats';
 import { computePeakSpeedMps, SPRINT_SPEED_MPS } from '@/logic/track/sprints';
 import { computeStepDistancesM, getDistanceInRangeM } from '@/logic/track/track';
 
-export const SPEED_BAND_LOWER_BOUNDS_MPS = [0, 2, 4, SPRINT_SPEED_MPS];
-export const BLOCK_MS = 5 * 60 * 1000;
+const SPEED_BAND_LOWER_BOUNDS_MPS = [0, 2, 4, SPRINT_SPEED_MPS];
+const BLOCK_MS = 5 * 60 * 1000;
 
 const HARDEST_SEARCH_STEP_MS = 5000;
 

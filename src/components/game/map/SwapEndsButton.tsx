@@ -2,6 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { playCommitHaptic } from '@/components/ui/haptics';
+import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSessionStore } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -27,7 +28,7 @@ export function SwapEndsButton({ session, periodIndex }: SwapEndsButtonProps) {
       playCommitHaptic();
       showToast(periodIndex === null ? 'Ends swapped.' : 'Ends swapped for this half.');
     } catch {
-      showToast("Couldn't save. Check your phone's storage and try again.", 'error');
+      showToast(SAVE_FAILED_MESSAGE, 'error');
     }
   });
   return (
