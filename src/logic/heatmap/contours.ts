@@ -11,7 +11,7 @@ export interface ContourLevel<Vertex> {
   polygons: Vertex[][][];
 }
 
-/** Coordinates are metres in the frame, y down. Levels are in 0..1, lowest first, and nest inside each other. */
+/** Coordinates are metres in the frame, y down. Levels are evenly spaced from 0 to 1, lowest first, and nested. */
 export interface HeatmapContours extends FrameSize {
   levels: ContourLevel<Point>[];
 }
@@ -44,13 +44,14 @@ function smoothRing(ring: readonly number[][], cellWidthM: number, cellHeightM: 
 export function computeContours(
   { columnCount, rowCount, values }: DensityGrid,
   { width, height }: FrameSize,
+  levelCount = CONTOUR_LEVEL_COUNT,
 ): HeatmapContours {
   const generator = contours().size([columnCount, rowCount]);
   const cellWidthM = width / (columnCount - 2 * MARGIN_CELL_COUNT);
   const cellHeightM = height / (rowCount - 2 * MARGIN_CELL_COUNT);
   const cells = Array.from(values);
-  const levels = Array.from({ length: CONTOUR_LEVEL_COUNT }, (_, index) => {
-    const level = (index + 1) / (CONTOUR_LEVEL_COUNT + 1);
+  const levels = Array.from({ length: levelCount }, (_, index) => {
+    const level = (index + 1) / (levelCount + 1);
     const polygons = generator
       .contour(cells, level)
       .coordinates.map((rings) => rings.map((ring) => smoothRing(ring, cellWidthM, cellHeightM)));
