@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { PlainMapView } from '@dev/fakes/PlainMapView';
-import { pressGameMenuItem, readServerDocuments } from '@test/support/mapperActions';
+import {
+  dragCornerTo,
+  getCornerPoint,
+  pressGameMenuItem,
+  readServerDocuments,
+} from '@test/support/mapperActions';
 import { buildPitchCorners, buildRecording, DEFAULT_CENTER, offsetPosition } from '@test/support/recordings';
 import { press } from '@test/support/renderApp';
 import { renderGame } from '@test/support/renderGame';
@@ -65,6 +70,30 @@ test('an edit made offline replaces the saved pitch once the phone is online', a
       { id: `pitch-${recording.id}`, lengthM: 101, widthM: 64 },
     ]),
   );
+});
+
+test('a smaller pitch inside one that other games use can be saved as a different pitch', async () => {
+  const smallGame = buildRecording({ radiusM: 15, center: offsetPosition(DEFAULT_CENTER, -25, 0) });
+  const fullGame = buildRecording({ startedAt: '2026-08-30T10:00:00.000Z' });
+  const { uid } = await renderGame(smallGame, { corners });
+  await storeGame(uid, fullGame);
+  await pressGameMenuItem('Edit pitch');
+  await screen.findByText('Used by 2 games');
+  const [westPoint, northEastPoint, southEastPoint] = await Promise.all([1, 2, 3].map(getCornerPoint));
+  const halfwayX = (westPoint.x + northEastPoint.x) / 2;
+  await dragCornerTo(2, { ...northEastPoint, x: halfwayX });
+  await dragCornerTo(3, { ...southEastPoint, x: halfwayX });
+
+  await press('Save');
+  await press('Save as a different pitch');
+
+  await waitUntil(async () => {
+    const pitches = await readServerDocuments(uid, 'pitches');
+    const [smallPitch, fullPitch] = pitches.sort((a, b) => a.lengthM - b.lengthM);
+    expect(smallPitch).toMatchObject({ lengthM: 64, mappedSessionIds: [smallGame.id] });
+    expect(fullPitch).toMatchObject({ lengthM: 100, mappedSessionIds: [] });
+    expect(await readPitchIds(uid)).toEqual({ [smallGame.id]: smallPitch.id, [fullGame.id]: fullPitch.id });
+  });
 });
 
 test('removing a pitch offline hides the distance by zone', async () => {

@@ -1,4 +1,6 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Scan from 'lucide-react-native/icons/scan';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +11,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
 import { playCommitHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
+import { MenuSheet } from '@/components/ui/MenuSheet';
 import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { ScreenFooter } from '@/components/ui/Screen';
@@ -20,8 +23,9 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToast } from '@/hooks/useToast';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import { formatCount } from '@/logic/format/measurement';
-import { createMappedPitch, findCoincidentPitch } from '@/logic/mapper/pitchDraft';
+import { createMappedPitch, findCoincidentPitch, removeMappedSession } from '@/logic/mapper/pitchDraft';
 import { suggestPitchCorners } from '@/logic/pitch/fitFrame';
+import type { Pitch } from '@/logic/pitch/pitch';
 import { measurePitch } from '@/logic/pitch/pitchCorners';
 import type { Session } from '@/logic/session/session';
 import { radius, spacing, turfColors } from '@/theme/tokens';
@@ -39,7 +43,7 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
     (state) => state.sessions.filter(({ stats }) => stats.pitchId === savedPitch?.id).length,
   );
   const [draftStore] = useState(() => createDraftStore(savedPitch?.corners ?? suggestPitchCorners(analysis)));
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'removal' | 'scope' | null>(null);
   const hasChanges = useStore(draftStore, selectHasChanges);
   const leaveGuard = useLeaveGuard(hasChanges);
   const sharedGamesText = gameCount > 1 ? formatCount(gameCount, 'game') : null;
@@ -55,19 +59,29 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
     navigateBack();
   }
 
-  const save = useAsyncAction(async () => {
-    const { corners, rejectCorners } = draftStore.getState();
-    const measurement = measurePitch(corners);
-    if (!measurement.isValid) return rejectCorners();
-    const existingPitch = savedPitch ?? findCoincidentPitch(pitches, corners);
+  /** `changedPitch` gets the corners. Without it they are a pitch of their own, which replaces `savedPitch` for this game. */
+  const save = useAsyncAction(async (changedPitch: Pitch | undefined) => {
+    const { corners } = draftStore.getState();
+    const existingPitch = changedPitch ?? findCoincidentPitch(pitches, corners);
     try {
-      await savePitch(createMappedPitch(measurement, session, existingPitch, createId));
+      await savePitch(createMappedPitch(measurePitch(corners), session, existingPitch, createId));
+      if (!changedPitch && savedPitch?.mappedSessionIds.includes(session.id)) {
+        await savePitch(removeMappedSession(savedPitch, session.id));
+      }
     } catch {
       return showToast(SAVE_FAILED_MESSAGE, 'error');
     }
     playCommitHaptic();
     leaveScreen('Pitch saved for all your games on it.');
   });
+
+  function handleSave(): void {
+    const { corners, rejectCorners } = draftStore.getState();
+    if (!measurePitch(corners).isValid) rejectCorners();
+    else if (savedPitch && sharedGamesText && !findCoincidentPitch([savedPitch], corners))
+      setOpenSheet('scope');
+    else void save.run(savedPitch);
+  }
 
   return (
     <>
@@ -83,7 +97,7 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
               onPress={draftStore.getState().resetCorners}
             />
             {savedPitch && (
-              <IconButton icon={Trash} label="Remove pitch" onPress={() => setIsConfirmingRemoval(true)} />
+              <IconButton icon={Trash} label="Remove pitch" onPress={() => setOpenSheet('removal')} />
             )}
           </>
         }
@@ -99,17 +113,27 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
         <NudgeControls draftStore={draftStore} />
         <View style={styles.saveRow}>
           <PitchSize draftStore={draftStore} />
-          <Button label="Save" isLoading={save.isPending} onPress={save.run} style={styles.saveButton} />
+          <Button label="Save" isLoading={save.isPending} onPress={handleSave} style={styles.saveButton} />
         </View>
       </ScreenFooter>
-      {isConfirmingRemoval && savedPitch && (
+      {openSheet === 'scope' && (
+        <MenuSheet
+          title="Is this a different pitch?"
+          items={[
+            { label: 'Save as a different pitch', icon: CopyPlus, onPress: () => save.run(undefined) },
+            { label: `Change it for ${sharedGamesText}`, icon: Scan, onPress: () => save.run(savedPitch) },
+          ]}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'removal' && savedPitch && (
         <ConfirmSheet
           title="Remove this pitch?"
           message={`${sharedGamesText ?? 'This game'} will lose the pitch lines and distance by zone. No game is deleted.`}
           confirmLabel="Remove"
           isDestructive
           onConfirm={() => removePitch(savedPitch.id).then(() => leaveScreen('Pitch removed.'))}
-          onClose={() => setIsConfirmingRemoval(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
       {leaveGuard.isLeaveBlocked && (

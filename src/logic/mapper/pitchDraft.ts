@@ -28,6 +28,10 @@ export function findCoincidentPitch(
   );
 }
 
+export function removeMappedSession(pitch: Pitch, sessionId: string): Pitch {
+  return { ...pitch, mappedSessionIds: pitch.mappedSessionIds.filter((id) => id !== sessionId) };
+}
+
 /** Returns the pitch to save from `session`: `existingPitch` with new corners, or a new pitch. */
 export function createMappedPitch(
   { corners, lengthM, widthM }: PitchMeasurement,
@@ -35,7 +39,9 @@ export function createMappedPitch(
   existingPitch: Pitch | undefined,
   createId: () => string,
 ): Pitch {
-  const otherSessionIds = existingPitch?.mappedSessionIds.filter((id) => id !== session.id) ?? [];
+  const otherSessionIds = existingPitch
+    ? removeMappedSession(existingPitch, session.id).mappedSessionIds
+    : [];
   return {
     id: existingPitch?.id ?? createId(),
     corners,
