@@ -50,6 +50,7 @@ export const GameCard = memo(function GameCard({ session, isFeatured, todayMs }:
       >
         <HeatmapThumbnail
           thumbnail={session.stats.thumbnail}
+          size={isFeatured ? 'large' : 'small'}
           style={!isFeatured && styles.compactThumbnail}
         />
         <View style={isFeatured ? styles.featuredDetails : styles.compactDetails}>

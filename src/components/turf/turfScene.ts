@@ -1,3 +1,4 @@
+import { CONTOUR_LEVEL_COUNT } from '@/logic/heatmap/contours';
 import type { HeatmapContours } from '@/logic/heatmap/thumbnailContours';
 import { getHeatFill } from '@/theme/heatColor';
 import { turfColors } from '@/theme/tokens';
@@ -60,11 +61,17 @@ function createGrassShapes({ x, y, width, height }: TurfScene['viewBox']): TurfS
 }
 
 function createHeatShapes(contours: HeatmapContours): TurfShape[] {
+  // With fewer levels, each shape is as opaque as the stack of default levels that it replaces.
+  const stackSize = (contours.levels[0]?.level ?? 0) * (CONTOUR_LEVEL_COUNT + 1);
   return contours.levels
     .filter(({ polygons }) => polygons.length > 0)
     .map(({ level, polygons }) => {
       const { color, opacity } = getHeatFill(level);
-      return { d: polygons.flat().map(createPathData).join(' '), fill: color, opacity };
+      return {
+        d: polygons.flat().map(createPathData).join(' '),
+        fill: color,
+        opacity: 1 - (1 - opacity) ** stackSize,
+      };
     });
 }
 
