@@ -34,7 +34,7 @@ export function LatestGameCard({ session }: { session: Session }) {
         onPress={() => router.push(`/game/${session.id}`)}
         style={styles.link}
       >
-        <HeatmapThumbnail thumbnail={session.stats.thumbnail} style={styles.thumbnail} />
+        <HeatmapThumbnail thumbnail={session.stats.thumbnail} size="small" style={styles.thumbnail} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
