@@ -3,7 +3,7 @@ import type { Point } from '@/logic/geo/projection';
 import { MARGIN_CELL_COUNT } from './densityGrid';
 import type { DensityGrid, FrameSize } from './densityGrid';
 
-const CONTOUR_LEVEL_COUNT = 40;
+export const CONTOUR_LEVEL_COUNT = 40;
 
 /** A polygon is an outer ring followed by its holes. */
 export interface ContourLevel<Vertex> {
