@@ -15,28 +15,33 @@ const LAYOUTS = {
   story: { titleSize: 36, figureSize: 20, rowCount: 5 },
 };
 
+interface ComparisonLineProps extends Omit<TotalComparison, 'ownFraction'> {
+  variant: 'title' | 'figureLarge';
+  size: number;
+}
+
+function ComparisonLine({ caption, ownValue, teammateValue, variant, size }: ComparisonLineProps) {
+  return (
+    <View style={lineStyles.line}>
+      <PosterText variant={variant} size={size} color="accent" style={lineStyles.value}>
+        {ownValue}
+      </PosterText>
+      <PosterText variant="caption" color="textSecondary">
+        {caption}
+      </PosterText>
+      <PosterText variant={variant} size={size} color="comparison" align="right" style={lineStyles.value}>
+        {teammateValue}
+      </PosterText>
+    </View>
+  );
+}
+
 function ComparisonRow({ comparison, figureSize }: { comparison: TotalComparison; figureSize: number }) {
   const styles = useStyles();
-  const { caption, ownValue, teammateValue, ownFraction } = comparison;
+  const { ownFraction } = comparison;
   return (
     <View style={styles.comparison}>
-      <View style={styles.values}>
-        <PosterText variant="figureLarge" size={figureSize} color="accent" style={textStyles.column}>
-          {ownValue}
-        </PosterText>
-        <PosterText variant="caption" color="textSecondary">
-          {caption}
-        </PosterText>
-        <PosterText
-          variant="figureLarge"
-          size={figureSize}
-          color="comparison"
-          align="right"
-          style={textStyles.column}
-        >
-          {teammateValue}
-        </PosterText>
-      </View>
+      <ComparisonLine {...comparison} variant="figureLarge" size={figureSize} />
       <View style={styles.bar}>
         <View style={[styles.ownSegment, { flex: ownFraction }]} />
         <View style={[styles.teammateSegment, { flex: 1 - ownFraction }]} />
@@ -65,23 +70,13 @@ export function HeadToHeadPoster({
   const { titleSize, figureSize, rowCount } = LAYOUTS[format];
   return (
     <>
-      <View style={styles.values}>
-        <PosterText variant="title" size={titleSize} color="accent" style={textStyles.column}>
-          {ownInitials}
-        </PosterText>
-        <PosterText variant="overline" size={10} color="textSecondary">
-          Head-to-head
-        </PosterText>
-        <PosterText
-          variant="title"
-          size={titleSize}
-          color="comparison"
-          align="right"
-          style={textStyles.column}
-        >
-          {teammateInitials}
-        </PosterText>
-      </View>
+      <ComparisonLine
+        caption="Head-to-head"
+        ownValue={ownInitials}
+        teammateValue={teammateInitials}
+        variant="title"
+        size={titleSize}
+      />
       <View style={styles.turfArea}>
         <View style={[styles.turfBox, format === 'square' ? styles.fullHeight : styles.fullWidth]}>
           <TurfView
@@ -116,10 +111,12 @@ const useStyles = createPosterStylesHook({
   turf: { borderRadius: 0 },
   comparisons: { gap: 8 },
   comparison: { gap: 2 },
-  values: { flexDirection: 'row', alignItems: 'center' },
   bar: { height: 5, flexDirection: 'row', gap: 2 },
   ownSegment: { borderRadius: 3, backgroundColor: darkColors.accent },
   teammateSegment: { borderRadius: 3, backgroundColor: darkColors.comparison },
 });
 
-const textStyles = StyleSheet.create({ column: { flex: 1 } });
+const lineStyles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  value: { flex: 1 },
+});
