@@ -33,7 +33,9 @@ async function getRingError(page: Page): Promise<number> {
 test('drags the handles, also after the map has moved', async ({ page }) => {
   const uid = await createAccount({ isPro: true });
   const path = await storeGame(uid, buildRecording(), { corners: buildPitchCorners() });
+  await storeGame(uid, buildRecording({ startedAt: '2026-08-30T10:00:00.000Z' }));
   await openSignedInApp(page, uid, `${path}/pitch`);
+  await expect(page.getByText('Used by 2 games')).toBeVisible();
   await expect(getStat(page, 'Length: 100 m')).toBeVisible();
   await expect.poll(() => getRingError(page)).toBeLessThan(5);
 
@@ -57,6 +59,10 @@ test('drags the handles, also after the map has moved', async ({ page }) => {
   await page.mouse.up();
   await expect(page.getByRole('group', { name: /^Length: 8[0-2] m$/ })).toBeVisible();
   await checkScreen(page, 'mapper-edit');
+
+  await press(page, 'Save');
+  await checkScreen(page, 'mapper-shared');
+  await page.mouse.click(195, 5);
 
   await press(page, 'Remove pitch');
   await checkScreen(page, 'mapper-remove');
