@@ -27,7 +27,7 @@ export function RecapCard({ summary, onDismiss }: { summary: MonthSummary; onDis
           onPress={() => router.push(`/recap/${summary.month}`)}
           style={[styles.content, onDismiss && styles.dismissibleContent]}
         >
-          {thumbnail && <HeatmapThumbnail thumbnail={thumbnail} style={styles.thumbnail} />}
+          {thumbnail && <HeatmapThumbnail thumbnail={thumbnail} size="small" style={styles.thumbnail} />}
           <View style={styles.texts}>
             <AppText variant="heading" style={styles.title}>
               {`Your ${monthName} `}
