@@ -49,6 +49,8 @@ const createScreenProject = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker keeps the modules of each screen test, and is restarted past this size.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/**/__tests__/**/*.test.ts']),
     {
