@@ -40,16 +40,16 @@ async function stopChildProcess(child: ChildProcess): Promise<void> {
 /** Runs `main`, then stops every child process and exits. A signal does the same; an error prints one line. */
 export function runScript(main: () => Promise<void>): void {
   let isExiting = false;
-  async function exit(exitCode: number, error?: Error) {
+  async function exitScript(exitCode: number, error?: Error) {
     if (isExiting) return;
     isExiting = true;
     if (error) console.error(error.message);
     await Promise.all([...runningProcesses].map(stopChildProcess));
     process.exit(exitCode);
   }
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exit(130));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitScript(130));
   main().then(
-    () => exit(0),
-    (error: Error) => exit(1, error),
+    () => exitScript(0),
+    (error: Error) => exitScript(1, error),
   );
 }

@@ -1,8 +1,8 @@
-import type { FirebaseServices } from '@/services/services';
 import { type FirebaseApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+import type { FirebaseServices } from '@/services/services';
 import { type BackendAddress, getPorts, PROJECT_ID } from './addresses';
 
 export function connectToEmulators(

@@ -73,7 +73,7 @@ function simulateBall(matchSeed: number, durationSec: number): Vector[] {
 }
 
 function chooseEpisode(random: Random, timeSec: number, energy: number, position: Vector): Episode {
-  const create = (durationSec: number, speedMps: number): Episode => ({
+  const createEpisodeAtSpeed = (durationSec: number, speedMps: number): Episode => ({
     endSec: timeSec + durationSec,
     speedMps,
     offset: { x: random.getNormal() * 9, y: random.getNormal() * 7 },
@@ -84,12 +84,12 @@ function chooseEpisode(random: Random, timeSec: number, energy: number, position
     const direction = random.getUniform(-25, 40) > position.x ? 1 : -1;
     const speedMps = random.getUniform(5.9, 6.4 + 1.9 * energy);
     const offset = { x: direction * 30, y: random.getNormal() * 9 };
-    return { ...create(random.getUniform(3.2, 5.5), speedMps), offset, isSprint: true };
+    return { ...createEpisodeAtSpeed(random.getUniform(3.2, 5.5), speedMps), offset, isSprint: true };
   }
-  if (draw < 0.15) return create(random.getUniform(3, 6), random.getUniform(4, 5.1));
-  if (draw < 0.46) return create(random.getUniform(4, 10), random.getUniform(2.2, 3.6));
-  if (draw < 0.92) return create(random.getUniform(5, 12), random.getUniform(0.9, 1.6));
-  return create(random.getUniform(3, 10), 0);
+  if (draw < 0.15) return createEpisodeAtSpeed(random.getUniform(3, 6), random.getUniform(4, 5.1));
+  if (draw < 0.46) return createEpisodeAtSpeed(random.getUniform(4, 10), random.getUniform(2.2, 3.6));
+  if (draw < 0.92) return createEpisodeAtSpeed(random.getUniform(5, 12), random.getUniform(0.9, 1.6));
+  return createEpisodeAtSpeed(random.getUniform(3, 10), 0);
 }
 
 function getDesiredVelocity(position: Vector, target: Vector, speedMps: number): Vector {

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { runChildProcess, runScript } from '../backend/childProcesses';
+import { runChildProcess, runScript } from '@dev/backend/childProcesses';
 import { PLACEHOLDER_BUILD_ENVIRONMENT } from './placeholderBuildEnvironment';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');

@@ -132,8 +132,8 @@ test('trims a game by dragging, and names its venue', async ({ page }) => {
 
 test('shows the mapper and the timeline without GPS, and without a track', async ({ page }) => {
   const uid = await createAccount({ isPro: true });
-  const bpm = (timeSec: number) => Math.round(140 + 30 * Math.sin(timeSec / 60));
-  const noGpsPath = await storeGame(uid, buildRecording({ hasGps: false, durationSec: 1800, bpm }));
+  const getBpm = (timeSec: number) => Math.round(140 + 30 * Math.sin(timeSec / 60));
+  const noGpsPath = await storeGame(uid, buildRecording({ hasGps: false, durationSec: 1800, bpm: getBpm }));
   const damagedPath = await storeGame(uid, buildRecording(), { track: 'AAAA' });
   await openSignedInApp(page, uid, `${noGpsPath}/pitch`);
   await expect(page.getByText('No GPS for this session.')).toBeVisible();

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import { getAdminClients } from '@dev/backend/admin';
 import { generateMatch } from '@dev/generator/generateMatch';
-import { createAccount } from '@test/support/accounts';
+import { createAccount, getUserReference } from '@test/support/accounts';
 import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
 import { getFakeOutcomeReference } from '@test/support/FakeTextGenerator';
@@ -94,7 +94,7 @@ test('shows every state of an unlocked read', async ({ page }) => {
   await checkScreenWithText(page, 'Try next time', 'read-ready');
 
   await getFakeOutcomeReference(uid).set({ outcome: 'error' });
-  await getAdminClients().firestore.doc(`users/${uid}`).update({ units: 'mi' });
+  await getUserReference(uid).update({ units: 'mi' });
   await checkScreenWithText(page, /Updating it failed/, 'read-outdated');
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getUserReference } from '@functions/platform/references';
-import { createAccount } from '@test/support/isolatedProject';
+import { createAccount } from '@test/support/accounts';
 
 const LOGIN_FUNCTION_NAMES = ['requestCode', 'verifyCode'];
 

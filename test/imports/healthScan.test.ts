@@ -26,7 +26,7 @@ function scanWorkouts(scanningPhone = phone) {
   return getScanState(scanningPhone).scanWorkouts();
 }
 
-async function ageScanEntries(dayCount) {
+async function backdateScanEntries(dayCount) {
   const { records } = phone.account;
   const record = await records.readRecord(HEALTH_SCAN_RECORD_NAME, healthScanRecordSchema);
   for (const entry of Object.values(record.entriesByWorkoutId))
@@ -86,7 +86,7 @@ test.each(['missing', 'consentRequired'])(
     const workout = buildWorkout(8);
     health.addWorkout(workout, routeStatus);
     await scanWorkouts();
-    await ageScanEntries(7);
+    await backdateScanEntries(7);
     expect(await scanWorkouts()).toBe(0);
     expect(getScanState(phone).unreviewedCount).toBe(1);
 

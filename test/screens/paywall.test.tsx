@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createBilling } from '@/services/billing/createBilling';
-import { getAdminClients } from '@dev/backend/admin';
-import { createAccount } from '@test/support/accounts';
+import { createAccount, getUserReference } from '@test/support/accounts';
 import { createPlayer } from '@test/support/players';
 import { createSignedInPhone, press, renderApp } from '@test/support/renderApp';
 
@@ -13,7 +12,7 @@ async function openPaywall(preparePhone: (phone: any) => unknown = () => undefin
   await preparePhone(phone);
   renderApp(phone, '/paywall');
   await screen.findByText('Turfprint Pro');
-  const readIsPro = async () => (await getAdminClients().firestore.doc(`users/${uid}`).get()).get('isPro');
+  const readIsPro = async () => (await getUserReference(uid).get()).get('isPro');
   return { phone, readIsPro };
 }
 

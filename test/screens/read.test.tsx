@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getAdminClients } from '@dev/backend/admin';
+import { getUserReference } from '@test/support/accounts';
 import { createPhoneWithGame, findReadSuggestion, openReadTab } from '@test/support/openReadTab';
 import { buildRecording } from '@test/support/recordings';
 import { press, renderApp, renderHome } from '@test/support/renderApp';
@@ -7,8 +7,6 @@ import { deleteGame } from '@test/support/uploadGame';
 import { waitUntil } from '@test/support/waitUntil';
 
 const OFFLINE_TEXT = 'Read will be generated when online.';
-
-const getUserReference = (uid: string) => getAdminClients().firestore.doc(`users/${uid}`);
 
 async function listStoredReadKeys(phone): Promise<string[]> {
   return (await phone.storage.getAllKeys()).filter((key) => key.includes('/reads/'));

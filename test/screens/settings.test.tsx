@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getAdminClients } from '@dev/backend/admin';
+import { getUserReference } from '@test/support/accounts';
 import { buildRecording } from '@test/support/recordings';
 import { enterText, press, renderHome } from '@test/support/renderApp';
 import { waitUntil } from '@test/support/waitUntil';
@@ -31,7 +31,7 @@ test('changes made offline apply at once and reach the server on reconnection', 
 
   await phone.connectivity.setOnline(true);
   await waitUntil(async () => {
-    const user = await getAdminClients().firestore.doc(`users/${uid}`).get();
+    const user = await getUserReference(uid).get();
     expect(user.data()).toMatchObject({ displayName: 'Player Z', birthYear: 1990 });
   });
 });

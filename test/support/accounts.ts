@@ -2,12 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { createDefaultProfile, type Profile } from '@/logic/profile/profile';
 import { getAdminClients } from '@dev/backend/admin';
 
+export function getUserReference(uid: string) {
+  return getAdminClients().firestore.doc(`users/${uid}`);
+}
+
 /** Creates a user document with a unique uid, and returns the uid. */
 export async function createAccount(profile: Partial<Profile> = {}): Promise<string> {
   const uid = randomUUID();
-  await getAdminClients()
-    .firestore.doc(`users/${uid}`)
-    .set({ ...createDefaultProfile('UTC', new Date().toISOString()), displayName: 'Player A', ...profile });
+  await getUserReference(uid).set({
+    ...createDefaultProfile('UTC', new Date().toISOString()),
+    displayName: 'Player A',
+    ...profile,
+  });
   return uid;
 }
 

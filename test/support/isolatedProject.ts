@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { type DocumentReference, getFirestore } from 'firebase-admin/firestore';
-import { createDefaultProfile, type Profile } from '@/logic/profile/profile';
-import { getUserReference } from '@functions/platform/references';
 
 /**
  * Points this test file's default admin app at an empty project of the emulators. No trigger runs there,
@@ -10,12 +8,6 @@ import { getUserReference } from '@functions/platform/references';
  */
 export function openIsolatedProject(): void {
   initializeApp({ projectId: `demo-isolated-${randomUUID()}` });
-}
-
-export async function createAccount(profile: Partial<Profile> = {}): Promise<string> {
-  const uid = randomUUID();
-  await getUserReference(uid).set({ ...createDefaultProfile('UTC', new Date().toISOString()), ...profile });
-  return uid;
 }
 
 /** Returns the data of each document under `parent` by path, also under parents that do not exist. */

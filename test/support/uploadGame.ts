@@ -5,6 +5,7 @@ import type { TimeRange } from '@/logic/recording/timeRange';
 import { getAdminClients } from '@dev/backend/admin';
 import { createGameDocuments, type GameOptions } from '@dev/seed/createGameDocuments';
 import { hasCurrentServerFields, type SessionDocument } from '@functions/sessions/sessionDocument';
+import { getUserReference } from './accounts';
 import type { Player } from './players';
 import { waitUntil } from './waitUntil';
 
@@ -15,7 +16,7 @@ const getReference = ({ uid, firestore }: Client, collectionName: string, id: st
 
 /** Resolves when the trigger has processed all of the account's sessions and its monthly stats equal a recount. */
 export function waitForSessionTrigger(uid: string): Promise<void> {
-  const user = getAdminClients().firestore.doc(`users/${uid}`);
+  const user = getUserReference(uid);
   return waitUntil(async () => {
     const sessions = (await user.collection('sessions').select('trim', 'ranked', 'rankedInputKey').get())
       .docs;

@@ -1,15 +1,16 @@
 import { getAdminClients } from '@dev/backend/admin';
 import { findLoginCode } from '@dev/backend/inbox';
+import { createAccount, getUserReference } from '@test/support/accounts';
 import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
 import { waitUntil } from '@test/support/waitUntil';
 import { EmulatorPhone } from './support/EmulatorPhone';
 import { buildGame } from './support/games';
-import { createRemoteAccount, getUserReference, readCollection } from './support/remoteAccount';
+import { readCollection } from './support/readCollection';
 
 const game = buildGame();
 
 async function startPhoneWithGame() {
-  const uid = await createRemoteAccount();
+  const uid = await createAccount();
   const phone = await EmulatorPhone.start(uid);
   await phone.sessionState.addRecording(game, 'watch');
   await phone.waitUntilSynced();

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import firestoreV1 from '@test/fixtures/firestoreV1.json';
+import { getUserReference } from '@test/support/accounts';
 import { waitUntil } from '@test/support/waitUntil';
 import { EmulatorPhone } from './support/EmulatorPhone';
-import { getUserReference } from './support/remoteAccount';
 
 // Players' accounts hold this format. Never regenerate the fixture: a new format gets a new one beside it.
 

@@ -1,16 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
+import { createAccount } from '@test/support/accounts';
 import { waitForSessionTrigger } from '@test/support/uploadGame';
 import { waitUntil } from '@test/support/waitUntil';
 import { generateCommands } from './support/commands';
 import { EmulatorPhone, stopPhones } from './support/EmulatorPhone';
-import { createRemoteAccount, readCollection } from './support/remoteAccount';
+import { readCollection } from './support/readCollection';
 import { SequenceRunner, type World } from './support/SequenceRunner';
 
 const MAX_DELAY_MS = 200;
 
 async function createEmulatorWorld(): Promise<World> {
-  const uids = [await createRemoteAccount(), await createRemoteAccount()];
+  const uids = [await createAccount(), await createAccount()];
   return {
     uids,
     phones: [await EmulatorPhone.start(uids[0]), await EmulatorPhone.start(uids[0])],

@@ -1,15 +1,16 @@
 import { disableNetwork } from 'firebase/firestore';
+import { createAccount } from '@test/support/accounts';
 import { waitUntil } from '@test/support/waitUntil';
 import { EmulatorPhone } from './support/EmulatorPhone';
 import { buildGame, buildPitch } from './support/games';
-import { createRemoteAccount, readCollection } from './support/remoteAccount';
+import { readCollection } from './support/readCollection';
 
 const game = buildGame();
 let uid: string;
 let phone: EmulatorPhone;
 
 beforeEach(async () => {
-  uid = await createRemoteAccount();
+  uid = await createAccount();
   phone = await EmulatorPhone.start(uid);
 });
 

@@ -5,7 +5,7 @@ import { getUserReference } from './references';
 import { runTransaction } from './runTransaction';
 
 /** Returns null when the account is missing or its deletion has started. An ID token outlives both. */
-export function parseActiveProfile(userSnapshot: DocumentSnapshot): Profile | null {
+function parseActiveProfile(userSnapshot: DocumentSnapshot): Profile | null {
   if (!userSnapshot.exists || userSnapshot.get('deletionStartedAt') !== undefined) return null;
   return profileSchema.parse(userSnapshot.data());
 }

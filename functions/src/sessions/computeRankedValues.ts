@@ -7,7 +7,7 @@ import type { TimeRange } from '@/logic/recording/timeRange';
 import { getTrimmedRange } from '@/logic/recording/timeRanges';
 
 /** Rules cannot check the name of a time zone, so an unknown one is read as UTC. */
-export function getMonthInTimeZone(epochMs: number, timeZone: string): string {
+function getMonthInTimeZone(epochMs: number, timeZone: string): string {
   const date = new TZDate(epochMs, timeZone);
   return format(isValid(date) ? date : new TZDate(epochMs, 'UTC'), 'yyyy-MM');
 }

@@ -5,13 +5,14 @@ import { pitchSchema } from '@/logic/pitch/pitch';
 import { measurePitch } from '@/logic/pitch/pitchCorners';
 import type { EpochInterval } from '@/logic/ranking/overlap';
 import type { RankedValues } from '@/logic/ranking/ranking';
-import { MAX_RECORDING_DURATION_MS, type Recording } from '@/logic/recording/recording';
-import { decodeRecording, encodeRecording } from '@/logic/recording/recordingCodec';
+import { MAX_RECORDING_DURATION_MS } from '@/logic/recording/recording';
+import { encodeRecording } from '@/logic/recording/recordingCodec';
 import { createSharedRecording, type PlayArea } from '@/logic/squad/sharedRecording';
 import { canHaveTeammates, isSameGame, type Teammate } from '@/logic/squad/teammates';
 import { documentIdSchema } from '../platform/callable';
 import { getUserCollection } from '../platform/references';
 import { computeRankedValues } from '../sessions/computeRankedValues';
+import { readRecording } from '../sessions/readRecording';
 import { hasCurrentServerFields, type SessionDocument } from '../sessions/sessionDocument';
 import { readDisplayName, readSquadsOfPlayer } from './squadDocuments';
 
@@ -21,11 +22,6 @@ interface Game {
   ranked: RankedValues;
   /** Written by the game's owner, and not checked by the rules. */
   pitchId: unknown;
-}
-
-async function readRecording(uid: string, sessionId: string): Promise<Recording | null> {
-  const points = await getUserCollection(uid, 'points').doc(sessionId).get();
-  return points.exists ? decodeRecording(points.get('track')) : null;
 }
 
 /** Computes the ranked values of a session whose upload or trim the trigger has not handled yet. */

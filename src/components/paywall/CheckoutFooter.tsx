@@ -3,16 +3,16 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ScreenFooter } from '@/components/ui/Screen';
 import { getBillingMessage } from '@/hooks/billing/billingMessages';
 import type { Checkout } from '@/hooks/billing/useCheckout';
 import { type OfferState, useOffer } from '@/hooks/billing/useOffer';
 import { useIsOnline } from '@/hooks/useAccount';
 import type { BillingResult } from '@/store/billing/billingStore';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { ScreenFooter } from '../ui/Screen';
 
 function ResultBanner({ result }: { result: BillingResult }) {
   const message = getBillingMessage(result);

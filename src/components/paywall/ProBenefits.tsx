@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ListCard } from '@/components/ui/ListCard';
 import { spacing } from '@/theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { ListCard } from '../ui/ListCard';
 import {
   CardioPreview,
   InsightsPreview,

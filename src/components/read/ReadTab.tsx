@@ -3,17 +3,17 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LockedCard } from '@/components/ui/LockedCard';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useGameRead } from '@/hooks/read/useGameRead';
 import { useHasSessionAccess } from '@/hooks/useAccess';
 import type { Session } from '@/logic/session/session';
 import { spacing } from '@/theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
-import { LockedCard } from '../ui/LockedCard';
-import { Skeleton } from '../ui/Skeleton';
 import { ReadText } from './ReadText';
 
 const NOTICES = {

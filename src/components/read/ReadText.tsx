@@ -1,10 +1,10 @@
 import Target from 'lucide-react-native/icons/target';
 import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { splitReadText } from '@/logic/read/gameRead';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
 
 /** The group makes `split` return each figure, with its unit, at an odd index. */
 const FIGURE_PATTERN = /(\d+(?:[.,]\d+)*(?:%| (?:km\/h|mph|km|mi|min|m|yd|h|s)\b)?)/;

@@ -1,4 +1,4 @@
-export type Point = [x: number, y: number];
+import type { Point } from '@/logic/geo/projection';
 
 export interface PitchSize {
   lengthM: number;

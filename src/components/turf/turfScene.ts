@@ -1,8 +1,9 @@
+import type { Point } from '@/logic/geo/projection';
 import { CONTOUR_LEVEL_COUNT } from '@/logic/heatmap/contours';
 import type { HeatmapContours } from '@/logic/heatmap/thumbnailContours';
 import { getHeatFill } from '@/theme/heatColor';
 import { turfColors } from '@/theme/tokens';
-import { createPitchMarkings, type Point } from './pitchMarkings';
+import { createPitchMarkings } from './pitchMarkings';
 
 const MARGIN_FRACTION = 0.04;
 const STRIPE_COUNT = 13;

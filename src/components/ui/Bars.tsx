@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { clamp } from '@/logic/math/statistics';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -12,7 +13,7 @@ interface ProgressBarProps {
 export function ProgressBar({ fraction, color }: ProgressBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const widthPercent = Math.min(1, Math.max(0, fraction || 0)) * 100;
+  const widthPercent = clamp(fraction || 0, 0, 1) * 100;
   return (
     <View style={styles.track}>
       <View style={[styles.fill, { width: `${widthPercent}%`, backgroundColor: color ?? colors.accent }]} />

@@ -10,7 +10,7 @@ interface SkeletonProps {
   aspectRatio?: number;
 }
 
-/** A pulsing block in the place of loading content. Reanimated stops the pulse under reduced motion. */
+/** A pulsing block that replaces loading content. Reanimated stops the pulse under reduced motion. */
 export function Skeleton({ height, width = '100%', aspectRatio }: SkeletonProps) {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);

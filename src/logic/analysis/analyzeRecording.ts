@@ -24,7 +24,6 @@ import type { AnalysisInputs } from './analysisInputs';
 import { ANALYSIS_VERSION, getAnalysisInputKey } from './analysisInputs';
 import { analyzeTrack } from './trackTotals';
 
-export { ANALYSIS_VERSION, getAnalysisInputKey };
 export type { AnalysisInputs };
 
 /** The Firestore rules refuse a longer list. `sprintCount` is not limited. */

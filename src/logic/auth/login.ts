@@ -17,7 +17,7 @@ export const emailSchema = z
   .transform(normalizeEmail)
   .pipe(z.email({ pattern: z.regexes.html5Email }).max(MAX_EMAIL_LENGTH).regex(/@.+\./));
 
-export const loginCodeSchema = z.string().regex(/^\d+$/).length(LOGIN_CODE_LENGTH);
+const loginCodeSchema = z.string().regex(/^\d+$/).length(LOGIN_CODE_LENGTH);
 
 export const requestCodeInputSchema = z.object({ email: emailSchema });
 
@@ -26,5 +26,3 @@ export const verifyCodeInputSchema = requestCodeInputSchema.extend({
   /** The time zone of the profile, if this call creates the account. */
   timeZone: profileSettingsSchema.shape.timeZone,
 });
-
-export type VerifyCodeInput = z.infer<typeof verifyCodeInputSchema>;

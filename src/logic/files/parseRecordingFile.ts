@@ -48,14 +48,14 @@ function decompressContent(bytes: Uint8Array): Uint8Array {
 }
 
 function parseContent(file: RecordingFile, { createId, timeZone }: RecordingFileContext): Recording {
-  const convert = (activity: Activity) =>
+  const createRecording = (activity: Activity) =>
     convertActivity(activity, { id: createId(), timeZone, source: 'file' });
-  if (hasSignature(file.bytes, '.FIT', FIT_SIGNATURE_OFFSET)) return convert(parseFit(file.bytes));
+  if (hasSignature(file.bytes, '.FIT', FIT_SIGNATURE_OFFSET)) return createRecording(parseFit(file.bytes));
 
   const text = new TextDecoder().decode(file.bytes).trimStart();
   if (text.startsWith('{')) return parseRecording({ ...JSON.parse(text), id: createId() }, 'file');
   const rootName = text.startsWith('<') && XML_FORMAT_PATTERN.exec(text)?.[1];
-  if (rootName) return convert(rootName === 'gpx' ? parseGpx(text) : parseTcx(text));
+  if (rootName) return createRecording(rootName === 'gpx' ? parseGpx(text) : parseTcx(text));
   throw createUnknownFormatError(file);
 }
 

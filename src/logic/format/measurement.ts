@@ -14,7 +14,7 @@ export function convertDistance(distanceM: number, units: Units): number {
   return distanceM / METERS_PER_UNIT[units];
 }
 
-export function convertSpeed(speedMps: number, units: Units): number {
+function convertSpeed(speedMps: number, units: Units): number {
   return convertDistance(speedMps * 3600, units);
 }
 

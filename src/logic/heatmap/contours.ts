@@ -25,7 +25,7 @@ const [WEIGHT_0, WEIGHT_1, WEIGHT_2, WEIGHT_3] = [3, 7, 5, 1].map((weight) => we
  */
 function smoothRing(ring: readonly number[][], cellWidthM: number, cellHeightM: number): Point[] {
   const vertexCount = ring.length - 1;
-  const blend = (a: number[], b: number[], c: number[], d: number[]): Point => [
+  const blendVertices = (a: number[], b: number[], c: number[], d: number[]): Point => [
     (a[0] * WEIGHT_0 + b[0] * WEIGHT_1 + c[0] * WEIGHT_2 + d[0] * WEIGHT_3 - MARGIN_CELL_COUNT) * cellWidthM,
     (a[1] * WEIGHT_0 + b[1] * WEIGHT_1 + c[1] * WEIGHT_2 + d[1] * WEIGHT_3 - MARGIN_CELL_COUNT) * cellHeightM,
   ];
@@ -35,7 +35,7 @@ function smoothRing(ring: readonly number[][], cellWidthM: number, cellHeightM: 
     const from = ring[(index + 1) % vertexCount];
     const to = ring[(index + 2) % vertexCount];
     const next = ring[(index + 3) % vertexCount];
-    smoothed.push(blend(previous, from, to, next), blend(next, to, from, previous));
+    smoothed.push(blendVertices(previous, from, to, next), blendVertices(next, to, from, previous));
   }
   smoothed.push(smoothed[0]);
   return smoothed;

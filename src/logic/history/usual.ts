@@ -1,7 +1,7 @@
 import { computeMedian } from '@/logic/math/statistics';
 
-export const MIN_USUAL_GAME_COUNT = 3;
-export const MAX_USUAL_GAME_COUNT = 10;
+const MIN_USUAL_GAME_COUNT = 3;
+const MAX_USUAL_GAME_COUNT = 10;
 
 /**
  * Returns the player's usual value: the median over the first ten of `games` (newest first) for which

@@ -1,5 +1,5 @@
 /** Two sessions that overlap by at least this ratio cover the same game. */
-export const MIN_SAME_GAME_OVERLAP_RATIO = 0.7;
+const MIN_SAME_GAME_OVERLAP_RATIO = 0.7;
 
 /** An interval in epoch milliseconds. */
 export interface EpochInterval {

@@ -23,7 +23,7 @@ export function isNumberInRange(value: unknown, min: number, max: number): value
 }
 
 /** Adding 0 turns -0, which the codec cannot store, into 0. */
-function quantize(value: number, scale: number): number {
+function quantizeValue(value: number, scale: number): number {
   return Math.round(value * scale) / scale + 0;
 }
 
@@ -59,18 +59,18 @@ export function normalizeLocations(inputs: readonly unknown[], durationMs: numbe
     if (!isNumberInRange(t, 0, durationMs)) continue;
     if (!isNumberInRange(lat, -90, 90) || !isNumberInRange(lon, -180, 180)) continue;
     const sample: LocationSample = {
-      t: quantize(t, 1),
-      lat: quantize(lat, SAMPLE_SCALES.degrees),
-      lon: quantize(lon, SAMPLE_SCALES.degrees),
+      t: quantizeValue(t, 1),
+      lat: quantizeValue(lat, SAMPLE_SCALES.degrees),
+      lon: quantizeValue(lon, SAMPLE_SCALES.degrees),
     };
     if (isNumberInRange(speedMps, 0, MAX_SPEED_MPS)) {
-      sample.speedMps = quantize(speedMps, SAMPLE_SCALES.speedMps);
+      sample.speedMps = quantizeValue(speedMps, SAMPLE_SCALES.speedMps);
     }
     if (isNumberInRange(accuracyM, 0, Infinity)) {
-      sample.accuracyM = quantize(Math.min(accuracyM, MAX_ACCURACY_M), SAMPLE_SCALES.accuracyM);
+      sample.accuracyM = quantizeValue(Math.min(accuracyM, MAX_ACCURACY_M), SAMPLE_SCALES.accuracyM);
     }
     if (isNumberInRange(distanceM, 0, MAX_DISTANCE_M)) {
-      sample.distanceM = quantize(distanceM, SAMPLE_SCALES.distanceM);
+      sample.distanceM = quantizeValue(distanceM, SAMPLE_SCALES.distanceM);
     }
     samples.push(sample);
   }
@@ -87,7 +87,7 @@ export function normalizeHeartRates(inputs: readonly unknown[], durationMs: numb
       isNumberInRange(t, 0, durationMs) &&
       isNumberInRange(bpm, HEART_RATE_RANGE.min, HEART_RATE_RANGE.max)
     ) {
-      samples.push({ t: quantize(t, 1), bpm: Math.round(bpm) });
+      samples.push({ t: quantizeValue(t, 1), bpm: Math.round(bpm) });
     }
   }
   return sortAndThin(samples, durationMs);

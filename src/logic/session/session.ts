@@ -24,7 +24,7 @@ export const sessionClientFieldsSchema = sessionEditsSchema.extend({
 });
 
 /** The fields that the session trigger adds. They are absent from the document until it has run. */
-export const sessionServerFieldsSchema = z.object({
+const sessionServerFieldsSchema = z.object({
   placeName: z.string().default(UNNAMED_PLACE),
   venueId: z.string().nullable().default(null),
   gameKey: z.string().nullable().default(null),

@@ -12,7 +12,7 @@ import type { AccountDatabase } from '@/storage/AccountDatabase';
  * A server timestamp is the time of the request, so a write can commit after one with a later timestamp.
  * A cursor is stored only after this delay, during which the listener still receives such a write.
  */
-export const CURSOR_STORE_DELAY_MS = 2000;
+const CURSOR_STORE_DELAY_MS = 2000;
 
 /** `skippedIds` are the documents before the cursor that failed validation. Every pull reads them again. */
 const storedCursorSchema = cursorSchema.extend({ skippedIds: z.array(z.string()).default([]) });

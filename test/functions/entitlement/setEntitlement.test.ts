@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getAdminClients } from '@dev/backend/admin';
 import { createFakeProof } from '@dev/fakes/fakePurchase';
+import { getUserReference } from '@test/support/accounts';
 import { createPlayer, type Player } from '@test/support/players';
 
 const PAST = '2020-01-01T00:00:00.000Z';
@@ -12,7 +12,7 @@ function submitPurchase(player: Player, purchaseId: string, expiresAt: string) {
 }
 
 async function readPlan({ uid }: Player) {
-  const user = await getAdminClients().firestore.doc(`users/${uid}`).get();
+  const user = await getUserReference(uid).get();
   return [user.get('isPro'), user.get('proExpiresAt')];
 }
 

@@ -5,7 +5,7 @@ import { requireActiveProfile } from '@functions/platform/activeAccount';
 import { getUserCollection } from '@functions/platform/references';
 import { generateRead } from '@functions/read/generateRead';
 import type { TextGenerator } from '@functions/read/textGenerator';
-import { createAccount } from '@test/support/isolatedProject';
+import { createAccount } from '@test/support/accounts';
 
 /** Creates a Pro account with `games` in the isolated project. Its helpers concern the last game. */
 export async function createReadAccount(games: HistoryGame[], profile: Partial<Profile> = {}) {

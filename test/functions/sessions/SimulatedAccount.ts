@@ -4,7 +4,7 @@ import type { Recording } from '@/logic/recording/recording';
 import { createGameDocuments } from '@dev/seed/createGameDocuments';
 import { getUserCollection, getUserReference, type UserCollectionName } from '@functions/platform/references';
 import { handleSessionChange, type SessionChange } from '@functions/sessions/handleSessionChange';
-import { createAccount } from '@test/support/isolatedProject';
+import { createAccount } from '@test/support/accounts';
 
 /** An account in an isolated project. Writes queue their events, and the test chooses when each is delivered. */
 export class SimulatedAccount {

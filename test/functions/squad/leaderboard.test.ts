@@ -1,8 +1,9 @@
 import { rankMembers } from '@/logic/squad/leaderboard';
 import { removeMember } from '@functions/squad/membership';
 import { readLeaderboard } from '@functions/squad/readLeaderboard';
+import { createAccount } from '@test/support/accounts';
 import { countDocumentReads } from '@test/support/countDocumentReads';
-import { createAccount, openIsolatedProject } from '@test/support/isolatedProject';
+import { openIsolatedProject } from '@test/support/isolatedProject';
 import { buildRecording } from '@test/support/recordings';
 import { createSquadAccounts } from './createSquadAccounts';
 

@@ -10,7 +10,8 @@ import {
   readSquadsOfPlayer,
 } from '@functions/squad/squadDocuments';
 import { renameSquad, replaceInviteCode } from '@functions/squad/squadSettings';
-import { createAccount, openIsolatedProject, readAllDocuments } from '@test/support/isolatedProject';
+import { createAccount } from '@test/support/accounts';
+import { openIsolatedProject, readAllDocuments } from '@test/support/isolatedProject';
 
 beforeAll(openIsolatedProject);
 

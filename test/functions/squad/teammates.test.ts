@@ -20,7 +20,7 @@ const LEAVING_OPTIONS = {
     timeSec < 900 ? [5 * Math.sin((timeSec * Math.PI) / 10), 0] : [(timeSec - 900) * 1.4, 0],
 };
 
-async function createGame(callerOptions = {}, teammateOptions = {}) {
+async function createSharedGame(callerOptions = {}, teammateOptions = {}) {
   const { squad, accounts } = await createSquadAccounts(
     { displayName: 'Player A' },
     { displayName: 'Player B' },
@@ -69,7 +69,7 @@ describe('matching', () => {
     ['a game without GPS', { hasGps: false }, 0],
     ['a run around the pitch', { radiusM: 280, speedMps: 2.94 }, 0],
   ])('%s', async (_name, teammateOptions, expectedCount) => {
-    const game = await createGame({ radiusM: 5 }, teammateOptions);
+    const game = await createSharedGame({ radiusM: 5 }, teammateOptions);
     expect(await game.readTeammates()).toHaveLength(expectedCount);
     expect(await findTeammates(game.teammate.uid, game.teammateRecording.id, false)).toHaveLength(
       expectedCount,
@@ -77,7 +77,7 @@ describe('matching', () => {
   });
 
   test('a game played before joining matches, and a stranger at the same game does not', async () => {
-    const game = await createGame();
+    const game = await createSharedGame();
     const newcomer = await SimulatedAccount.create({ displayName: 'Player C' });
     const recording = buildRecording();
     await newcomer.uploadAndDeliver(recording);
@@ -91,23 +91,30 @@ describe('matching', () => {
   });
 
   test('a teammate with two games and two shared squads is listed once, with the longer overlap', async () => {
-    const game = await createGame({}, { durationSec: 300 });
+    const game = await createSharedGame({}, { durationSec: 300 });
     await createSeedSquad('Second', game.caller.uid, [game.teammate.uid]);
     await game.teammate.uploadAndDeliver(buildRecording());
     expect(await game.readTeammates()).toMatchObject([{ totals: { durationSec: 600 } }]);
   });
 
   test("the caller's game matches before its trigger has run", async () => {
-    const { caller } = await createGame();
+    const { caller } = await createSharedGame();
     const recording = buildRecording();
     await caller.upload(recording);
     expect(await findTeammates(caller.uid, recording.id, false)).toMatchObject([{ track: null }]);
+  });
+
+  test('a game with an undecodable track has no teammates before its trigger has run', async () => {
+    const { caller } = await createSharedGame();
+    const recording = buildRecording();
+    await caller.upload(recording, { points: { track: 'unreadable' } });
+    expect(await findTeammates(caller.uid, recording.id, false)).toEqual([]);
   });
 });
 
 describe('access', () => {
   test("another player's session id gives no track", async () => {
-    const { teammateRecording, caller } = await createGame();
+    const { teammateRecording, caller } = await createSharedGame();
     for (const { uid } of [caller, await SimulatedAccount.create()]) {
       await expect(findTeammates(uid, teammateRecording.id, true)).rejects.toMatchObject({
         code: 'not-found',
@@ -116,20 +123,20 @@ describe('access', () => {
   });
 
   test('a removed member gets no track, and gives none', async () => {
-    const { squad, caller, teammate, teammateRecording, readTeammates } = await createGame();
+    const { squad, caller, teammate, teammateRecording, readTeammates } = await createSharedGame();
     await removeMember(caller.uid, squad.id, teammate.uid);
     expect(await findTeammates(teammate.uid, teammateRecording.id, true)).toEqual([]);
     expect(await readTeammates()).toEqual([]);
   });
 
   test('leaving ends access', async () => {
-    const { squad, caller, readTeammates } = await createGame();
+    const { squad, caller, readTeammates } = await createSharedGame();
     await leaveSquad(caller.uid, squad.id);
     expect(await readTeammates()).toEqual([]);
   });
 
   test('a member who was not in the game gets no track, even with forged stats and trim', async () => {
-    const game = await createGame({
+    const game = await createSharedGame({
       startedAt: getStartAfter(-3600),
       center: offsetPosition(DEFAULT_CENTER, 900, 0),
     });
@@ -143,7 +150,7 @@ describe('access', () => {
 
 describe('the shared track', () => {
   test('holds the overlapping interval only, without heart rate, calories or time zone', async () => {
-    const game = await createGame({}, { startedAt: getStartAfter(-120), calories: 500 });
+    const game = await createSharedGame({}, { startedAt: getStartAfter(-120), calories: 500 });
     const track = await game.readTrack();
     expect(track).toMatchObject({
       startedAt: getStartAfter(0),
@@ -158,7 +165,7 @@ describe('the shared track', () => {
   });
 
   test("leaves out the teammate's pauses, and a trim whose trigger has not run", async () => {
-    const game = await createGame({}, { pauses: [{ startT: 100_000, endT: 150_000 }] });
+    const game = await createSharedGame({}, { pauses: [{ startT: 100_000, endT: 150_000 }] });
     await game.teammate.edit(game.teammateRecording.id, { trim: { startT: 0, endT: 400_000 } });
     const times = (await game.readTrack()).locations.map(({ t }) => t);
     expect(times.filter((t) => (t > 100_000 && t < 150_000) || t > 400_000)).toEqual([]);
@@ -166,13 +173,15 @@ describe('the shared track', () => {
   });
 
   test("ends 75 m from the teammate's centroid", async () => {
-    const maxDistanceM = await (await createGame({ durationSec: 1000 }, LEAVING_OPTIONS)).readMaxDistanceM();
+    const maxDistanceM = await (
+      await createSharedGame({ durationSec: 1000 }, LEAVING_OPTIONS)
+    ).readMaxDistanceM();
     expect(maxDistanceM).toBeGreaterThan(73);
     expect(maxDistanceM).toBeLessThan(77);
   });
 
   test.each(['teammate', 'caller'])('ends 10 m outside the pitch that the %s mapped', async (role) => {
-    const game = await createGame({ durationSec: 1000 }, LEAVING_OPTIONS);
+    const game = await createSharedGame({ durationSec: 1000 }, LEAVING_OPTIONS);
     await mapPitch(game[role], game[`${role}Recording`].id, { lengthM: 60, widthM: 40 });
     const maxDistanceM = await game.readMaxDistanceM();
     expect(maxDistanceM).toBeGreaterThan(38);
@@ -183,7 +192,7 @@ describe('the shared track', () => {
     ['a moved pitch', { center: offsetPosition(DEFAULT_CENTER, 70, 0), lengthM: 130, widthM: 100 }],
     ['an oversized pitch', { lengthM: 2000, widthM: 2000 }],
   ])('is not widened by a caller with a moved track and %s', async (_name, pitch) => {
-    const game = await createGame(
+    const game = await createSharedGame(
       { durationSec: 1000, center: offsetPosition(DEFAULT_CENTER, 120, 0) },
       LEAVING_OPTIONS,
     );
@@ -192,7 +201,7 @@ describe('the shared track', () => {
   });
 
   test("is not lengthened by a trim past the end of the caller's recording", async () => {
-    const game = await createGame({}, { durationSec: 1200 });
+    const game = await createSharedGame({}, { durationSec: 1200 });
     await game.caller.edit(game.callerRecording.id, { trim: { startT: 0, endT: 1_200_000 } });
     expect((await game.readTrack()).endedAt).toBe(getStartAfter(600));
   });

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
-export const PHONE_COUNT = 2;
-export const ACCOUNT_COUNT = 2;
+const PHONE_COUNT = 2;
 export const GAME_COUNT = 4;
 
 const generateIndex = (count: number) => fc.nat({ max: count - 1 });

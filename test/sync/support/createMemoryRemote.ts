@@ -32,13 +32,13 @@ export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): Ac
       return getResult();
     });
 
-  const write = (applyWrite: () => boolean | void) =>
+  const sendWrite = (applyWrite: () => boolean | void) =>
     sendRequest<WriteResult>(link, () =>
       account.profile && applyWrite() !== false ? 'committed' : 'rejected',
     );
 
   /** Calls `deliver` later, for the initial snapshot and for each call of a listener that is added to `listeners`. */
-  function subscribe(
+  function addListener(
     listeners: Set<any>,
     initialArguments: any[][],
     deliver: (...parameters: any[]) => void,
@@ -60,7 +60,7 @@ export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): Ac
         return { ...changes, cursor: entries.at(-1)?.cursor ?? null, hasMore: entries.length === PAGE_SIZE };
       }),
     subscribe: (after, onChanges) =>
-      subscribe(
+      addListener(
         collection.listeners,
         collection.getEntriesAfter(after).map(({ value, cursor }) => [value, cursor]),
         (value, cursor) => {
@@ -73,26 +73,26 @@ export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): Ac
   return {
     profile: {
       fetchProfile: () => sendRequest(link, () => account.profile),
-      subscribe: (onProfile) => subscribe(account.profileListeners, [[account.profile]], onProfile),
-      updateSettings: (changes) => write(() => account.setProfile({ ...account.profile, ...changes })),
+      subscribe: (onProfile) => addListener(account.profileListeners, [[account.profile]], onProfile),
+      updateSettings: (changes) => sendWrite(() => account.setProfile({ ...account.profile, ...changes })),
     },
     sessions: {
       ...createFeed(account.sessions),
-      createSession: (session, track) => write(() => account.createSession(session, track)),
-      updateSession: (id, changes) => write(() => account.sessions.update(id, changes)),
+      createSession: (session, track) => sendWrite(() => account.createSession(session, track)),
+      updateSession: (id, changes) => sendWrite(() => account.sessions.update(id, changes)),
       fetchTrack: (id) => read(() => account.tracksById.get(id) ?? null),
     },
     tombstones: {
       ...createFeed(account.tombstones),
-      deleteSession: (id) => write(() => account.deleteSession(id)),
+      deleteSession: (id) => sendWrite(() => account.deleteSession(id)),
     },
     pitches: {
       ...createFeed(account.pitches),
-      writePitch: (id, pitch) => write(() => account.pitches.set({ id, pitch })),
+      writePitch: (id, pitch) => sendWrite(() => account.pitches.set({ id, pitch })),
     },
     venues: {
       ...createFeed(account.venues),
-      renameVenue: (id, name) => write(() => account.venues.update(id, { name })),
+      renameVenue: (id, name) => sendWrite(() => account.venues.update(id, { name })),
     },
   };
 }

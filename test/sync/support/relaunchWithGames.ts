@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { createGameDocuments } from '@dev/seed/createGameDocuments';
 import { getRankedInputKey } from '@functions/sessions/sessionDocument';
+import { createAccount, getUserReference } from '@test/support/accounts';
 import { waitUntil } from '@test/support/waitUntil';
 import { EmulatorPhone } from './EmulatorPhone';
 import { buildGame, getGameStart } from './games';
-import { createRemoteAccount, getUserReference } from './remoteAccount';
 
 const LISTENER_COUNT = 5;
 
 /** One batch gives every game the same `updatedAt`, so only the document id separates the pages. */
 async function createAccountWithGames(gameCount: number) {
-  const uid = await createRemoteAccount();
+  const uid = await createAccount();
   const user = getUserReference(uid);
   await user.update({ freeSessionUsed: true });
   const { session, points } = createGameDocuments(buildGame(0, { hasGps: false }));

@@ -28,7 +28,7 @@ export interface SprintPath {
   weight: SprintWeight;
 }
 
-function weighSprints(sprints: readonly Sprint[]): { sprint: Sprint; weight: SprintWeight }[] {
+function assignSprintWeights(sprints: readonly Sprint[]): { sprint: Sprint; weight: SprintWeight }[] {
   const longestSprints = [...sprints]
     .sort((a, b) => b.distanceM - a.distanceM)
     .slice(0, PROMINENT_SPRINT_COUNT);
@@ -58,7 +58,7 @@ export const getPitchLayers = memoizeByPeriod((analysis, periodIndex) => {
     playRanges: period ? [period] : analysis.periods,
     contours: computeFrameContours(analysis, period),
     averagePosition: computeAveragePosition(analysis, period),
-    sprintPaths: weighSprints(summary.sprints).map(({ sprint, weight }): SprintPath => ({
+    sprintPaths: assignSprintWeights(summary.sprints).map(({ sprint, weight }): SprintPath => ({
       sprint,
       weight,
       points: getFramePath(analysis, sprint),
@@ -78,7 +78,7 @@ export const getSatelliteLayers = memoizeByPeriod((analysis) => {
   );
   const polylines: MapPolyline[] = [];
   const circles: MapCircle[] = [];
-  for (const { sprint, weight } of weighSprints(stats.sprints)) {
+  for (const { sprint, weight } of assignSprintWeights(stats.sprints)) {
     const { color, width, dotRadiusRatio } = MAP_SPRINT_STYLES[weight];
     const coordinates = getMapPath(track, sprint);
     polylines.push({ coordinates, color, width });

@@ -17,7 +17,8 @@ import {
   DEFAULT_CENTER,
   offsetPosition,
 } from '@test/support/recordings';
-import { analyzeRecording, getAnalysisInputKey } from '../analyzeRecording';
+import { getAnalysisInputKey } from '../analysisInputs';
+import { analyzeRecording } from '../analyzeRecording';
 import { computeTrackTotals } from '../trackTotals';
 
 const SHORT_MATCH = { halfDurationSec: 600, breakDurationSec: 300, center: DEFAULT_CENTER };
@@ -100,18 +101,18 @@ test.each([true, false])(
     const { recording, corners } = generateMatch({ seed: 2, role: 'leftBack', ...SHORT_MATCH });
     const sourceFrame = createFrame(DEFAULT_CENTER, 0, 0, 0);
     const computeMovedStats = (center, angleRad) => {
-      const move = (position) =>
+      const translatePosition = (position) =>
         projectFromFrame(
           { ...createFrame(center, 0, 0, 0), angleRad },
           projectToFrame(sourceFrame, position),
         );
       const locations = recording.locations.map((sample) => ({
         ...(hasDeviceSpeed ? sample : { t: sample.t }),
-        ...move(sample),
+        ...translatePosition(sample),
       }));
       const { stats } = analyzeRecording(
         { ...recording, locations },
-        { pitches: [buildPitch({ corners: corners.map(move) })] },
+        { pitches: [buildPitch({ corners: corners.map(translatePosition) })] },
       );
       const { distanceM, peakSpeedMps, sprintCount, zoneDistanceM, periods } = stats;
       return [

@@ -4,11 +4,12 @@ import { computeCardioStats, getMaxHr } from '../cardioStats';
 import { computeHeartRateRecovery, computeHeartRateSeries } from '../heartRateSeries';
 
 const emptyProfile = { birthYear: null, weightKg: null, maxHrOverride: null };
-const analyze = (options, inputs) => analyzeRecording(buildRecording({ hasGps: false, ...options }), inputs);
+const analyzeHeartRateRecording = (options, inputs) =>
+  analyzeRecording(buildRecording({ hasGps: false, ...options }), inputs);
 const analyzeSamples = (heartRates, pauses = []) =>
   analyzeRecording({ ...buildRecording({ hasGps: false, pauses }), heartRates });
 const computeCardio = (options, profile = {}) =>
-  computeCardioStats(analyze(options), { ...emptyProfile, ...profile });
+  computeCardioStats(analyzeHeartRateRecording(options), { ...emptyProfile, ...profile });
 
 test.each([
   [{}, 190],
@@ -29,7 +30,7 @@ test.each([
 });
 
 test('without heart rate the values are null', () => {
-  expect(analyze({ bpm: null }).stats).toMatchObject({ avgHr: null, maxHr: null });
+  expect(analyzeHeartRateRecording({ bpm: null }).stats).toMatchObject({ avgHr: null, maxHr: null });
   expect(computeCardio({ bpm: null })).toMatchObject({ hrZoneSec: null, effortScore: null, calories: null });
 });
 
@@ -63,7 +64,7 @@ test('calories are estimated with the mean of the Keytel equations', () => {
 });
 
 test("the device's calories are used, scaled to the trim", () => {
-  const analysis = analyze({ calories: 200 }, { trim: { startT: 0, endT: 150_000 } });
+  const analysis = analyzeHeartRateRecording({ calories: 200 }, { trim: { startT: 0, endT: 150_000 } });
   expect(computeCardioStats(analysis, emptyProfile)).toMatchObject({
     calories: 50,
     areCaloriesEstimated: false,
@@ -71,13 +72,15 @@ test("the device's calories are used, scaled to the trim", () => {
 });
 
 test('the chart series has null where the heart rate is missing', () => {
-  const analysis = analyze({ bpm: (timeSec) => (timeSec < 200 ? 120 : timeSec < 400 ? 160 : 0) });
+  const analysis = analyzeHeartRateRecording({
+    bpm: (timeSec) => (timeSec < 200 ? 120 : timeSec < 400 ? 160 : 0),
+  });
   expect(computeHeartRateSeries(analysis, 6).map(({ bpm }) => bpm)).toEqual([120, 120, 160, 160, 160, null]);
 });
 
 test('recovery is the largest fall in a minute from near the peak', () => {
-  const bpm = (timeSec) => Math.max(120, Math.min(180, 180 - (timeSec - 300) * 0.4));
-  expect(computeHeartRateRecovery(analyze({ bpm }))).toEqual({
+  const getBpm = (timeSec) => Math.max(120, Math.min(180, 180 - (timeSec - 300) * 0.4));
+  expect(computeHeartRateRecovery(analyzeHeartRateRecording({ bpm: getBpm }))).toEqual({
     t: 300_000,
     fromBpm: 180,
     toBpm: 156,
@@ -86,5 +89,7 @@ test('recovery is the largest fall in a minute from near the peak', () => {
 });
 
 test('one low reading is not a recovery', () => {
-  expect(computeHeartRateRecovery(analyze({ bpm: (timeSec) => (timeSec === 300 ? 70 : 170) }))).toBeNull();
+  expect(
+    computeHeartRateRecovery(analyzeHeartRateRecording({ bpm: (timeSec) => (timeSec === 300 ? 70 : 170) })),
+  ).toBeNull();
 });

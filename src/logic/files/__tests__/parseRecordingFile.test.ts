@@ -14,30 +14,33 @@ const recording = {
     .map((location, index) => ({ ...location, distanceM: index * 3 })),
   heartRates: baseRecording.heartRates.filter(isOutsidePause),
 };
-const parse = (content, name?) => parseFileContent(content, { id: recording.id, name });
+const parseContent = (content, name?) => parseFileContent(content, { id: recording.id, name });
 const gpx = buildGpx(recording);
 const tcx = buildTcx(recording);
 
 describe('FIT', () => {
   test('gives samples, timer pauses, distance and calories', () => {
-    expect(parse(buildFit(recording))).toEqual(recording);
+    expect(parseContent(buildFit(recording))).toEqual(recording);
   });
 
   test('ends at the last timer stop, not when the game is saved', () => {
-    expect(parse(buildFit(recording, { saveDelayMs: 3_600_000 })).endedAt).toBe(recording.endedAt);
+    expect(parseContent(buildFit(recording, { saveDelayMs: 3_600_000 })).endedAt).toBe(recording.endedAt);
   });
 
   test('without a session takes its start from the records', () => {
-    expect(parse(buildFit(recording, { hasSession: false }))).toEqual({ ...recording, calories: undefined });
+    expect(parseContent(buildFit(recording, { hasSession: false }))).toEqual({
+      ...recording,
+      calories: undefined,
+    });
   });
 
   test('without GPS gives heart rate and duration', () => {
     const indoorRecording = buildRecording({ id: recording.id, hasGps: false });
-    expect(parse(buildFit(indoorRecording))).toEqual(indoorRecording);
+    expect(parseContent(buildFit(indoorRecording))).toEqual(indoorRecording);
   });
 
   test('ignores a chained second file', () => {
-    expect(parse(Buffer.concat([buildFit(recording), buildFit(buildRecording())]))).toEqual(recording);
+    expect(parseContent(Buffer.concat([buildFit(recording), buildFit(buildRecording())]))).toEqual(recording);
   });
 
   describe('that a flat battery left unfinished', () => {
@@ -51,25 +54,28 @@ describe('FIT', () => {
     ])('with %s in its header gives every complete record', (_, getDataSize) => {
       const bytes = cutAtLastRecord();
       bytes.writeUInt32LE(getDataSize(bytes), 4);
-      expect(parse(bytes)).toMatchObject({ pauses: [PAUSE], locations: recording.locations.slice(0, -1) });
+      expect(parseContent(bytes)).toMatchObject({
+        pauses: [PAUSE],
+        locations: recording.locations.slice(0, -1),
+      });
     });
   });
 
   test("takes a chest strap's appended heartbeats over the watch's", () => {
-    const field = (number, baseType, size, value) => ({ number, baseType, size, value });
+    const createField = (number, baseType, size, value) => ({ number, baseType, size, value });
     const strapFile = new FitEncoder();
     strapFile.writeMessage(132, [
-      field(253, FitBaseType.Uint32, 4, FitEncoder.toFitTimestamp(new Date(recording.startedAt))),
-      field(0, FitBaseType.Uint16, 2, 0),
-      field(9, FitBaseType.Uint32, 4, 0x80000a00),
-      field(6, FitBaseType.Uint8, 1, 60),
+      createField(253, FitBaseType.Uint32, 4, FitEncoder.toFitTimestamp(new Date(recording.startedAt))),
+      createField(0, FitBaseType.Uint16, 2, 0),
+      createField(9, FitBaseType.Uint32, 4, 0x80000a00),
+      createField(6, FitBaseType.Uint8, 1, 60),
     ]);
     // The tick counts 0xe00 and 0x200 are one second apart, and the second has wrapped.
     strapFile.writeMessage(132, [
-      field(6, FitBaseType.Uint8, 2, Uint8Array.of(61, 62)),
-      field(10, FitBaseType.Byte, 3, Uint8Array.of(0x00, 0x0e, 0x20)),
+      createField(6, FitBaseType.Uint8, 2, Uint8Array.of(61, 62)),
+      createField(10, FitBaseType.Byte, 3, Uint8Array.of(0x00, 0x0e, 0x20)),
     ]);
-    const { heartRates } = parse(Buffer.concat([buildFit(recording), strapFile.close()]));
+    const { heartRates } = parseContent(Buffer.concat([buildFit(recording), strapFile.close()]));
     expect(heartRates).toEqual([
       { t: 0, bpm: 60 },
       { t: 1000, bpm: 61 },
@@ -87,7 +93,7 @@ describe('FIT', () => {
     ];
     const bytes = [12, 0x10, 0, 0, data.length, 0, 0, 0, ...Buffer.from('.FIT'), ...data];
     const crc = FitEncoder.calculateCRC(bytes);
-    expect(parse(Uint8Array.of(...bytes, crc & 0xff, crc >> 8)).heartRates).toEqual([
+    expect(parseContent(Uint8Array.of(...bytes, crc & 0xff, crc >> 8)).heartRates).toEqual([
       { t: 0, bpm: 140 },
       { t: 5000, bpm: 150 },
     ]);
@@ -113,14 +119,14 @@ describe('a ZIP archive', () => {
     ['made by macOS', zipSync({ '__MACOSX/._Fútbol.fit': Uint8Array.of(0, 5), 'Fútbol.fit': fit })],
     ['of a gzipped file in a directory', zipSync({ 'activities/1.fit.gz': gzipSync(fit) })],
   ])('%s gives the recording inside', (_, zipBytes) => {
-    expect(parse(zipBytes)).toEqual(recording);
+    expect(parseContent(zipBytes)).toEqual(recording);
   });
 });
 
 describe('GPX', () => {
   test('gives positions and heart rates, and a pause between segments', () => {
     const locations = recording.locations.map(({ t, lat, lon }) => ({ t, lat, lon }));
-    expect(parse(gpx)).toEqual({ ...recording, calories: undefined, locations });
+    expect(parseContent(gpx)).toEqual({ ...recording, calories: undefined, locations });
   });
 
   test("reads Apple Health's speed and accuracy", () => {
@@ -128,7 +134,7 @@ describe('GPX', () => {
       '<ele>12</ele>',
       '<extensions><speed>1.31</speed><hAcc>1.8</hAcc><vAcc>9</vAcc></extensions>',
     );
-    expect(parse(appleGpx).locations[0]).toMatchObject({ speedMps: 1.31, accuracyM: 1.8 });
+    expect(parseContent(appleGpx).locations[0]).toMatchObject({ speedMps: 1.31, accuracyM: 1.8 });
   });
 
   test.each([
@@ -142,7 +148,7 @@ describe('GPX', () => {
     ['a point without a time', (text) => text.replace('<trkseg>', '<trkseg><trkpt lat="1" lon="1"/>')],
     ['an all-zero speed', (text) => text.replaceAll('<ele>12</ele>', '<speed>0.0</speed>')],
   ])('with %s gives the same recording', (_, transform) => {
-    expect(parse(transform(gpx))).toEqual(parse(gpx));
+    expect(parseContent(transform(gpx))).toEqual(parseContent(gpx));
   });
 });
 
@@ -151,17 +157,17 @@ describe('TCX', () => {
 
   test('gives samples, distance and calories, and a pause between tracks', () => {
     const locations = recording.locations.map(({ accuracyM, ...location }) => location);
-    expect(parse(tcx)).toEqual({ ...recording, locations });
+    expect(parseContent(tcx)).toEqual({ ...recording, locations });
   });
 
   test("takes a gap that the lap's timer leaves out as a pause", () => {
-    expect(parse(singleTrackTcx).pauses).toEqual([PAUSE]);
+    expect(parseContent(singleTrackTcx).pauses).toEqual([PAUSE]);
   });
 
   test("takes a gap that the lap's timer includes as a loss of signal", () => {
-    expect(parse(singleTrackTcx.replace('<TotalTimeSeconds>300', '<TotalTimeSeconds>600')).pauses).toEqual(
-      [],
-    );
+    expect(
+      parseContent(singleTrackTcx.replace('<TotalTimeSeconds>300', '<TotalTimeSeconds>600')).pauses,
+    ).toEqual([]);
   });
 
   test('adds the calories of laps and puts no pause between them', () => {
@@ -169,7 +175,7 @@ describe('TCX', () => {
       /<Trackpoint><Time>[^<]*10:05:00/,
       '</Track></Lap><Lap><Calories>10</Calories><Track>$&',
     );
-    expect(parse(lapTcx)).toMatchObject({ calories: 100, pauses: [] });
+    expect(parseContent(lapTcx)).toMatchObject({ calories: 100, pauses: [] });
   });
 
   test.each([
@@ -183,27 +189,27 @@ describe('TCX', () => {
     ['a namespace on a trackpoint', '<Trackpoint>', '<Trackpoint xmlns="http://www.garmin.com/v2">'],
     ['a namespace on a value', '<ns3:Speed>', '<ns3:Speed xmlns:ns3="http://www.garmin.com/v2">'],
   ])('with %s gives the same recording', (_, searchText, replacementText) => {
-    expect(parse(tcx.replaceAll(searchText, replacementText))).toEqual(parse(tcx));
+    expect(parseContent(tcx.replaceAll(searchText, replacementText))).toEqual(parseContent(tcx));
   });
 
   test('starts at its first trackpoint', () => {
-    expect(parse(tcx.replace(/StartTime="[^"]+"/, 'StartTime="2026-09-06T09:00:00Z"')).startedAt).toBe(
+    expect(parseContent(tcx.replace(/StartTime="[^"]+"/, 'StartTime="2026-09-06T09:00:00Z"')).startedAt).toBe(
       recording.startedAt,
     );
   });
 
   test('takes a distance per step as missing', () => {
     const stepTcx = tcx.replace(/(?<=<DistanceMeters>)[^<]+/g, (text) => String(Number(text) % 7));
-    expect(parse(stepTcx).locations.filter((location) => 'distanceM' in location)).toEqual([]);
+    expect(parseContent(stepTcx).locations.filter((location) => 'distanceM' in location)).toEqual([]);
   });
 
   test('keeps a distance that restarts at each lap', () => {
     const lapTcx = tcx.replace(/(?<=<DistanceMeters>)[^<]+/g, (text) => String(Number(text) % 300));
-    expect(parse(lapTcx).locations[101].distanceM).toBe(3);
+    expect(parseContent(lapTcx).locations[101].distanceM).toBe(3);
   });
 
   test('takes an all-zero distance and zero calories as missing', () => {
-    const parsedRecording = parse(tcx.replace(/<(DistanceMeters|Calories)>[^<]+/g, '<$1>0.0'));
+    const parsedRecording = parseContent(tcx.replace(/<(DistanceMeters|Calories)>[^<]+/g, '<$1>0.0'));
     expect(parsedRecording).not.toHaveProperty('calories');
     expect(parsedRecording.locations.filter((location) => 'distanceM' in location)).toEqual([]);
   });
@@ -230,7 +236,7 @@ describe.each([
     ['an accented name', text.replace('Game', 'Fútbol &amp; <![CDATA[<amigos> ⚽]]>')],
     ['an accented name in Latin-1', Buffer.from(text.replace('Game', 'Fútbol é'), 'latin1')],
   ])('with %s gives the same recording', (_variation, content) => {
-    expect(parse(content)).toEqual(parse(text));
+    expect(parseContent(content)).toEqual(parseContent(text));
   });
 });
 
@@ -241,11 +247,11 @@ describe.each([
   ['JSON', JSON.stringify(recording)],
 ])('%s', (format, content) => {
   test('gives the same recording when gzipped', () => {
-    expect(parse(gzipSync(content), `game.${format.toLowerCase()}.gz`)).toEqual(parse(content));
+    expect(parseContent(gzipSync(content), `game.${format.toLowerCase()}.gz`)).toEqual(parseContent(content));
   });
 
   test.each([`FÚTBOL.${format}`, 'wrong.fit', 'download'])('is recognized under the name %s', (name) => {
-    expect(parse(content, name)).toEqual(parse(content));
+    expect(parseContent(content, name)).toEqual(parseContent(content));
   });
 
   test('gets a new id', () => {

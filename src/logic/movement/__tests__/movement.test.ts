@@ -8,7 +8,7 @@ import {
   findHardestFiveMinutes,
 } from '../movement';
 
-const analyze = (options) => analyzeRecording(buildRecording(options));
+const analyzeBuiltRecording = (options) => analyzeRecording(buildRecording(options));
 
 test.each([
   [1.99, 'walking'],
@@ -17,17 +17,17 @@ test.each([
   [5.5, 'sprinting'],
 ])('%p m/s is %s', (speedMps, band) => {
   const expected = { walking: 0, jogging: 0, running: 0, sprinting: 0, [band]: Math.round(speedMps * 600) };
-  expect(computeSpeedBandDistancesM(analyze({ speedMps }))).toEqual(expected);
+  expect(computeSpeedBandDistancesM(analyzeBuiltRecording({ speedMps }))).toEqual(expected);
 });
 
 test('five-minute blocks follow the clock through a pause, and the last is shorter', () => {
-  const analysis = analyze({ durationSec: 1000, pauses: [{ startT: 300_000, endT: 600_000 }] });
+  const analysis = analyzeBuiltRecording({ durationSec: 1000, pauses: [{ startT: 300_000, endT: 600_000 }] });
   expect(computeFiveMinuteBlocks(analysis).map(({ distanceM }) => distanceM)).toEqual([900, 0, 900, 300]);
 });
 
 test('the hardest five minutes need not start on a block', () => {
   const speedMps = (timeSec) => (timeSec >= 130 && timeSec <= 430 ? 4 : 2);
-  expect(findHardestFiveMinutes(analyze({ speedMps }))).toEqual({
+  expect(findHardestFiveMinutes(analyzeBuiltRecording({ speedMps }))).toEqual({
     startT: 130_000,
     endT: 430_000,
     distanceM: 1200,
@@ -35,12 +35,12 @@ test('the hardest five minutes need not start on a block', () => {
 });
 
 test('a game under five minutes has no hardest five minutes', () => {
-  expect(findHardestFiveMinutes(analyze({ durationSec: 299 }))).toBeNull();
+  expect(findHardestFiveMinutes(analyzeBuiltRecording({ durationSec: 299 }))).toBeNull();
 });
 
 test('halves of different lengths are compared by distance per minute', () => {
   const halves = compareHalves(
-    analyze({
+    analyzeBuiltRecording({
       durationSec: 1700,
       pauses: [{ startT: 600_000, endT: 900_000 }],
       speedMps: (timeSec) => (timeSec < 750 ? 3 : 2.7),
@@ -52,7 +52,10 @@ test('halves of different lengths are compared by distance per minute', () => {
 
 test('a game with no break is split at its midpoint', () => {
   const halves = compareHalves(
-    analyze({ speedMps: createSprintProfile([400]), bpm: (timeSec) => (timeSec < 300 ? 140 : 160) }),
+    analyzeBuiltRecording({
+      speedMps: createSprintProfile([400]),
+      bpm: (timeSec) => (timeSec < 300 ? 140 : 160),
+    }),
   );
   expect(halves).toMatchObject({
     hasBreak: false,
@@ -62,7 +65,7 @@ test('a game with no break is split at its midpoint', () => {
 });
 
 test('the activity series has the requested number of mean speeds', () => {
-  expect(computeActivitySeries(analyze({}), 7).map(({ speedMps }) => speedMps)).toEqual(
+  expect(computeActivitySeries(analyzeBuiltRecording({}), 7).map(({ speedMps }) => speedMps)).toEqual(
     Array(7).fill(expect.closeTo(3)),
   );
 });

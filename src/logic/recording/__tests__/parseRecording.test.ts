@@ -5,13 +5,14 @@ import { RecordingError } from '../RecordingError';
 
 const HOUR_MS = 3_600_000;
 const header = { ...buildRecording({ hasGps: false, bpm: null }), startedAt: '2026-09-06T10:00:00.000Z' };
-const parse = (overrides, source = 'file') => parseRecording({ ...header, ...overrides }, source);
+const parseWithOverrides = (overrides, source = 'file') =>
+  parseRecording({ ...header, ...overrides }, source);
 const createLocation = (t, fields = {}) => ({ t, lat: 51.55, lon: -0.03, ...fields });
 const getTimes = (samples) => samples.map(({ t }) => t);
 
 describe('the header', () => {
   test('is normalised, and unknown fields are ignored', () => {
-    const recording = parse({
+    const recording = parseWithOverrides({
       id: header.id.toUpperCase(),
       startedAt: '2026-09-06T11:00:00+01:00',
       device: 'x',
@@ -25,25 +26,25 @@ describe('the header', () => {
   );
 
   test('names the invalid field', () => {
-    expect(() => parse({ startedAt: 'yesterday' })).toThrow('recording.startedAt');
+    expect(() => parseWithOverrides({ startedAt: 'yesterday' })).toThrow('recording.startedAt');
   });
 
   test('is refused when it ends before it starts', () => {
-    expect(() => parse({ endedAt: '2026-09-06T09:00:00Z' })).toThrow('startedAt <= endedAt');
+    expect(() => parseWithOverrides({ endedAt: '2026-09-06T09:00:00Z' })).toThrow('startedAt <= endedAt');
   });
 
   test('asks for an update when its version is newer', () => {
-    expect(() => parse({ version: 2 })).toThrow(
+    expect(() => parseWithOverrides({ version: 2 })).toThrow(
       expect.objectContaining({ userMessage: expect.stringContaining('Update') }),
     );
   });
 
   test('falls back to UTC for a malformed time zone', () => {
-    expect(parse({ timeZone: null }, 'watch').timeZone).toBe('UTC');
+    expect(parseWithOverrides({ timeZone: null }, 'watch').timeZone).toBe('UTC');
   });
 
   test.each([0, -5, null, 'many'])('treats calories of %p as missing', (calories) => {
-    expect(parse({ calories })).not.toHaveProperty('calories');
+    expect(parseWithOverrides({ calories })).not.toHaveProperty('calories');
   });
 
   test('is refused when the JSON is truncated', () => {
@@ -54,17 +55,19 @@ describe('the header', () => {
 describe('samples', () => {
   test('are sorted and de-duplicated', () => {
     const locations = [2000, 0, 1000, 1000].map((t) => createLocation(t));
-    expect(getTimes(parse({ locations }).locations)).toEqual([0, 1000, 2000]);
+    expect(getTimes(parseWithOverrides({ locations }).locations)).toEqual([0, 1000, 2000]);
   });
 
   test('are thinned to 2 Hz', () => {
     const locations = Array.from({ length: 1000 }, (_, index) => createLocation(index * 100));
-    expect(parse({ locations }).locations).toHaveLength(201);
+    expect(parseWithOverrides({ locations }).locations).toHaveLength(201);
   });
 
   test('are all kept at 2 Hz with jitter', () => {
     const times = [0, 600, 1000, 1450, 2100, 2500];
-    expect(getTimes(parse({ locations: times.map((t) => createLocation(t)) }).locations)).toEqual(times);
+    expect(
+      getTimes(parseWithOverrides({ locations: times.map((t) => createLocation(t)) }).locations),
+    ).toEqual(times);
   });
 
   test('are dropped when invalid, without losing the recording', () => {
@@ -76,17 +79,17 @@ describe('samples', () => {
       createLocation(1000, { lon: '1' }),
       createLocation(2000),
     ];
-    expect(getTimes(parse({ locations }).locations)).toEqual([2000]);
+    expect(getTimes(parseWithOverrides({ locations }).locations)).toEqual([2000]);
   });
 
   test('lose a negative speed and accuracy', () => {
     const locations = [createLocation(0, { speedMps: -1, accuracyM: -1 })];
-    expect(parse({ locations }).locations).toStrictEqual([createLocation(0)]);
+    expect(parseWithOverrides({ locations }).locations).toStrictEqual([createLocation(0)]);
   });
 
   test('keep only heart rates from 30 to 230', () => {
     const heartRates = [0, 29, 30, 230, 231, 255].map((bpm, index) => ({ t: index * 1000, bpm }));
-    expect(parse({ heartRates }).heartRates.map(({ bpm }) => bpm)).toEqual([30, 230]);
+    expect(parseWithOverrides({ heartRates }).heartRates.map(({ bpm }) => bpm)).toEqual([30, 230]);
   });
 });
 
@@ -98,7 +101,7 @@ test('pauses are sorted, merged and clipped', () => {
     { startT: 9, endT: 1 },
     null,
   ];
-  expect(parse({ pauses }).pauses).toEqual([
+  expect(parseWithOverrides({ pauses }).pauses).toEqual([
     { startT: 10, endT: 40 },
     { startT: 590_000, endT: 600_000 },
   ]);
@@ -113,11 +116,11 @@ describe('limits', () => {
   const oversizedJson = JSON.stringify(header) + ' '.repeat(MAX_RECORDING_SIZE_BYTES);
 
   test.each(['file', 'health'])('refuse a %s import over 6 hours', (source) => {
-    expect(() => parse(eightHours, source)).toThrow('6 hours');
+    expect(() => parseWithOverrides(eightHours, source)).toThrow('6 hours');
   });
 
   test('truncate a watch recording over 6 hours', () => {
-    expect(parse(eightHours, 'watch')).toMatchObject({
+    expect(parseWithOverrides(eightHours, 'watch')).toMatchObject({
       endedAt: '2026-09-06T16:00:00.000Z',
       calories: 600,
       locations: [{ t: 0 }],

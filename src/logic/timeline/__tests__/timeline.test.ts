@@ -86,9 +86,9 @@ describe('computeActivityLevels', () => {
   });
 
   test('uses heart rate without GPS', () => {
-    const bpm = (timeSec: number) => (timeSec < 300 ? 110 : 160);
+    const getBpm = (timeSec: number) => (timeSec < 300 ? 110 : 160);
     const { source, levels } = computeActivityLevels(
-      analyzeRecording(buildRecording({ hasGps: false, bpm })),
+      analyzeRecording(buildRecording({ hasGps: false, bpm: getBpm })),
     );
     expect([source, levels[10], levels[60]]).toEqual(['heartRate', 0.5, 1]);
   });
