@@ -4,9 +4,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 const runningProcesses = new Set<ChildProcess>();
+let isExiting = false;
 
 /** Starts `command` in its own process group, which `stopChildProcesses` signals as a whole. */
 export function startChildProcess(command: string, args: string[], options: SpawnOptions = {}): ChildProcess {
+  if (isExiting) throw new Error(`"${command}" cannot start while the script is exiting.`);
   const child = spawn(command, args, { stdio: ['ignore', 'inherit', 'inherit'], detached: true, ...options });
   runningProcesses.add(child);
   child.on('close', () => runningProcesses.delete(child));
@@ -39,7 +41,6 @@ async function stopChildProcess(child: ChildProcess): Promise<void> {
 
 /** Runs `main`, then stops every child process and exits. A signal does the same; an error prints one line. */
 export function runScript(main: () => Promise<void>): void {
-  let isExiting = false;
   async function exitScript(exitCode: number, error?: Error) {
     if (isExiting) return;
     isExiting = true;
