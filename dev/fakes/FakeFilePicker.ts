@@ -1,5 +1,5 @@
-import type { FilePicker, PickedFile } from '@/services/files/filePicker';
 import { strToU8 } from 'fflate';
+import type { FilePicker, PickedFile } from '@/services/files/filePicker';
 
 export function createPickedFile(name: string, content: Uint8Array | string): PickedFile {
   const bytes = typeof content === 'string' ? strToU8(content) : content;

@@ -13,9 +13,9 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 import { z } from 'zod';
-import type { HealthSource, HealthWorkoutData } from './healthSource';
 import type { HeartRateSample, LocationSample } from '@/logic/recording/recording';
 import type { PermissionStatus } from '@/services/permissions/permissions';
+import type { HealthSource, HealthWorkoutData } from './healthSource';
 
 type ExerciseSession = RecordResult<'ExerciseSession'>;
 

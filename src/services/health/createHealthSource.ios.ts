@@ -9,10 +9,10 @@ import {
   WorkoutEventType,
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
-import type { HealthSource, HealthWorkoutData } from './healthSource';
 import { findTimerPauses, type TimerEvent } from '@/logic/files/activity';
 import type { HeartRateSample, LocationSample } from '@/logic/recording/recording';
 import type { PermissionStatus } from '@/services/permissions/permissions';
+import type { HealthSource, HealthWorkoutData } from './healthSource';
 
 const PAGE_SIZE = 20;
 const NO_LIMIT = 0;

@@ -1,10 +1,10 @@
 import { parse, toContentString } from 'txml/txml';
-import { exportGpx } from '../exportGpx';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { parseFileContent } from '@test/support/recordingFiles';
 import { buildRecording } from '@test/support/recordings';
+import { exportGpx } from '../exportGpx';
 
 const match = parseRecording(
   generateMatch({ seed: 4, halfDurationSec: 600, breakDurationSec: 60 }).recording,
