@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { PlainMapView } from '@dev/fakes/PlainMapView';
 import {
   dragCornerTo,
@@ -139,4 +139,14 @@ test("the map shows the player's position only once location is granted", async 
 
   const map = await findMap();
   await waitUntil(() => expect(map.props.showsUserLocation).toBe(true));
+});
+
+test('a game whose track is unavailable offline says when it can be mapped', async () => {
+  const { phone } = await renderGame(buildRecording(), { track: 'AAAA' });
+  await pressGameMenuItem('Map pitch');
+  await screen.findByText("Couldn't load this game");
+
+  await act(() => phone.connectivity.setOnline(false));
+
+  expect(await screen.findByText(/^You can map the pitch once/)).toBeOnTheScreen();
 });

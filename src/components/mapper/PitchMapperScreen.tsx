@@ -1,15 +1,42 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { AnalysisFallback } from '@/components/game/AnalysisFallback';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useGameAnalysis } from '@/hooks/game/useGameAnalysis';
+import { type GameAnalysisState, useGameAnalysis } from '@/hooks/game/useGameAnalysis';
 import type { Session } from '@/logic/session/session';
 import { PitchEditor } from './PitchEditor';
 
 const SKELETON_HEIGHTS = [420, 44, 50];
+
+/** Fills the screen while the track is loading or unavailable. */
+function TrackFallback({ state }: { state: GameAnalysisState }) {
+  if (state.status === 'ready' || state.status === 'loading') {
+    return <AnalysisFallback state={state} skeletonHeights={SKELETON_HEIGHTS} />;
+  }
+  if (state.isOffline) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="You're offline"
+        message="You can map the pitch once the rest of this game has downloaded."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title="Couldn't load this game"
+      message="The map needs to show where you ran. Please try again."
+    >
+      <Button label="Retry" onPress={state.retry} />
+    </EmptyState>
+  );
+}
 
 export function PitchMapperScreen({ session }: { session: Session }) {
   const analysisState = useGameAnalysis(session);
@@ -33,7 +60,7 @@ export function PitchMapperScreen({ session }: { session: Session }) {
             <Button label="Back to the game" variant="secondary" onPress={navigateBack} />
           </EmptyState>
         ) : (
-          <AnalysisFallback state={analysisState} skeletonHeights={SKELETON_HEIGHTS} />
+          <TrackFallback state={analysisState} />
         )}
       </ScreenScroll>
     </Screen>
