@@ -38,7 +38,7 @@ export function GameHeader({ session }: { session: Session }) {
     formatDuration(stats.durationSec).replaceAll(' ', NO_BREAK_SPACE),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(`${NO_BREAK_SPACE}· `);
   const hasGps = stats.centroid !== null;
   const menuItems: (MenuItem | false)[] = [
     hasGps && {

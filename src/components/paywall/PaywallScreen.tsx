@@ -72,8 +72,8 @@ export function PaywallScreen() {
         )}
         <ProBenefits />
         <AppText variant="caption" color="textSecondary" align="center">
-          Your first game keeps all of its detail for free. Your app store takes the payment, and you can
-          cancel there before the next renewal.
+          {!isPro && 'Your first game keeps all of its detail for free. '}
+          Your app store takes the payment, and you can cancel there before the next renewal.
         </AppText>
       </ScreenScroll>
       {isPro ? (

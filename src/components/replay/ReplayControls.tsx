@@ -3,10 +3,9 @@ import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatClock } from '@/logic/format/time';
-import { createStylesHook } from '@/theme/theme';
+import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import type { ReplayClock } from './replayClock';
 import { Scrubber } from './Scrubber';
@@ -45,23 +44,25 @@ function ReplayPosition({ clock, originT }: ReplayControlsProps) {
 /** Play and pause, a scrubber, the game clock and the playback rate, in one row. */
 export function ReplayControls({ clock, originT }: ReplayControlsProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const isPlaying = useStore(clock, (state) => state.isPlaying);
   const playbackRate = useStore(clock, (state) => state.playbackRate);
   const { play, pause, cyclePlaybackRate } = clock.getState();
+  const PlaybackIcon = isPlaying ? Pause : Play;
   return (
     <View style={styles.row}>
-      <IconButton
-        icon={isPlaying ? Pause : Play}
+      <Touchable
         label={isPlaying ? 'Pause replay' : 'Play replay'}
-        color="onAccent"
-        onPress={isPlaying ? pause : play}
-        style={styles.playButton}
-      />
+        onPress={() => (isPlaying ? pause() : play())}
+        style={[styles.roundButton, styles.playButton]}
+      >
+        <PlaybackIcon size={18} color={colors.onAccent} fill={colors.onAccent} />
+      </Touchable>
       <ReplayPosition clock={clock} originT={originT} />
       <Touchable
         label={`Replay speed: ${playbackRate} times`}
         onPress={cyclePlaybackRate}
-        style={styles.rateButton}
+        style={styles.roundButton}
       >
         <AppText variant="labelStrong" color="accent">{`${playbackRate}×`}</AppText>
       </Touchable>
@@ -71,12 +72,12 @@ export function ReplayControls({ clock, originT }: ReplayControlsProps) {
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  playButton: { borderRadius: radius.pill, backgroundColor: colors.accent },
   time: { minWidth: 46, fontSize: 14, fontVariant: ['tabular-nums'] },
-  rateButton: {
+  roundButton: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.surfaceRaised,
   },
+  playButton: { backgroundColor: colors.accent },
 }));

@@ -53,7 +53,7 @@ export function PeriodPreviews({ analysis, previewsEachHalf, onSwapEnds }: Perio
       <View style={styles.row}>
         {(isSplit ? HALF_NAMES : FULL_GAME_NAMES).map((name, index) => (
           <View key={name} style={styles.period}>
-            <AppText variant="caption" color="textSecondary" style={styles.caption}>
+            <AppText variant="caption" color="textSecondary" align="center" style={styles.caption}>
               {`${name} · attacking\u00A0→`}
             </AppText>
             {drawnAnalysis?.periods.length === analysis.periods.length ? (

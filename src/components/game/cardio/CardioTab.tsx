@@ -45,7 +45,7 @@ export function CardioTab({ session, analysisState }: GameTabProps) {
   const analysis = analysisState.status === 'ready' ? analysisState.analysis : null;
   return (
     <>
-      <Card>
+      <Card style={styles.chartCard}>
         {figures}
         {analysis && <HeartRateChart analysis={analysis} maxHrSetting={maxHrSetting} />}
         <AnalysisFallback state={analysisState} skeletonHeights={[HEART_RATE_CHART_HEIGHT]} />
@@ -58,4 +58,6 @@ export function CardioTab({ session, analysisState }: GameTabProps) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  // The gap holds the chart's tooltip, which would otherwise cover the labels of the figures.
+  chartCard: { gap: spacing.xl },
 });

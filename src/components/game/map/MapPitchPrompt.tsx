@@ -10,7 +10,7 @@ import { PITCH_LENGTH_RANGE_M } from '@/logic/pitch/pitchCorners';
 export function MapPitchPrompt({ sessionId }: { sessionId: string }) {
   const minLength = joinMeasurement(formatLength(PITCH_LENGTH_RANGE_M.min, useUnits()));
   return (
-    <Card>
+    <Card title="Your pitch">
       <AppText variant="label" color="textSecondary">
         {`Mark the corners once to see pitch lines and distance by zone. A cage under ${minLength} long stays as plain turf.`}
       </AppText>

@@ -26,7 +26,7 @@ export function SprintStepper({ analysis, paths, selectedPath, onSelect }: Sprin
   const title = sprint ? sprint.summary : countPrefix + formatCount(paths.length, 'sprint');
   const description = sprint
     ? `Sprint ${index + 1} of ${paths.length}, at ${sprint.time}`
-    : 'Tap one for its length and speed';
+    : 'Tap one for details';
   return (
     <View style={styles.row}>
       <View accessible aria-live="polite" style={styles.texts}>

@@ -5,6 +5,8 @@ import { Figure } from '@/components/ui/Stat';
 import { useTheme } from '@/theme/theme';
 
 const SIZE = 102;
+/** The ring shrinks to this width before the figures beside it wrap. */
+const MIN_WIDTH = 88;
 const STROKE_WIDTH = 9;
 const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
@@ -21,7 +23,7 @@ export function EffortRing({ score }: { score: number | null }) {
       aria-label={`Effort: ${score === null ? 'not recorded' : `${score} out of 100`}`}
       style={styles.ring}
     >
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
         <Circle {...ring} stroke={colors.surfaceRaised} />
         {score !== null && score > 0 && (
           <Circle
@@ -42,6 +44,13 @@ export function EffortRing({ score }: { score: number | null }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    flexGrow: 1,
+    width: MIN_WIDTH,
+    maxWidth: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   label: { marginTop: -4 },
 });
