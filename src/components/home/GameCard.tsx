@@ -54,7 +54,11 @@ export const GameCard = memo(function GameCard({ session, isFeatured, todayMs }:
           style={!isFeatured && styles.compactThumbnail}
         />
         <View style={isFeatured ? styles.featuredDetails : styles.compactDetails}>
-          <AppText variant={isFeatured ? 'heading' : 'bodyStrong'} numberOfLines={1} style={styles.title}>
+          <AppText
+            variant={isFeatured ? 'heading' : 'bodyStrong'}
+            numberOfLines={isFeatured ? 2 : 1}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <View style={styles.dateRow}>

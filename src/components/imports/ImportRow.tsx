@@ -18,6 +18,8 @@ import type { ImportResult } from '@/store/imports/importResult';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing, type ColorName } from '@/theme/tokens';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface RowStatus {
   icon: LucideIcon;
   color: ColorName;
@@ -38,7 +40,7 @@ interface ImportRowProps {
 
 function describeSession({ stats, startedAt }: Session, units: Units, showsGameDate: boolean): string {
   const summary = stats.centroid
-    ? joinMeasurement(formatDistance(stats.distanceM, units))
+    ? joinMeasurement(formatDistance(stats.distanceM, units)).replace(' ', NO_BREAK_SPACE)
     : `${formatDuration(stats.durationSec)}, no GPS`;
   return showsGameDate ? `${formatGameDate(startedAt)} · ${summary}` : summary;
 }

@@ -8,6 +8,9 @@ import { emailSchema } from '@/logic/auth/login';
 import { OnboardingStep } from './OnboardingStep';
 import { getSignInErrorMessage, INVALID_EMAIL_MESSAGE } from './signInMessages';
 
+/** Prevents a line break at its position. */
+const WORD_JOINER = '\u2060';
+
 export function EmailScreen() {
   const requestCode = useAuthStore((state) => state.requestCode);
   const [text, setText] = useState('');
@@ -30,7 +33,7 @@ export function EmailScreen() {
     <OnboardingStep
       canGoBack
       title="What's your"
-      accentTitle="e-mail?"
+      accentTitle={`e-${WORD_JOINER}mail?`}
       message="We'll send you a six-digit code. New or returning, there's no password to remember."
       footer={<Button label="Send code" isLoading={submit.isPending} onPress={submit.run} />}
     >

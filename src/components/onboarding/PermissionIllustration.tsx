@@ -67,13 +67,14 @@ const ILLUSTRATIONS = {
 export function PermissionIllustration({ kind }: { kind: PermissionKind }) {
   const Illustration = ILLUSTRATIONS[kind];
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.container}>
       <Illustration />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center' },
   figures: { flexDirection: 'row', gap: spacing.xl },
   notifications: { gap: 12 },
   notification: { paddingVertical: spacing.sm },

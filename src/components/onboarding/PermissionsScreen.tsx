@@ -35,11 +35,8 @@ function PermissionStep({ stepIndex, onDone }: { stepIndex: number; onDone(): vo
         )
       }
     >
-      {isMissing ? (
-        <Banner icon={Info} message={`${consequence} You can change this in Settings.`} />
-      ) : (
-        <PermissionIllustration kind={kind} />
-      )}
+      {isMissing && <Banner icon={Info} message={`${consequence} You can change this in Settings.`} />}
+      <PermissionIllustration kind={kind} />
     </OnboardingStep>
   );
 }

@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, padding: spacing.md },
   illustration: { width: '86%', marginBottom: spacing.sm },
   title: { fontSize: 29, lineHeight: 34 },
-  message: { fontSize: 14 },
+  message: { maxWidth: 300, fontSize: 14 },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -48,6 +48,7 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
+    minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -1,0 +1,62 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import { createAccount, createSignInToken } from '@test/support/accounts';
+import { openApp, openSignedInApp, press, sendFromWatch, test } from '@test/support/browser/app';
+import { checkScreen } from '@test/support/browser/checkScreen';
+import { buildRecording } from '@test/support/recordings';
+
+/** Signs in without a reload, so that changes to the fakes stay in effect. */
+async function signInToNewAccount(page: Page) {
+  await page.evaluate((token) => turfprintDev.signIn(token), await createSignInToken(await createAccount()));
+}
+
+test('an account that fails to open can be signed out', async ({ page }) => {
+  await openApp(page);
+  await page.getByText('Get started').waitFor();
+  await page.evaluate(() => {
+    turfprintDev.services.storage.getAllKeys = () => Promise.reject(new Error('getAllKeys failed.'));
+  });
+  await signInToNewAccount(page);
+  await page.getByText("Couldn't open your account").waitFor();
+  await checkScreen(page, 'account-failed');
+
+  await press(page, 'Sign out');
+  await expect(page.getByText('Get started')).toBeVisible();
+});
+
+test('Home shows a skeleton until the first pull is stored', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() =>
+    turfprintDev.services.storage.setItem('v1/device/hasCompletedPermissionSetup', 'true'),
+  );
+  await page.reload();
+  await page.getByText('Get started').waitFor();
+  await page.evaluate(() => {
+    const { storage } = turfprintDev.services;
+    const { setItem } = storage;
+    storage.setItem = (key, value) =>
+      key.endsWith('hasCompletedFirstPull') ? new Promise(() => undefined) : setItem(key, value);
+  });
+  await signInToNewAccount(page);
+
+  await expect(page.getByLabel('Loading your games')).toBeVisible();
+  await checkScreen(page, 'home-loading');
+});
+
+// React logs each error that a boundary catches, so this test permits console errors.
+baseTest('a screen that throws is replaced by the recovery screen', async ({ page }) => {
+  await openSignedInApp(page, await createAccount());
+  await sendFromWatch(page, buildRecording());
+  await page.getByTestId('game-card').waitFor();
+  await page.evaluate(() => {
+    turfprintDev.services.MapView = () => {
+      throw new Error('MapView failed to render.');
+    };
+  });
+  await page.getByTestId('game-card').click();
+  await press(page, 'Satellite', 'radio');
+  await page.getByText('Something went wrong').waitFor();
+  await checkScreen(page, 'recovery');
+
+  await press(page, 'Back');
+  await expect(page.getByTestId('game-card')).toBeVisible();
+});
