@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { type Option, PillGroup } from '@/components/ui/Pill';
@@ -50,10 +50,16 @@ export function TrendCard({ games }: { games: Session[] }) {
         )
       }
     >
-      <PillGroup label="Trend" options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
+      <View style={styles.metrics}>
+        <PillGroup label="Trend" options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
+      </View>
       <TrendChart key={`${metric}-${isMonthly}`} metric={metric} points={points} isMonthly={isMonthly} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ range: { justifyContent: 'center', marginVertical: -12 } });
+const styles = StyleSheet.create({
+  // Extends into the card's padding, so that the three pills fit in one row at a width of 320 pt.
+  metrics: { marginRight: -12 },
+  range: { justifyContent: 'center', marginVertical: -12 },
+});

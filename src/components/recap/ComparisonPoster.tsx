@@ -7,8 +7,9 @@ import { useUnits } from '@/hooks/useAccount';
 import { formatInteger } from '@/logic/format/measurement';
 import { formatMonthName, offsetMonth } from '@/logic/recap/month';
 import type { MonthSummary } from '@/logic/recap/monthSummary';
-import { compareMonths, getRecapStats, type StatComparison } from '@/logic/recap/recapStats';
+import { compareMonths, type StatComparison } from '@/logic/recap/recapStats';
 import { darkColors, radius } from '@/theme/tokens';
+import { getMonthPosterStats } from './monthPosterStats';
 import { RecapPoster } from './RecapPoster';
 
 const MAX_ROW_COUNT = 4;
@@ -67,7 +68,7 @@ export function ComparisonPoster({ summary, previousSummary }: ComparisonPosterP
         accentTitle="to beat"
         subtitle={`No games in ${previousName} to compare with, so ${formatMonthName(summary.month)} sets the mark.`}
       >
-        <PosterStatBlock stats={getRecapStats(summary, units).slice(0, 3)} />
+        <PosterStatBlock stats={getMonthPosterStats(summary, units).slice(0, 3)} />
       </RecapPoster>
     );
   }

@@ -2,11 +2,11 @@ import { PosterStatBlock } from '@/components/share/PosterStatGrid';
 import { useUnits } from '@/hooks/useAccount';
 import { formatMonthName } from '@/logic/recap/month';
 import type { MonthSummary } from '@/logic/recap/monthSummary';
-import { getRecapStats } from '@/logic/recap/recapStats';
+import { getMonthPosterStats } from './monthPosterStats';
 import { RecapPoster } from './RecapPoster';
 
 export function TopStatsPoster({ summary }: { summary: MonthSummary }) {
-  const stats = getRecapStats(summary, useUnits());
+  const stats = getMonthPosterStats(summary, useUnits());
   return (
     <RecapPoster
       title="Your top"

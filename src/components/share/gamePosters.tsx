@@ -43,6 +43,8 @@ export function SummaryPoster({
   const [mainStat, ...otherStats] = stats;
   const isSquare = format === 'square';
   const mainStatSize = heatmap ? 54 : 84;
+  // Four figures in three columns would leave one alone in the second row.
+  const columnCount = otherStats.length === 4 ? 2 : 3;
   return (
     <>
       <GameTitle format={format} title={title} />
@@ -57,7 +59,7 @@ export function SummaryPoster({
         </View>
       </View>
       {isSquare || heatmap ? (
-        <PosterStatGrid stats={otherStats} columnCount={3} size={isSquare ? 20 : 22} />
+        <PosterStatGrid stats={otherStats} columnCount={columnCount} size={isSquare ? 20 : 22} />
       ) : (
         <PosterStatGrid stats={otherStats} columnCount={2} size={34} />
       )}

@@ -1,30 +1,27 @@
 import Trophy from 'lucide-react-native/icons/trophy';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Figure } from '@/components/ui/Stat';
 import { medalColors } from '@/theme/squadColors';
-import { createStylesHook, useTheme } from '@/theme/theme';
+import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import type { LeaderboardRow } from './leaderboardRows';
 
 export const PODIUM_SIZE = 3;
 
 const STEP_HEIGHTS = [96, 68, 50];
+/** The alpha channel appended to a medal's #RRGGBB colour for the fill of its step. */
+const STEP_ALPHA_HEX = '1A';
+const OWN_STEP_ALPHA_HEX = '33';
 /** The rank indexes from left to right. */
 const COLUMN_ORDER = [1, 0, 2];
 
 function PodiumColumn({ row, rankIndex }: { row: LeaderboardRow | undefined; rankIndex: number }) {
-  const styles = useStyles();
   const color = medalColors[useTheme().scheme][rankIndex];
+  const backgroundColor = `${color}${row?.isOwn ? OWN_STEP_ALPHA_HEX : STEP_ALPHA_HEX}`;
   const step = (
-    <View
-      style={[
-        styles.step,
-        row?.isOwn && styles.ownStep,
-        { height: STEP_HEIGHTS[rankIndex], borderColor: color },
-      ]}
-    >
+    <View style={[styles.step, { height: STEP_HEIGHTS[rankIndex], borderColor: color, backgroundColor }]}>
       <AppText variant="figure" style={{ color }}>
         {rankIndex + 1}
       </AppText>
@@ -54,7 +51,6 @@ function PodiumColumn({ row, rankIndex }: { row: LeaderboardRow | undefined; ran
 
 /** `rows` holds the first ranks in order. A rank without a row shows an empty step. */
 export function Podium({ rows }: { rows: LeaderboardRow[] }) {
-  const styles = useStyles();
   return (
     <View style={styles.podium}>
       {COLUMN_ORDER.map((rankIndex) => (
@@ -64,7 +60,7 @@ export function Podium({ rows }: { rows: LeaderboardRow[] }) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   podium: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   texts: { alignSelf: 'stretch', alignItems: 'center' },
@@ -75,7 +71,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopWidth: 3,
     borderTopLeftRadius: spacing.sm,
     borderTopRightRadius: spacing.sm,
-    backgroundColor: colors.surface,
   },
-  ownStep: { backgroundColor: colors.accentSoft },
-}));
+});

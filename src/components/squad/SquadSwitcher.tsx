@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { Touchable } from '@/components/ui/Touchable';
@@ -48,7 +48,9 @@ export function SquadSwitcher({ squads, selectedSquad, onCreate, onJoin }: Squad
         <AppText variant="label" color="accent" numberOfLines={1} style={styles.name}>
           {selectedSquad.name}
         </AppText>
-        <ChevronDown size={16} color={colors.accent} />
+        <View>
+          <ChevronDown size={16} color={colors.accent} />
+        </View>
       </Touchable>
       {isOpen && <MenuSheet title="Your squads" items={items} onClose={() => setIsOpen(false)} />}
     </>

@@ -40,7 +40,7 @@ function PlayerNames({ teammateName }: { teammateName: string }) {
       <AppText variant="caption" color="textSecondary">
         vs
       </AppText>
-      <View style={styles.player}>
+      <View style={[styles.player, styles.teammate]}>
         <AppText variant="bodyStrong" align="right" numberOfLines={2} style={styles.teammateName}>
           {teammateName}
         </AppText>
@@ -113,6 +113,7 @@ export function HeadToHeadScreen() {
 
 const styles = StyleSheet.create({
   names: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  teammateName: { flex: 1 },
+  player: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  teammate: { flexShrink: 1, justifyContent: 'flex-end' },
+  teammateName: { flexShrink: 1 },
 });
