@@ -2,6 +2,7 @@ import type { LocationSample } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { filterFixes } from './filterFixes';
 import { type Fix, getChordSpeedMps, MAX_SPEED_MPS } from './fix';
+import { estimatePositionNoiseM, smoothPositionsInPlace } from './positionNoise';
 import { computeSpeeds } from './speed';
 import type { Segment, Track } from './track';
 
@@ -66,6 +67,7 @@ export function buildTrack(locations: readonly LocationSample[], activeRanges: r
   const { projection, fixGroups } = filterFixes(locations, activeRanges);
   const hasDeviceSpeed = hasDeviceField(fixGroups, 'speedMps');
   const hasDeviceDistance = hasDeviceField(fixGroups, 'distanceM');
+  const positionNoiseM = hasDeviceSpeed ? 0 : estimatePositionNoiseM(fixGroups);
   const maxStepMs = MAX_INTEGRATED_STEP_MS[hasDeviceSpeed ? 'deviceSpeed' : 'derivedSpeed'];
   const sampleCount = fixGroups.reduce((count, fixes) => count + fixes.length, 0);
   const [t, x, y, speedMps, cumulativeDistanceM] = Array.from(
@@ -77,6 +79,7 @@ export function buildTrack(locations: readonly LocationSample[], activeRanges: r
   let sampleIndex = 0;
   let distanceM = 0;
   for (const fixes of fixGroups) {
+    smoothPositionsInPlace(fixes, positionNoiseM);
     const speeds = computeSpeeds(fixes, hasDeviceSpeed);
     const integratedStepsM = integrateSteps(fixes, speeds, maxStepMs);
     const stepsM = hasDeviceDistance ? readDeviceSteps(fixes, integratedStepsM) : integratedStepsM;
@@ -91,5 +94,5 @@ export function buildTrack(locations: readonly LocationSample[], activeRanges: r
       cumulativeDistanceM[sampleIndex] = distanceM;
     }
   }
-  return { projection, segments, t, x, y, speedMps, cumulativeDistanceM, hasDeviceSpeed };
+  return { projection, segments, t, x, y, speedMps, cumulativeDistanceM, hasDeviceSpeed, positionNoiseM };
 }

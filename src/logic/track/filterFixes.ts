@@ -5,6 +5,7 @@ import type { LocationSample } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { removeExcursions } from './excursions';
 import { type Fix, isRunningSpeed, MAX_GAP_MS, MAX_SPEED_MPS } from './fix';
+import { removeRepeatedFixes } from './repeatedFixes';
 
 const MAX_ACCURACY_M = 20;
 /** A chain, the fixes between two jumps, is an outlier unless it reaches both of these. */
@@ -141,7 +142,10 @@ function joinChains(chains: readonly Fix[][]): Fix[] {
 export function filterFixes(locations: readonly LocationSample[], activeRanges: readonly TimeRange[]) {
   const accurateFixes = selectAccurateFixes(locations, activeRanges);
   let projection = projectFixes(accurateFixes);
-  const chains = splitFixes(removeExcursions(removeSpikes(accurateFixes)), isReachable).filter(
+  const chains = splitFixes(
+    removeExcursions(removeSpikes(removeRepeatedFixes(accurateFixes))),
+    isReachable,
+  ).filter(
     (chain) =>
       chain.length >= MIN_CHAIN_LENGTH && chain[chain.length - 1].t - chain[0].t >= MIN_CHAIN_DURATION_MS,
   );

@@ -56,14 +56,18 @@ function derivePositionSpeeds(fixes: readonly Fix[]): Float64Array {
   for (let index = 0; index <= lastIndex; index++) {
     const inner = stepSpeeds[index] + stepSpeeds[index + 1];
     const outer = index > 0 && index < lastIndex ? stepSpeeds[index - 1] + stepSpeeds[index + 2] : inner;
-    const pathSpeedMps = clamp(inner / 2 + (inner - outer) / 12, 0, MAX_SPEED_MPS);
+    // Comparisons replace `clamp` in this loop, as calls are slow without a JIT.
+    const differenceMps = inner / 2 + (inner - outer) / 12;
+    const pathSpeedMps =
+      differenceMps < 0 ? 0 : differenceMps > MAX_SPEED_MPS ? MAX_SPEED_MPS : differenceMps;
 
     const { t } = fixes[index];
     while (fixes[fromIndex].t < t - DISPLACEMENT_HALF_WINDOW_MS) fromIndex++;
     while (toIndex < lastIndex && fixes[toIndex + 1].t <= t + DISPLACEMENT_HALF_WINDOW_MS) toIndex++;
     const hasWindow = fromIndex < index && toIndex > index;
     const netSpeedMps = hasWindow ? getChordSpeedMps(fixes[fromIndex], fixes[toIndex]) : pathSpeedMps;
-    const pathWeight = clamp((inner / 2 - blendStartMps) / blendSpanMps, 0, 1);
+    const blendFraction = (inner / 2 - blendStartMps) / blendSpanMps;
+    const pathWeight = blendFraction < 0 ? 0 : blendFraction > 1 ? 1 : blendFraction;
     speeds[index] = netSpeedMps + (pathSpeedMps - netSpeedMps) * pathWeight;
   }
   return speeds;

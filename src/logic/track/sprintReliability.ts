@@ -5,9 +5,15 @@ const MAX_STEP_MS = 1500;
 const MIN_COVERED_FRACTION = 0.8;
 /** The mean absolute second difference of speed at 1 Hz; real play stays well below it. */
 const MAX_SPEED_ROUGHNESS_MPS = 1.2;
+/** The smoothing that a higher standard deviation requires also removes short sprints. */
+const MAX_POSITION_NOISE_M = 0.5;
 
-/** False when the samples are too sparse, or their speed too noisy, for the sprint count to be trusted. */
-export function isSprintCountReliable({ t, speedMps, segments }: Track, durationSec: number): boolean {
+/** False when the samples are too sparse, or their speed or positions too noisy, for the sprint count to be trusted. */
+export function isSprintCountReliable(
+  { t, speedMps, segments, positionNoiseM }: Track,
+  durationSec: number,
+): boolean {
+  if (positionNoiseM > MAX_POSITION_NOISE_M) return false;
   let coveredMs = 0;
   let roughnessSumMps = 0;
   for (const { startIndex, endIndex } of segments) {

@@ -26,6 +26,8 @@ export interface Track extends Positions {
   cumulativeDistanceM: Float64Array;
   /** False when the speeds are derived from positions. */
   hasDeviceSpeed: boolean;
+  /** The standard deviation of the independent error in the positions. 0 with the device's speed. */
+  positionNoiseM: number;
 }
 
 /** Interpolates a column of a non-empty track linearly. The first and last values hold outside it. */
