@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import { getAdminClients } from '@dev/backend/admin';
 import { createAccount, createSignInToken } from '@test/support/accounts';
 import { openApp, openSignedInApp, press, sendFromWatch, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
@@ -40,6 +41,37 @@ test('Home shows a skeleton until the first pull is stored', async ({ page }) =>
 
   await expect(page.getByLabel('Loading your games')).toBeVisible();
   await checkScreen(page, 'home-loading');
+});
+
+test('the app shows a skeleton until its storage answers', async ({ page }) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(globalThis, 'turfprintDev', {
+      set: ({ services }) => {
+        services.storage.getItem = () => new Promise(() => undefined);
+      },
+    }),
+  );
+  await page.goto('/');
+
+  await expect(page.getByLabel('Opening Turfprint')).toBeVisible();
+  await checkScreen(page, 'app-loading');
+});
+
+// The Firestore SDK logs a refused write, so this test permits console warnings.
+baseTest('a refused upload shows as failed, and Retry uploads it', async ({ page }) => {
+  const uid = await createAccount();
+  const recording = buildRecording();
+  // The rules refuse to overwrite points.
+  const existingPoints = getAdminClients().firestore.doc(`users/${uid}/points/${recording.id}`);
+  await existingPoints.set({ formatVersion: 1, track: '' });
+  await openSignedInApp(page, uid);
+  await sendFromWatch(page, recording);
+  await page.getByText("Couldn't upload. We'll try again.").waitFor();
+  await checkScreen(page, 'home-upload-failed');
+
+  await existingPoints.delete();
+  await press(page, 'Retry');
+  await expect(page.getByText("Couldn't upload")).toHaveCount(0);
 });
 
 // React logs each error that a boundary catches, so this test permits console errors.

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -7,8 +8,18 @@ import { Touchable } from './Touchable';
 
 export function SectionTabs<Value>({ label, options, value, onChange }: OptionGroupProps<Value>) {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+
+  // With large text the row is wider than the screen, and the tab at one end is partly hidden.
+  function handlePress(index: number) {
+    if (index < options.length / 2) scrollView.current?.scrollTo({ x: 0 });
+    else scrollView.current?.scrollToEnd();
+    onChange(options[index].value);
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="tablist"
       aria-label={label}
@@ -17,7 +28,7 @@ export function SectionTabs<Value>({ label, options, value, onChange }: OptionGr
       style={styles.scroll}
       contentContainerStyle={styles.row}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -25,7 +36,7 @@ export function SectionTabs<Value>({ label, options, value, onChange }: OptionGr
             role="tab"
             label={option.label}
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => handlePress(index)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <AppText
