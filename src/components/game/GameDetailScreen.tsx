@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ReadTab } from '@/components/read/ReadTab';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -22,6 +22,8 @@ const TABS = [
 
 export function GameDetailScreen({ session }: { session: Session }) {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('map');
+  // The route and header render first, so that opening the screen is two short tasks and not one long one.
+  const isContentShown = useDeferredValue(true, false);
   const analysisState = useGameAnalysis(session);
   const mapOptions = useMapOptions(session);
   const syncNow = useSyncStatusStore((state) => state.syncNow);
@@ -42,7 +44,7 @@ export function GameDetailScreen({ session }: { session: Session }) {
       <GameHeader session={session} />
       <SectionTabs label="Game sections" options={TABS} value={tab} onChange={setTab} />
       <ScreenScroll key={tab} refreshControl={<PullToRefresh onRefresh={syncNow} />}>
-        {tab === 'map' && <MapTab {...tabProps} options={mapOptions} />}
+        {tab === 'map' && isContentShown && <MapTab {...tabProps} options={mapOptions} />}
         {tab === 'stats' && <StatsTab {...tabProps} onShowSprint={showSprint} />}
         {tab === 'cardio' && <CardioTab {...tabProps} />}
         {tab === 'read' && <ReadTab session={session} />}

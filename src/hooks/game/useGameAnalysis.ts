@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { useAccount, useIsOnline, usePitchStore } from '@/hooks/useAccount';
 import { getAnalysisInputKey } from '@/logic/analysis/analysisInputs';
 import type { Session } from '@/logic/session/session';
@@ -37,7 +37,7 @@ export function useGameAnalysis(session: Session): GameAnalysisState {
     let isCurrent = true;
     void loadGame()
       .catch(() => null)
-      .then((game) => isCurrent && setOutcome({ sessionId, game }));
+      .then((game) => isCurrent && startTransition(() => setOutcome({ sessionId, game })));
     return () => {
       isCurrent = false;
     };
