@@ -96,7 +96,7 @@ test('Stats marks estimated calories and a rough sprint count, and has no zones 
 
 test('a game without GPS says so, and shows no distance of 0', async () => {
   await renderGame(buildRecording({ hasGps: false }));
-  expect(screen.getByText('No GPS for this session.')).toBeOnTheScreen();
+  expect(await screen.findByText('No GPS for this session.')).toBeOnTheScreen();
   await press('Stats', 'tab');
   expect(await screen.findByLabelText('Distance: not recorded')).toBeOnTheScreen();
 });
@@ -114,7 +114,7 @@ test.each([
   { options: { radiusM: 400 }, expectedReason: /much bigger than a pitch/ },
 ])('a game with $options says why it is not ranked', async ({ options, expectedReason }) => {
   await renderGame(buildRecording(options));
-  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
 });
 
 test('a track that fails to load leaves the summary, and loads on reconnection', async () => {
