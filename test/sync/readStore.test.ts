@@ -63,7 +63,9 @@ test('a read stays current when the server selects other facts than the phone', 
     await startPhoneWithGame();
   await phone.waitUntilSynced();
   // Without `updatedAt`, the phone never pulls this session.
-  await readReference.parent.parent.collection('sessions').add(createWeeklyGame(0));
+  // The session trigger requires `trim`, and leaves a session with a current `rankedInputKey` unchanged.
+  const earlierGame = { ...createWeeklyGame(0), trim: null, rankedInputKey: 'untrimmed' };
+  await readReference.parent.parent.collection('sessions').add(earlierGame);
   await openRead();
   await waitForCurrentText();
   expect((await readReference.get()).get('factsHash')).not.toBe(computeFactsHash());
