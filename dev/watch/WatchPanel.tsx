@@ -37,7 +37,7 @@ export function WatchPanel({ watch }: { watch: SimulatedWatch }) {
   const [isLocationDenied, setIsLocationDenied] = useState(false);
   const send = useAsyncAction((sendGames: () => Promise<void>) => sendGames());
   const [playback, setPlayback] = useMatchPlayback((recording) =>
-    send.run(() => watch.sendRecording(recording)),
+    send.runAction(() => watch.sendRecording(recording)),
   );
 
   function sendGeneratedGame(): Promise<void> {
@@ -47,7 +47,7 @@ export function WatchPanel({ watch }: { watch: SimulatedWatch }) {
 
   async function sendPickedFiles(): Promise<void> {
     for (const file of await createBrowserFilePicker().pickFiles()) {
-      await send.run(async () => sendFileText(watch, strFromU8(await file.readBytes())));
+      await send.runAction(async () => sendFileText(watch, strFromU8(await file.readBytes())));
     }
   }
 
@@ -73,7 +73,11 @@ export function WatchPanel({ watch }: { watch: SimulatedWatch }) {
           onPress={() => setIsLocationDenied(!isLocationDenied)}
         />
       </View>
-      <Button label="Send a generated game" variant="secondary" onPress={() => send.run(sendGeneratedGame)} />
+      <Button
+        label="Send a generated game"
+        variant="secondary"
+        onPress={() => send.runAction(sendGeneratedGame)}
+      />
       <Button label="Send a recording file" variant="secondary" onPress={sendPickedFiles} />
       <FieldError message={send.error ? `Sending failed: ${String(send.error)}` : null} />
     </Card>

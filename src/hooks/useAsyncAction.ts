@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 
-/** Tracks an async event handler. `run` never rejects, and is ignored while an earlier call is pending. */
+/** Tracks an async event handler. `runAction` never rejects, and is ignored while an earlier call is pending. */
 export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const isRunning = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsPending(true);
@@ -21,5 +21,5 @@ export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) =
     }
   }
 
-  return { run, isPending, error, clearError: () => setError(null) };
+  return { runAction, isPending, error, clearError: () => setError(null) };
 }

@@ -19,7 +19,7 @@ export function SyncBanners() {
           icon={CloudAlert}
           tone="negative"
           message={`Couldn't ${hasFirstPullFailed ? 'download your games' : 'upload'}. We'll try again.`}
-          action={{ label: 'Retry', onPress: retry.run }}
+          action={{ label: 'Retry', onPress: retry.runAction }}
         />
       )}
       {unreadableRecordCount > 0 && (

@@ -72,7 +72,7 @@ export function FileImportTab() {
             label={fileImports.length === 0 ? 'Choose files' : 'Choose more files'}
             icon={FolderOpen}
             isLoading={chooseFiles.isPending}
-            onPress={chooseFiles.run}
+            onPress={chooseFiles.runAction}
           />
         )}
       </ScreenFooter>

@@ -22,7 +22,7 @@ export function HealthImportTab() {
     await scanWorkouts();
   });
 
-  if (status === 'granted') return <HealthWorkoutList onOpenSettings={openSettings.run} />;
+  if (status === 'granted') return <HealthWorkoutList onOpenSettings={openSettings.runAction} />;
   return (
     <ScreenScroll>
       {status === null && <SkeletonList label="Checking access" heights={[68, 68, 68]} />}
@@ -33,7 +33,7 @@ export function HealthImportTab() {
           message={`Record a football workout on your watch. Turfprint reads its route and heart rate from ${health.name} each time you open the app.`}
         >
           <FieldError message={connect.error ? `Couldn't reach ${health.name}. Try again.` : null} />
-          <Button label="Allow access" isLoading={connect.isPending} onPress={connect.run} />
+          <Button label="Allow access" isLoading={connect.isPending} onPress={connect.runAction} />
         </EmptyState>
       )}
       {status === 'denied' && (
@@ -42,7 +42,7 @@ export function HealthImportTab() {
           title="Access is off"
           message={`Let Turfprint read workouts, routes and heart rate in ${health.name}. You can still add games from files.`}
         >
-          <Button label="Open settings" onPress={openSettings.run} />
+          <Button label="Open settings" onPress={openSettings.runAction} />
         </EmptyState>
       )}
       {status === 'unavailable' && (

@@ -80,7 +80,7 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
     if (!measurePitch(corners).isValid) rejectCorners();
     else if (savedPitch && sharedGamesText && !findCoincidentPitch([savedPitch], corners))
       setOpenSheet('scope');
-    else void save.run(savedPitch);
+    else void save.runAction(savedPitch);
   }
 
   return (
@@ -120,8 +120,12 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
         <MenuSheet
           title="Is this a different pitch?"
           items={[
-            { label: 'Save as a different pitch', icon: CopyPlus, onPress: () => save.run(undefined) },
-            { label: `Change it for ${sharedGamesText}`, icon: Scan, onPress: () => save.run(savedPitch) },
+            { label: 'Save as a different pitch', icon: CopyPlus, onPress: () => save.runAction(undefined) },
+            {
+              label: `Change it for ${sharedGamesText}`,
+              icon: Scan,
+              onPress: () => save.runAction(savedPitch),
+            },
           ]}
           onClose={() => setOpenSheet(null)}
         />

@@ -28,7 +28,7 @@ export function CodeScreen({ email }: { email: string }) {
     setCode(digits);
     verify.clearError();
     resend.clearError();
-    if (digits.length === LOGIN_CODE_LENGTH) void verify.run(digits);
+    if (digits.length === LOGIN_CODE_LENGTH) void verify.runAction(digits);
   }
 
   return (
@@ -42,14 +42,19 @@ export function CodeScreen({ email }: { email: string }) {
           label="Sign in"
           isDisabled={code.length < LOGIN_CODE_LENGTH}
           isLoading={verify.isPending}
-          onPress={() => verify.run(code)}
+          onPress={() => verify.runAction(code)}
         />
       }
     >
       <View style={styles.field}>
         <LoginCodeField value={code} isInvalid={Boolean(verify.error)} onChange={handleChange} />
         <FieldError message={getSignInErrorMessage(verify.error ?? resend.error)} />
-        <Button label="Send a new code" variant="plain" isLoading={resend.isPending} onPress={resend.run} />
+        <Button
+          label="Send a new code"
+          variant="plain"
+          isLoading={resend.isPending}
+          onPress={resend.runAction}
+        />
       </View>
     </OnboardingStep>
   );

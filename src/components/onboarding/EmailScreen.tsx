@@ -35,14 +35,14 @@ export function EmailScreen() {
       title="What's your"
       accentTitle={`e-${WORD_JOINER}mail?`}
       message="We'll send you a six-digit code. New or returning, there's no password to remember."
-      footer={<Button label="Send code" isLoading={submit.isPending} onPress={submit.run} />}
+      footer={<Button label="Send code" isLoading={submit.isPending} onPress={submit.runAction} />}
     >
       <TextField
         label="E-mail address"
         value={text}
         error={isInvalid ? INVALID_EMAIL_MESSAGE : getSignInErrorMessage(submit.error)}
         onChangeText={handleChangeText}
-        onSubmitEditing={() => submit.run()}
+        onSubmitEditing={() => submit.runAction()}
         autoFocus
         autoCapitalize="none"
         autoComplete="email"

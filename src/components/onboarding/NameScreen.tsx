@@ -24,7 +24,7 @@ export function NameScreen() {
           label="Continue"
           isDisabled={displayName === ''}
           isLoading={save.isPending}
-          onPress={save.run}
+          onPress={save.runAction}
         />
       }
     >
@@ -33,7 +33,7 @@ export function NameScreen() {
         value={text}
         error={save.error ? SAVE_FAILED_MESSAGE : null}
         onChangeText={setText}
-        onSubmitEditing={() => save.run()}
+        onSubmitEditing={() => save.runAction()}
         maxLength={MAX_DISPLAY_NAME_LENGTH}
         autoFocus
         autoCapitalize="words"

@@ -29,7 +29,7 @@ function PermissionStep({ stepIndex, onDone }: { stepIndex: number; onDone(): vo
           <Button label="Carry on without it" onPress={onDone} />
         ) : (
           <>
-            <Button label="Continue" isLoading={request.isPending} onPress={request.run} />
+            <Button label="Continue" isLoading={request.isPending} onPress={request.runAction} />
             <Button label="Not now" variant="plain" onPress={() => setIsRefused(true)} />
           </>
         )
@@ -49,7 +49,7 @@ export function PermissionsScreen() {
     <PermissionStep
       key={stepIndex}
       stepIndex={stepIndex}
-      onDone={isLastStep ? complete.run : () => setStepIndex(stepIndex + 1)}
+      onDone={isLastStep ? complete.runAction : () => setStepIndex(stepIndex + 1)}
     />
   );
 }

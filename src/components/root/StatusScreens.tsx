@@ -34,8 +34,13 @@ export function AccountFailedScreen() {
           title="Couldn't open your account"
           message="Your games are safe. Check your connection and try again."
         >
-          <Button label="Try again" isLoading={retry.isPending} onPress={retry.run} />
-          <Button label="Sign out" variant="plain" isLoading={signOut.isPending} onPress={signOut.run} />
+          <Button label="Try again" isLoading={retry.isPending} onPress={retry.runAction} />
+          <Button
+            label="Sign out"
+            variant="plain"
+            isLoading={signOut.isPending}
+            onPress={signOut.runAction}
+          />
         </EmptyState>
       </ScreenScroll>
     </Screen>

@@ -31,7 +31,7 @@ export function ShareCardButton({ isDisabled, ...content }: CardContent & { isDi
         icon={Share}
         isDisabled={isDisabled}
         isLoading={share.isPending}
-        onPress={share.run}
+        onPress={share.runAction}
       />
     </>
   );

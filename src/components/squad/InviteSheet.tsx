@@ -43,7 +43,7 @@ export function InviteSheet({ squad, onClose }: { squad: Squad; onClose(): void 
         Anyone with this code can join, so share it only with people you play with.
       </AppText>
       <FieldError message={share.error ? "Couldn't share the invite. Try again." : null} />
-      <Button label="Share invite link" icon={Share} onPress={share.run} />
+      <Button label="Share invite link" icon={Share} onPress={share.runAction} />
       <Button label="Copy code" icon={Copy} variant="secondary" onPress={copyCode} />
     </BottomSheet>
   );

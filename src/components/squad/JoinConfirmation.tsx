@@ -67,7 +67,7 @@ export function JoinConfirmation({ code, preview, onJoin }: JoinConfirmationProp
         label={preview.isMember ? 'Open squad' : 'Join squad'}
         isLoading={join.isPending}
         isDisabled={!isOnline}
-        onPress={join.run}
+        onPress={join.runAction}
       />
     </>
   );

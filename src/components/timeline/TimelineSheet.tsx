@@ -60,7 +60,7 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
             onChange={(changes) => setDraftEdits({ ...edits, ...changes })}
           />
           <FieldError message={save.error ? SAVE_FAILED_MESSAGE : null} />
-          <Button label="Save" isDisabled={!hasChanges} isLoading={save.isPending} onPress={save.run} />
+          <Button label="Save" isDisabled={!hasChanges} isLoading={save.isPending} onPress={save.runAction} />
           <Button
             label="Reset to automatic"
             variant="plain"

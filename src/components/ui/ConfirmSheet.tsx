@@ -44,7 +44,7 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={confirm.isPending}
-        onPress={confirm.run}
+        onPress={confirm.runAction}
       />
       <Button label="Cancel" variant="plain" isDisabled={confirm.isPending} onPress={onClose} />
     </BottomSheet>

@@ -14,7 +14,7 @@ export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps
     <RefreshControl
       {...controlProps}
       refreshing={refresh.isPending}
-      onRefresh={refresh.run}
+      onRefresh={refresh.runAction}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surfaceRaised}

@@ -56,9 +56,9 @@ export function TextEntrySheet({
         value={text}
         error={submit.error ? getErrorMessage(submit.error) : validationMessage}
         onChangeText={handleChangeText}
-        onSubmitEditing={() => submit.run()}
+        onSubmitEditing={() => submit.runAction()}
       />
-      <Button label={submitLabel} isLoading={submit.isPending} onPress={submit.run} />
+      <Button label={submitLabel} isLoading={submit.isPending} onPress={submit.runAction} />
     </BottomSheet>
   );
 }

@@ -40,7 +40,7 @@ export function PendingGameCard({ icon, tone, title, message, action, onDelete }
           label={action.label}
           variant={tone === 'accent' ? 'primary' : 'secondary'}
           isLoading={mainAction.isPending}
-          onPress={mainAction.run}
+          onPress={mainAction.runAction}
           style={styles.mainAction}
         />
         <Button

@@ -9,12 +9,12 @@ type CheckoutAction = 'purchasePro' | 'restorePurchase';
 export function useCheckout() {
   const actions = useFeatureStore(createBillingStore, (state) => state);
   const [latest, setLatest] = useState<{ action: CheckoutAction; result: BillingResult | null } | null>(null);
-  const { run, isPending } = useAsyncAction(async (action: CheckoutAction) => {
+  const { runAction, isPending } = useAsyncAction(async (action: CheckoutAction) => {
     setLatest({ action, result: null });
     setLatest({ action, result: await actions[action]() });
   });
   return {
-    runAction: run,
+    runAction,
     pendingAction: isPending ? latest?.action : undefined,
     result: latest?.result ?? null,
   };

@@ -9,10 +9,10 @@ export function useRestorePurchase() {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const restorePurchase = useFeatureStore(createBillingStore, (state) => state.restorePurchase);
-  const { run, isPending } = useAsyncAction(async () => {
+  const { runAction, isPending } = useAsyncAction(async () => {
     if (!isOnline) return showToast('Try again when online.', 'error');
     const result = await restorePurchase();
     showToast(getBillingMessage(result), result.status === 'unlocked' ? 'success' : 'error');
   });
-  return { restorePurchase: run, isRestoring: isPending };
+  return { restorePurchase: runAction, isRestoring: isPending };
 }

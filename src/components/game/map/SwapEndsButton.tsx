@@ -35,7 +35,7 @@ export function SwapEndsButton({ session, periodIndex }: SwapEndsButtonProps) {
     <Touchable
       label="Attacking to the right. Swap ends"
       disabled={swapEnds.isPending}
-      onPress={() => swapEnds.run()}
+      onPress={() => swapEnds.runAction()}
       style={styles.button}
     >
       <AppText variant="caption" color="textSecondary">
