@@ -1,6 +1,7 @@
 import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { useAccount, useIsOnline, usePitchStore } from '@/hooks/useAccount';
 import { getAnalysisInputKey } from '@/logic/analysis/analysisInputs';
+import { memoizeByIdentity } from '@/logic/cache/memoizeByIdentity';
 import type { Session } from '@/logic/session/session';
 import type { Account } from '@/store/accountState';
 import { type AnalyzedGame, GameAnalysisCache } from './GameAnalysisCache';
@@ -10,14 +11,9 @@ export type GameAnalysisState =
   | { status: 'failed'; isOffline: boolean; retry(): void }
   | ({ status: 'ready' } & AnalyzedGame);
 
-const cachesByAccount = new WeakMap<Account, GameAnalysisCache>();
-
-function getAnalysisCache(account: Account): GameAnalysisCache {
-  const cache =
-    cachesByAccount.get(account) ?? new GameAnalysisCache(account.sessionStore.getState().loadRecording);
-  cachesByAccount.set(account, cache);
-  return cache;
-}
+const getAnalysisCache = memoizeByIdentity(
+  (account: Account) => new GameAnalysisCache(account.sessionStore.getState().loadRecording),
+);
 
 /**
  * Loads and analyses the track of `session` after the first render. When the trim, periods or pitch change,

@@ -1,14 +1,8 @@
 import { useIsFirstPullRunning, useSessionStore } from '@/hooks/useAccount';
+import { memoizeByIdentity } from '@/logic/cache/memoizeByIdentity';
 import { type MonthSummary, summarizeMonths } from '@/logic/recap/monthSummary';
-import type { Session } from '@/logic/session/session';
 
-const summariesBySessions = new WeakMap<Session[], MonthSummary[]>();
-
-function getSummaries(sessions: Session[]): MonthSummary[] {
-  const summaries = summariesBySessions.get(sessions) ?? summarizeMonths(sessions);
-  summariesBySessions.set(sessions, summaries);
-  return summaries;
-}
+const getSummaries = memoizeByIdentity(summarizeMonths);
 
 /** Returns null while sessions are loading from storage or downloading for the first time, when totals would be too low. */
 export function useMonthSummaries(): MonthSummary[] | null {

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '@/logic/cache/memoizeByIdentity';
 import { getDistanceM, getPeakSpeedMps, getSprintCount } from '@/logic/history/recordedValues';
 import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
 import type { Session } from '@/logic/session/session';
@@ -29,16 +30,16 @@ export function findPersonalBests(games: readonly Session[]): PersonalBest[] {
   });
 }
 
-const bestsBySessionList = new WeakMap<readonly Session[], PersonalBest[]>();
+const getPersonalBests = memoizeByIdentity((sessions: readonly Session[]) =>
+  findPersonalBests(selectRankedSessions(sessions)),
+);
 
 /**
  * Returns the metrics in which the session `sessionId` is the best of at least two games.
  * The bests are computed once for each `sessions` array, so every card of a list can call this.
  */
 export function getBestMetrics(sessions: readonly Session[], sessionId: string): BestMetric[] {
-  const bests = bestsBySessionList.get(sessions) ?? findPersonalBests(selectRankedSessions(sessions));
-  bestsBySessionList.set(sessions, bests);
-  return bests
+  return getPersonalBests(sessions)
     .filter(({ game, sampleCount }) => game.id === sessionId && sampleCount > 1)
     .map(({ metric }) => metric);
 }

@@ -1,4 +1,5 @@
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
+import { memoizeByIdentity } from '@/logic/cache/memoizeByIdentity';
 import type { Point } from '@/logic/geo/projection';
 import { computeFrameContours, computeMapContours } from '@/logic/heatmap/trackContours';
 import { summarizeRange } from '@/logic/movement/movement';
@@ -40,11 +41,11 @@ function assignSprintWeights(sprints: readonly Sprint[]): { sprint: Sprint; weig
 
 /** Caches the results of `compute` for as long as the analysis is, so that no tab or filter repeats them. */
 function memoizeByPeriod<Result>(compute: (analysis: GameAnalysis, periodIndex: number | null) => Result) {
-  const resultsByAnalysis = new WeakMap<GameAnalysis, Map<number | null, Result>>();
+  const getResults = memoizeByIdentity(() => new Map<number | null, Result>());
   return (analysis: GameAnalysis, periodIndex: number | null = null): Result => {
-    const results = resultsByAnalysis.get(analysis) ?? new Map<number | null, Result>();
+    const results = getResults(analysis);
     const result = results.get(periodIndex) ?? compute(analysis, periodIndex);
-    resultsByAnalysis.set(analysis, results.set(periodIndex, result));
+    results.set(periodIndex, result);
     return result;
   };
 }
