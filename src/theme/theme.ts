@@ -1,28 +1,30 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { darkColors, lightColors, type ThemeColors } from './tokens';
+import { darkColors, lightColors, posterColors, type ThemeColors } from './tokens';
 
-export type ColorScheme = 'dark' | 'light';
+const THEMES = {
+  dark: { scheme: 'dark', colors: darkColors },
+  light: { scheme: 'light', colors: lightColors },
+  poster: { scheme: 'dark', colors: posterColors },
+} as const;
 
-const COLORS_BY_SCHEME = { dark: darkColors, light: lightColors };
-
-/** Wrap a subtree in `<ColorSchemeContext value="dark">` to keep it dark in both themes. */
-export const ColorSchemeContext = createContext<ColorScheme>('dark');
+/** Wrap a subtree in `<ThemeContext value="poster">` to override the player's theme there. */
+export const ThemeContext = createContext<keyof typeof THEMES>('dark');
 
 export function useTheme() {
-  const scheme = useContext(ColorSchemeContext);
-  return { scheme, colors: COLORS_BY_SCHEME[scheme] };
+  return THEMES[useContext(ThemeContext)];
 }
 
-/** Returns a hook that gives the style sheet of the current scheme. Call it once, at module level. */
+/** Returns a hook that gives the style sheet of the current theme. Call it once, at module level. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: ThemeColors) => Styles,
 ) {
-  const stylesByScheme = {
+  const stylesByTheme = {
     dark: StyleSheet.create(createStyles(darkColors)),
     light: StyleSheet.create(createStyles(lightColors)),
+    poster: StyleSheet.create(createStyles(posterColors)),
   };
   return function useStyles(): Styles {
-    return stylesByScheme[useTheme().scheme];
+    return stylesByTheme[useContext(ThemeContext)];
   };
 }

@@ -41,6 +41,13 @@ export const lightColors: ThemeColors = {
   scrim: 'rgba(34, 30, 21, 0.45)',
 };
 
+/** The dark theme on the green backdrop of recaps and share cards. Its fills are translucent, so they take that hue. */
+export const posterColors: ThemeColors = {
+  ...darkColors,
+  surface: 'rgba(247, 241, 225, 0.05)',
+  surfaceRaised: 'rgba(247, 241, 225, 0.09)',
+};
+
 /** Turf and what is drawn on it look the same in both themes. */
 export const turfColors = {
   turf: '#11241A',

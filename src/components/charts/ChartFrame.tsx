@@ -3,10 +3,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { clamp } from '@/logic/math/statistics';
 import { createStylesHook } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
+import { radius } from '@/theme/tokens';
 import { HorizontalTouchArea } from './HorizontalTouchArea';
 
 const SELECTION_TIMEOUT_MS = 5000;
+const TOOLTIP_HEIGHT = 26;
+const MAX_TOOLTIP_FONT_SCALE = 1.25;
+/** The tooltip sits above the plot, in this padding and the gap that a `Card` leaves between its children. */
+const TOP_PADDING = 16;
 const MIDDLE_LABEL_WIDTH = 120;
 /** Keeps the middle label clear of the labels at the ends. */
 const MIDDLE_FRACTION_RANGE = { min: 0.3, max: 0.7 };
@@ -77,8 +81,16 @@ function Tooltip({ point, fraction }: { point: ChartPoint; fraction: number }) {
     <View style={styles.tooltipRow}>
       <View style={{ flex: fraction }} />
       <View testID="chart-tooltip" style={styles.tooltip}>
-        <AppText variant="labelStrong">{point.valueText}</AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.tooltipLabel}>
+        <AppText variant="labelStrong" maxFontSizeMultiplier={MAX_TOOLTIP_FONT_SCALE}>
+          {point.valueText}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TOOLTIP_FONT_SCALE}
+          style={styles.tooltipLabel}
+        >
           {point.label}
         </AppText>
       </View>
@@ -125,7 +137,7 @@ export function ChartFrame({ label, points, axis, height, children }: ChartFrame
 }
 
 const useStyles = createStylesHook((colors) => ({
-  chart: { gap: 6 },
+  chart: { gap: 6, paddingTop: TOP_PADDING },
   plot: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   middleLabel: { position: 'absolute', width: MIDDLE_LABEL_WIDTH, marginLeft: -MIDDLE_LABEL_WIDTH / 2 },
@@ -134,18 +146,18 @@ const useStyles = createStylesHook((colors) => ({
     left: 0,
     right: 0,
     bottom: '100%',
-    marginBottom: spacing.xs,
+    marginBottom: 2,
     flexDirection: 'row',
     pointerEvents: 'none',
   },
   tooltip: {
+    height: TOOLTIP_HEIGHT,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: 10,
+    borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.accentMuted,
     backgroundColor: colors.surfaceRaised,

@@ -10,7 +10,7 @@ import { useUnits } from '@/hooks/useAccount';
 import { formatMonthName } from '@/logic/recap/month';
 import type { MonthSummary } from '@/logic/recap/monthSummary';
 import { describeMonth } from '@/logic/recap/recapStats';
-import { ColorSchemeContext } from '@/theme/theme';
+import { ThemeContext } from '@/theme/theme';
 import { darkColors, radius, spacing } from '@/theme/tokens';
 
 /** Opens the recap of one month. */
@@ -19,7 +19,7 @@ export function RecapCard({ summary, onDismiss }: { summary: MonthSummary; onDis
   const description = describeMonth(summary, useUnits());
   const { thumbnail } = summary.bestGame.stats;
   return (
-    <ColorSchemeContext value="dark">
+    <ThemeContext value="poster">
       <View style={styles.card}>
         <PosterBackdrop />
         <Touchable
@@ -50,7 +50,7 @@ export function RecapCard({ summary, onDismiss }: { summary: MonthSummary; onDis
           />
         )}
       </View>
-    </ColorSchemeContext>
+    </ThemeContext>
   );
 }
 

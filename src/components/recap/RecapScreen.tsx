@@ -26,7 +26,7 @@ import {
 } from '@/logic/recap/month';
 import { findMonthSummary } from '@/logic/recap/monthSummary';
 import { createRecapStore } from '@/store/recap/createRecapStore';
-import { ColorSchemeContext } from '@/theme/theme';
+import { ThemeContext } from '@/theme/theme';
 import { darkColors } from '@/theme/tokens';
 import { RecapHeader } from './RecapHeader';
 import { RecapStory } from './RecapStory';
@@ -118,7 +118,7 @@ export function RecapScreen() {
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <ColorSchemeContext value="dark">
+    <ThemeContext value="poster">
       <View style={[styles.screen, { paddingTop: top }]}>
         {isFocused && <StatusBar style="light" />}
         <PosterBackdrop />
@@ -133,7 +133,7 @@ export function RecapScreen() {
           <MonthRecap key={month} month={month} />
         )}
       </View>
-    </ColorSchemeContext>
+    </ThemeContext>
   );
 }
 

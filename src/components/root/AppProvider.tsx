@@ -5,7 +5,7 @@ import { AppContext } from '@/hooks/useApp';
 import type { Services } from '@/services/services';
 import { createAuthStore } from '@/store/createAuthStore';
 import { createPreferencesStore } from '@/store/preferences/createPreferencesStore';
-import { ColorSchemeContext } from '@/theme/theme';
+import { ThemeContext } from '@/theme/theme';
 
 export function AppProvider({ services, children }: { services: Services; children: ReactNode }) {
   const [app] = useState(() => ({
@@ -18,7 +18,7 @@ export function AppProvider({ services, children }: { services: Services; childr
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   return (
     <AppContext value={app}>
-      <ColorSchemeContext value={theme === 'system' ? systemScheme : theme}>{children}</ColorSchemeContext>
+      <ThemeContext value={theme === 'system' ? systemScheme : theme}>{children}</ThemeContext>
     </AppContext>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ColorSchemeContext } from '@/theme/theme';
+import { ThemeContext } from '@/theme/theme';
 import { darkColors } from '@/theme/tokens';
 import { CARD_WIDTH_UNITS, type CardFormat, getCardAspectRatio } from './cardFormat';
 import { LogoMark } from './LogoMark';
@@ -41,14 +41,14 @@ function CardLayout({ format, caption, children }: CardContent) {
 export function ShareCard({ width, ...content }: CardContent & { width: number }) {
   const height = width / getCardAspectRatio(content.format);
   return (
-    <ColorSchemeContext value="dark">
+    <ThemeContext value="poster">
       <CardScaleContext value={width / CARD_WIDTH_UNITS}>
         <View style={{ width, height, overflow: 'hidden', backgroundColor: darkColors.background }}>
           <PosterBackdrop />
           <CardLayout {...content} />
         </View>
       </CardScaleContext>
-    </ColorSchemeContext>
+    </ThemeContext>
   );
 }
 

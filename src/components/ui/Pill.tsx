@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -16,6 +17,7 @@ interface PillProps {
 export function Pill({ label, isSelected, onPress, icon: Icon, role = 'switch' }: PillProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
@@ -26,10 +28,14 @@ export function Pill({ label, isSelected, onPress, icon: Icon, role = 'switch' }
       style={styles.target}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        {Icon && <Icon size={14} color={colors[color]} />}
-        <AppText variant="label" color={color}>
-          {label}
-        </AppText>
+        <View style={styles.spacer} />
+        <View style={styles.content}>
+          {Icon && <Icon size={14} color={colors[color]} />}
+          <AppText variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
+            {label}
+          </AppText>
+        </View>
+        <View style={styles.spacer} />
       </View>
     </Touchable>
   );
@@ -49,6 +55,7 @@ export interface OptionGroupProps<Value> {
   onChange(value: Value): void;
 }
 
+/** One row of pills. Where it is too wide, the pills' padding shrinks. */
 export function PillGroup<Value>({ label, options, value, onChange }: OptionGroupProps<Value>) {
   const styles = useStyles();
   return (
@@ -68,17 +75,17 @@ export function PillGroup<Value>({ label, options, value, onChange }: OptionGrou
 }
 
 const useStyles = createStylesHook((colors) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm },
-  target: { justifyContent: 'center' },
+  group: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
+  target: { flexShrink: 1, justifyContent: 'center' },
   pill: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 12,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,
   },
+  spacer: { width: 12, flexShrink: 1 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   selectedPill: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
 }));

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
@@ -14,17 +15,24 @@ interface ScreenHeaderProps {
 
 /** The header of a pushed screen. */
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
+  const maxTitleScale = useMaxFontScale('headline');
+  const maxSubtitleScale = useMaxFontScale('label');
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
       <View style={styles.titles}>
         {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+          <AppText role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={maxTitleScale}>
             {title}
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxSubtitleScale}
+          >
             {subtitle}
           </AppText>
         )}
@@ -45,6 +53,7 @@ interface TabHeaderProps {
 
 /** The header of a bottom tab. */
 export function TabHeader({ eyebrow, title, accentTitle, actions }: TabHeaderProps) {
+  const titleProps = { variant: 'title', maxFontSizeMultiplier: useMaxFontScale('headline') } as const;
   return (
     <View style={[styles.header, styles.tabHeader]}>
       <View style={styles.titles}>
@@ -55,9 +64,9 @@ export function TabHeader({ eyebrow, title, accentTitle, actions }: TabHeaderPro
         ) : (
           eyebrow
         )}
-        <AppText role="heading" variant="title" numberOfLines={1}>
+        <AppText role="heading" {...titleProps} numberOfLines={1}>
           {title}
-          {accentTitle !== undefined && <AppText variant="title" color="accent">{` ${accentTitle}`}</AppText>}
+          {accentTitle !== undefined && <AppText {...titleProps} color="accent">{` ${accentTitle}`}</AppText>}
         </AppText>
       </View>
       {actions}

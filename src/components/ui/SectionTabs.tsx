@@ -1,34 +1,17 @@
-import { useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { AppText } from './AppText';
 import type { OptionGroupProps } from './Pill';
 import { Touchable } from './Touchable';
 
 export function SectionTabs<Value>({ label, options, value, onChange }: OptionGroupProps<Value>) {
   const styles = useStyles();
-  const scrollView = useRef<ScrollView>(null);
-
-  // With large text the row is wider than the screen, and the tab at one end is partly hidden.
-  function handlePress(index: number) {
-    if (index < options.length / 2) scrollView.current?.scrollTo({ x: 0 });
-    else scrollView.current?.scrollToEnd();
-    onChange(options[index].value);
-  }
-
+  const maxFontScale = useMaxFontScale('label');
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      role="tablist"
-      aria-label={label}
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.row}
-    >
-      {options.map((option, index) => {
+    <View role="tablist" aria-label={label} style={styles.row}>
+      {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -36,32 +19,31 @@ export function SectionTabs<Value>({ label, options, value, onChange }: OptionGr
             role="tab"
             label={option.label}
             aria-selected={isSelected}
-            onPress={() => handlePress(index)}
+            onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <AppText
               variant={isSelected ? 'bodyStrong' : 'body'}
               color={isSelected ? 'accent' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {option.label}
             </AppText>
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  scroll: { flexGrow: 0, flexShrink: 0 },
-  row: { flexGrow: 1, paddingHorizontal: spacing.md },
+  row: { flexDirection: 'row', paddingHorizontal: spacing.md },
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
     paddingBottom: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
