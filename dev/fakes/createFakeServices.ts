@@ -6,6 +6,7 @@ import { FakeBilling } from './FakeBilling';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeFilePicker } from './FakeFilePicker';
 import { FakeHealthSource } from './FakeHealthSource';
+import { FAKE_LEGAL_URLS } from './fakeLegalUrls';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
 import { FakeShareSheet } from './FakeShareSheet';
@@ -29,6 +30,7 @@ export function createFakeServices(
     shareSheet: new FakeShareSheet(),
     filePicker: new FakeFilePicker(),
     notifications: new FakeNotifications(),
+    legalUrls: FAKE_LEGAL_URLS,
     createId: () => crypto.randomUUID(),
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   } satisfies Services;

@@ -6,6 +6,7 @@ import { AppRoot } from '@/components/root/AppRoot';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { connectToEmulators } from '@dev/backend/connectToEmulators';
 import { FakeBilling } from '@dev/fakes/FakeBilling';
+import { FAKE_LEGAL_URLS } from '@dev/fakes/fakeLegalUrls';
 import { BillingPanel } from '@dev/panel/BillingPanel';
 import { DevLayout } from '@dev/panel/DevLayout';
 import { InboxPanel } from '@dev/panel/InboxPanel';
@@ -20,6 +21,7 @@ const services = {
   ...createDeviceServices(),
   firebase: connectToEmulators(address, getReactNativePersistence(AsyncStorage), 'phone'),
   billing: new FakeBilling(AsyncStorage),
+  legalUrls: FAKE_LEGAL_URLS,
 };
 
 const panel = (

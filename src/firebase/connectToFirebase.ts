@@ -3,15 +3,10 @@ import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
+import { requireSetting } from '@/services/requireSetting';
 import type { FirebaseServices } from '@/services/services';
 
-function requireSetting(name: string, value: string | undefined): string {
-  if (!value) throw new Error(`The environment variable ${name} is missing. See .env.example.`);
-  return value;
-}
-
 export function connectToFirebase(): FirebaseServices {
-  // Expo inlines only variables that are written out in full.
   const app = initializeApp({
     apiKey: requireSetting('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY),
     projectId: requireSetting('EXPO_PUBLIC_FIREBASE_PROJECT_ID', process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID),

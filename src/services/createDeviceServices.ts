@@ -12,7 +12,7 @@ import { createShareSheet } from './share/createShareSheet';
 import { createWatchTransport } from './watch/createWatchTransport';
 
 /** The real adapters of the phone itself. */
-export function createDeviceServices(): Omit<Services, 'firebase' | 'billing'> {
+export function createDeviceServices(): Omit<Services, 'firebase' | 'billing' | 'legalUrls'> {
   const health = createHealthSource();
   return {
     storage: AsyncStorage,

@@ -6,6 +6,7 @@ import type { Connectivity } from './connectivity/connectivity';
 import type { FilePicker } from './files/filePicker';
 import type { HealthSource } from './health/healthSource';
 import type { KeyValueStorage } from './keyValueStorage/keyValueStorage';
+import type { LegalUrls } from './legal/legalUrls';
 import type { MapViewComponent } from './map/mapView';
 import type { Notifications } from './notifications/notifications';
 import type { Permissions } from './permissions/permissions';
@@ -31,6 +32,7 @@ export interface Services {
   shareSheet: ShareSheet;
   filePicker: FilePicker;
   notifications: Notifications;
+  legalUrls: LegalUrls;
   /** Returns a random lower-case UUID. */
   createId(): string;
   /** Returns the device's IANA time zone. */

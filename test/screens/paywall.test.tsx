@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createBilling } from '@/services/billing/createBilling';
 import { createAccount, getUserReference } from '@test/support/accounts';
 import { createPlayer } from '@test/support/players';
@@ -76,4 +77,21 @@ test('the production billing says that Pro is not on sale', async () => {
   await openPaywall((phone) => Object.assign(phone, { billing: createBilling() }));
   await screen.findByText("Pro isn't on sale yet.");
   expect(screen.getByRole('button', { name: 'Get Pro' })).toBeDisabled();
+});
+
+test.each([
+  ['Terms of use', 'termsOfUse'],
+  ['Privacy policy', 'privacyPolicy'],
+] as const)('the %s link opens legalUrls.%s', async (label, urlName) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { phone } = await openPaywall();
+  await press(label, 'link');
+  expect(openUrl).toHaveBeenLastCalledWith(phone.legalUrls[urlName]);
+});
+
+test('a link that fails to open shows an error', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity handles the URL.'));
+  await openPaywall();
+  await press('Terms of use', 'link');
+  expect(await screen.findByText("Couldn't open the link.")).toBeOnTheScreen();
 });

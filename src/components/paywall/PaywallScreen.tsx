@@ -14,6 +14,7 @@ import { useIsPro } from '@/hooks/useAccess';
 import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { CheckoutFooter } from './CheckoutFooter';
+import { LegalLinks } from './LegalLinks';
 import { ProBenefits } from './ProBenefits';
 
 function Introduction({
@@ -71,10 +72,13 @@ export function PaywallScreen() {
           />
         )}
         <ProBenefits />
-        <AppText variant="caption" color="textSecondary" align="center">
-          {!isPro && 'Your first game keeps all of its detail for free. '}
-          Your app store takes the payment, and you can cancel there before the next renewal.
-        </AppText>
+        <View>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {!isPro && 'Your first game keeps all of its detail for free. '}
+            Your app store takes the payment, and you can cancel there before the next renewal.
+          </AppText>
+          <LegalLinks />
+        </View>
       </ScreenScroll>
       {isPro ? (
         <ScreenFooter>
@@ -90,6 +94,6 @@ export function PaywallScreen() {
 const useStyles = createStylesHook((colors) => ({
   badge: { marginRight: 12 },
   scroll: { borderBottomWidth: 1, borderColor: colors.border },
-  content: { paddingTop: 0 },
+  content: { paddingTop: 0, paddingBottom: spacing.sm },
   introduction: { gap: 2, marginBottom: spacing.xs },
 }));
