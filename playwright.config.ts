@@ -19,6 +19,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: process.env.SAVE_SCREENSHOTS ? 2 : 1,
     colorScheme: 'dark',
+    // `checkScreen` requires it, and Reanimated reads it once at launch. journey.spec.ts runs with animations.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -10,6 +10,8 @@ import { downloadCard } from '@test/support/browser/downloadCard';
 import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
 import { storeGame } from '@test/support/storeGame';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 const NOW = new Date();
 const PURCHASE_LABEL = /^Get Pro for/;
 

@@ -1,12 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { MIN_TARGET_SIZE } from '@/theme/tokens';
+import { findLayoutFaults } from './findLayoutFaults';
+import { applyTextScale, resetTextScale } from './textScale';
 
 const STANDARD_SIZE = { width: 390, height: 844 };
 const SMALL_SIZE = { width: 320, height: 568 };
 const FULL_LENGTH_SIZE = { width: 390, height: 1700 };
 const LARGE_TEXT_SCALE = 1.3;
-const ANIMATION_DURATION_MS = 350;
+const RELAYOUT_DURATION_MS = 200;
+const MOTION_SAMPLE_DURATION_MS = 100;
 const DEV_HANDLE_SELECTOR = '[data-testid="dev-panel-handle"]';
 
 /** These rules concern keyboard focus in a web page, which a phone does not have. */
@@ -38,17 +41,32 @@ function findSmallTargets(page: Page): Promise<string[]> {
   );
 }
 
-/** react-native-web ignores the system's text size, so each text node is zoomed instead. */
-async function setTextScale(page: Page, scale: number): Promise<void> {
-  await page.evaluate((zoom) => {
-    document.querySelectorAll<HTMLElement>('[dir=auto]').forEach((element) => {
-      element.style.zoom = zoom === 1 ? '' : String(zoom);
-    });
-  }, scale);
+/** Lists the elements that move or fade during `MOTION_SAMPLE_DURATION_MS`. A spinner is exempt, as on a phone. */
+function findAnimatedElements(page: Page): Promise<string[]> {
+  return page.evaluate(async (durationMs) => {
+    const elements = new Set<Element>();
+    const observer = new MutationObserver((records) =>
+      records.forEach((record) => elements.add(record.target as Element)),
+    );
+    observer.observe(document.body, { subtree: true, attributeFilter: ['style', 'd', 'transform'] });
+    await new Promise((resolve) => setTimeout(resolve, durationMs));
+    observer.disconnect();
+    return [...elements].map((element) => element.outerHTML.slice(0, 200));
+  }, MOTION_SAMPLE_DURATION_MS);
+}
+
+/** Runs `action` on the smallest phone with large text. */
+async function runWithLargeText(page: Page, action: () => Promise<void>): Promise<void> {
+  await page.setViewportSize(SMALL_SIZE);
+  await page.waitForTimeout(RELAYOUT_DURATION_MS);
+  await applyTextScale(page, LARGE_TEXT_SCALE);
+  await action();
+  await resetTextScale(page);
+  await page.setViewportSize(STANDARD_SIZE);
 }
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.waitForTimeout(RELAYOUT_DURATION_MS);
   await page.screenshot({
     path: `screenshots/${fileName}.png`,
     style: `${DEV_HANDLE_SELECTOR} { display: none }`,
@@ -63,25 +81,29 @@ async function saveScreenshots(page: Page, name: string): Promise<void> {
       await saveScreenshot(page, `${name}.${size.width}-${colorScheme}`);
     }
   }
-  await setTextScale(page, LARGE_TEXT_SCALE);
-  await saveScreenshot(page, `${name}.320-large-text`);
-  await setTextScale(page, 1);
+  await runWithLargeText(page, () => saveScreenshot(page, `${name}.320-large-text`));
   await page.setViewportSize(FULL_LENGTH_SIZE);
   await saveScreenshot(page, `${name}.390-full-length`);
   await page.setViewportSize(STANDARD_SIZE);
 }
 
+/** Polls `findFaults`, as the screen may still be rendering. A fault fails the test without ending it. */
+async function expectNoFaults(message: string, findFaults: () => Promise<string[]>): Promise<void> {
+  await expect.configure({ soft: true }).poll(findFaults, { message, timeout: 10_000 }).toEqual([]);
+}
+
 /**
- * Checks the labels, roles, contrast and target sizes of what `page` shows, in both themes.
- * With SAVE_SCREENSHOTS set, it also saves `screenshots/<name>.<variant>.png`.
+ * Checks what `page` shows: labels, roles and contrast in both themes, target sizes, that nothing moves under reduced
+ * motion, and the layout at 320 pt with 130 % text. With SAVE_SCREENSHOTS set, it also saves
+ * `screenshots/<name>.<variant>.png`.
  */
 export async function checkScreen(page: Page, name: string): Promise<void> {
   if (process.env.SAVE_SCREENSHOTS) await saveScreenshots(page, name);
+  await runWithLargeText(page, () => expectNoFaults(`${name}: layout`, () => findLayoutFaults(page)));
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
-    await expect
-      .poll(() => findAccessibilityViolations(page), { message: `${name}, ${colorScheme}`, timeout: 15_000 })
-      .toEqual([]);
+    await expectNoFaults(`${name}: ${colorScheme} theme`, () => findAccessibilityViolations(page));
   }
-  expect(await findSmallTargets(page), `targets under ${MIN_TARGET_SIZE} pt in ${name}`).toEqual([]);
+  await expectNoFaults(`${name}: targets under ${MIN_TARGET_SIZE} pt`, () => findSmallTargets(page));
+  await expectNoFaults(`${name}: motion`, () => findAnimatedElements(page));
 }
