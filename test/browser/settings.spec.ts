@@ -15,6 +15,7 @@ test('Settings validates input, and warns before signing out with an unsynced ga
   await page.getByText(/^Enter a year from/).waitFor();
   await checkScreen(page, 'settings-invalid-year');
   await press(page, 'Close');
+  await press(page, 'Discard');
 
   await press(page, 'Data credits');
   await checkScreen(page, 'settings-credits');

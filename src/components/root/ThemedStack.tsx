@@ -10,7 +10,13 @@ export function ThemedStack({ children }: { children?: ReactNode }) {
   return (
     <Stack
       unstable_screenErrorBoundary={RouteRecoveryScreen}
-      screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        animation,
+        // On iOS 26 the default is a back swipe from anywhere, which competes with charts, scrubbers and maps.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
     >
       {children}
     </Stack>

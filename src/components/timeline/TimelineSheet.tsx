@@ -45,11 +45,7 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
     );
   }
   return (
-    <BottomSheet
-      title="Trim and halves"
-      isDismissible={!hasChanges}
-      onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
-    >
+    <BottomSheet title="Trim and halves" onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}>
       <AnalysisFallback state={analysisState} skeletonHeights={SKELETON_HEIGHTS} />
       {analysisState.status === 'ready' && (
         <>

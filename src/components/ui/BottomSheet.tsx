@@ -1,38 +1,39 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useKeyboardOverlap } from '@/hooks/useKeyboardOverlap';
 import { createStylesHook } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
 const DISMISS_DISTANCE = 80;
+/** In points per second. */
+const DISMISS_VELOCITY = 800;
 const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
-interface BottomSheetProps {
+export interface BottomSheetProps {
   title: string;
+  /** Called for the Close button, a tap outside, a downward swipe, Android back and the accessibility escape. */
   onClose(): void;
-  /** False while the sheet holds unsaved input: then a tap outside it or a swipe does not close it. */
-  isDismissible?: boolean;
   children: ReactNode;
 }
 
 /** A sheet that is open while it is mounted. It hides while a link or notification opens another screen. */
 export function BottomSheet(props: BottomSheetProps) {
+  // `Overlay` mounts the content in a later render, so this does not blur the sheet's own `autoFocus` field.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, []);
   if (!useIsFocused()) return null;
   return (
     <Overlay>
@@ -41,10 +42,13 @@ export function BottomSheet(props: BottomSheetProps) {
   );
 }
 
-function SheetView({ title, onClose, isDismissible = true, children }: BottomSheetProps) {
+function SheetView({ title, onClose, children }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const keyboardOverlap = useKeyboardOverlap();
+  const bottomInset = keyboardOverlap > 0 ? 0 : insets.bottom;
+  const maxTitleScale = useMaxFontScale('headline');
   const offsetY = useSharedValue(height / 2);
 
   useAndroidBack(onClose);
@@ -53,32 +57,34 @@ function SheetView({ title, onClose, isDismissible = true, children }: BottomShe
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate((event) => offsetY.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      if (isDismissible && event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    .onEnd(({ translationY, velocityY }, isSuccessful) => {
+      if (isSuccessful && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY))
+        scheduleOnRN(onClose);
       offsetY.set(withTiming(0, SLIDE_TIMING));
     });
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + spacing.lg }]}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={isDismissible ? onClose : undefined}
-      />
+    <View style={[styles.scrim, { paddingTop: insets.top + spacing.lg }]}>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onClose()} />
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, slideStyle]}
+        style={[styles.sheet, { paddingBottom: keyboardOverlap }, slideStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              <AppText
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={maxTitleScale}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
@@ -88,12 +94,12 @@ function SheetView({ title, onClose, isDismissible = true, children }: BottomShe
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+          contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.md }]}
         >
           {children}
         </ScrollView>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 
@@ -16,11 +17,18 @@ interface EmptyStateProps {
 
 /** An empty, error or no-data state. It centres itself in the free space of its parent. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
+  const maxTitleScale = useMaxFontScale('headline');
   return (
     <View style={styles.container}>
       {illustration !== undefined && <View style={styles.illustration}>{illustration}</View>}
       {icon && <IconCircle icon={icon} />}
-      <AppText role="heading" variant="heading" align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        align="center"
+        maxFontSizeMultiplier={maxTitleScale}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {message !== undefined && (

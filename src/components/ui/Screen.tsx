@@ -1,19 +1,20 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardOverlap } from '@/hooks/useKeyboardOverlap';
 import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { Backdrop } from './Backdrop';
 
-/** The root of every route: the background, the top inset and keyboard avoidance. */
+/** The root of every route: the background and the top inset. A screen with a text field needs a `ScreenFooter`. */
 export function Screen({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
+    <View style={[styles.screen, { paddingTop: top }]}>
       <Backdrop />
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -24,7 +25,10 @@ export function useScreenContentStyle() {
   return [styles.content, { paddingBottom: bottom + spacing.lg }];
 }
 
-export function ScreenScroll({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps) {
+export function ScreenScroll({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const contentStyle = useScreenContentStyle();
   return (
     <ScrollView
@@ -39,7 +43,8 @@ export function ScreenScroll({ contentContainerStyle, ...scrollViewProps }: Scro
 export function ScreenFooter({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>{children}</View>;
+  const paddingBottom = Math.max(bottom, useKeyboardOverlap() + spacing.md);
+  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
 }
 
 const useStyles = createStylesHook((colors) => ({

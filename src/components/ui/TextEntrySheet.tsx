@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { FormSheet } from './FormSheet';
 import { playCommitHaptic } from './haptics';
 import { SAVE_FAILED_MESSAGE } from './messages';
 import { TextField, type TextFieldProps } from './TextField';
@@ -17,6 +17,19 @@ interface TextEntrySheetProps {
   onSubmit(text: string): Promise<unknown>;
   getErrorMessage?(error: unknown): string;
   onClose(): void;
+}
+
+/**
+ * Holds the text inside the overlay. Props arrive there one render late, and a TextInput whose `value` lags
+ * reverts each keystroke natively, which moves the cursor and interrupts autocorrection.
+ */
+function SheetTextField({ defaultValue, onChangeText, ...field }: TextFieldProps) {
+  const [text, setText] = useState(defaultValue);
+  function handleChangeText(newText: string) {
+    setText(newText);
+    onChangeText?.(newText);
+  }
+  return <TextField {...field} value={text} onChangeText={handleChangeText} />;
 }
 
 export function TextEntrySheet({
@@ -46,19 +59,29 @@ export function TextEntrySheet({
     submit.clearError();
   }
 
+  // The sheet stays open until the result is known, so that an error is shown.
+  function handleCancel() {
+    if (!submit.isPending) onClose();
+  }
+
   return (
-    <BottomSheet title={title} onClose={onClose} isDismissible={text === initialText}>
-      <TextField
+    <FormSheet
+      title={title}
+      hasChanges={text !== initialText && !submit.isPending}
+      discardMessage="What you typed will be lost."
+      onClose={handleCancel}
+    >
+      <SheetTextField
         autoFocus
         returnKeyType="done"
         submitBehavior="submit"
         {...field}
-        value={text}
+        defaultValue={text}
         error={submit.error ? getErrorMessage(submit.error) : validationMessage}
         onChangeText={handleChangeText}
         onSubmitEditing={() => submit.runAction()}
       />
       <Button label={submitLabel} isLoading={submit.isPending} onPress={submit.runAction} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
 import { fonts, MAX_FONT_SCALE } from '@/theme/typography';
@@ -26,7 +26,10 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        // Android draws the selection opaque, and iOS also uses this colour for the cursor.
+        selectionColor={Platform.OS === 'android' ? colors.accentMuted : colors.accent}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, isFocused && styles.focusedInput, Boolean(error) && styles.invalidInput, style]}
