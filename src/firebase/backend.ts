@@ -18,6 +18,8 @@ export interface Backend {
   signIn(email: string, code: string, timeZone: string): Promise<string>;
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
+  /** Needs no sign-in. Resolves to false when the account is deleted, or its deletion has started. */
+  isAccountActive(uid: string, createdAt: string): Promise<boolean>;
   createAccountRemote(uid: string, closeSignal: AbortSignal): AccountRemote;
 }
 
@@ -47,6 +49,10 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseSe
       await callFunction(functions, 'deleteAccount', {}, z.unknown(), DELETE_ACCOUNT_TIMEOUT_MS);
     },
 
+    async isAccountActive(uid, createdAt) {
+      const outputSchema = z.object({ isActive: z.boolean() });
+      return (await callFunction(functions, 'getAccountStatus', { uid, createdAt }, outputSchema)).isActive;
+    },
     createAccountRemote: (uid, closeSignal) => createFirestoreRemote(firestore, uid, closeSignal),
   };
 }

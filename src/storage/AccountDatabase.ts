@@ -13,6 +13,7 @@ import { getIdOfPath, SyncedRepository } from './SyncedRepository';
 import { TrackRepository } from './TrackRepository';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
+export const PROFILE_DIRECTORY = 'profile';
 export const PROFILE_ID = 'current';
 const FIRST_PAGE_SIZE = 20;
 const SLICE_SIZE = 40;
@@ -42,7 +43,7 @@ export class AccountDatabase {
       getRelativePath: (value: Value) => string,
     ) => new SyncedRepository(storage, { directory, valueSchema, getRelativePath });
 
-    this.profile = createRepository('profile', profileSchema, () => PROFILE_ID);
+    this.profile = createRepository(PROFILE_DIRECTORY, profileSchema, () => PROFILE_ID);
     // The start time in the key orders the sessions without reading them.
     this.sessions = createRepository(
       'sessions',
@@ -71,13 +72,6 @@ export class AccountDatabase {
 
   hasUnloadedSessions(): boolean {
     return this.unloadedSessionPaths.length > 0;
-  }
-
-  /** Returns true when the phone holds a queued write or an unreadable record. Call it after `loadCompletely`. */
-  hasUnsyncedRecords(): boolean {
-    return this.getRepositories().some(
-      (repository) => repository.getQueuedIds().size > 0 || repository.getUnreadableIds().length > 0,
-    );
   }
 
   /** Loads what Home needs: the profile, the pitches, the venues and the newest sessions. */

@@ -2,10 +2,11 @@ import type { z } from 'zod';
 import type { KeyValueStorage } from '@/services/keyValueStorage/keyValueStorage';
 import { SerialQueue } from './SerialQueue';
 
+export const ACCOUNTS_KEY_PREFIX = 'v1/accounts/';
 const UNREADABLE_PATH_PREFIX = 'unreadable/';
 
 function getAccountKeyPrefix(uid: string): string {
-  return `v1/accounts/${uid}/`;
+  return `${ACCOUNTS_KEY_PREFIX}${uid}/`;
 }
 
 /** Returns undefined when `text` is not JSON or does not match `schema`. */

@@ -19,10 +19,6 @@ export class SignInStorage {
     return this.storedUid;
   }
 
-  getUid(): string | null {
-    return this.storedUid;
-  }
-
   async writeUid(uid: string | null): Promise<void> {
     if (uid === this.storedUid) return;
     // The removal succeeds on a full disk, so the next launch cannot open the previous account.

@@ -3,7 +3,8 @@ import { type Backend, createFirebaseBackend } from '@/firebase/backend';
 import { hasCallErrorCode } from '@/firebase/callFunction';
 import type { Services } from '@/services/services';
 import { AccountDatabase } from '@/storage/AccountDatabase';
-import { AccountStorage } from '@/storage/AccountStorage';
+import { AccountStorage, removeAccountData } from '@/storage/AccountStorage';
+import { listStoredAccounts } from '@/storage/listStoredAccounts';
 import { SerialQueue } from '@/storage/SerialQueue';
 import { SignInStorage } from '@/storage/SignInStorage';
 import type { AuthState } from './authState';
@@ -78,28 +79,12 @@ export function createAuthStore(
     if (uid === authUid) active.authenticated.resolve();
   }
 
-  /**
-   * Firebase Auth drops the user of an account that another phone deleted, but also after a revoked token or
-   * a server error. The local copy is therefore removed only when it holds nothing that the server lacks.
-   */
-  async function markDroppedAccountForRemoval(uid: string): Promise<void> {
-    const database = new AccountDatabase(
-      new AccountStorage(services.storage, uid, new AbortController().signal),
-    );
-    await database.loadFirstPage();
-    await database.loadCompletely();
-    if (!database.hasUnsyncedRecords()) await signInStorage.markDeletion(uid);
-  }
-
   /** Brings the open account and the stored data in line with `authUid`. */
   function followAuthUid(): Promise<void> {
     return transitions.run(async () => {
       const uid = authUid;
       if (isDisposed || uid === undefined) return;
       await activateAccount(uid);
-      // A sign-out removes the stored uid first.
-      const droppedUid = uid === null ? signInStorage.getUid() : null;
-      if (droppedUid !== null) await markDroppedAccountForRemoval(droppedUid).catch(ignoreError);
       // Without the stored uid, the next launch waits for Firebase Auth.
       await signInStorage.writeUid(uid).catch(ignoreError);
       await signInStorage.removeDeletedAccountData(uid);
@@ -109,6 +94,18 @@ export function createAuthStore(
   async function waitUntilOpened(): Promise<void> {
     await transitions.waitUntilEmpty();
     await active?.opened;
+  }
+
+  /**
+   * Removes the local copy of each signed-out account that another phone has deleted. Only the server can
+   * confirm that: Firebase Auth also drops a user after a revoked token or a server error.
+   */
+  async function removeDeletedAccounts(): Promise<void> {
+    await waitUntilOpened();
+    for (const { uid, createdAt } of await listStoredAccounts(services.storage)) {
+      if (isDisposed || uid === active?.uid || !services.connectivity.isOnline()) continue;
+      if (!(await backend.isAccountActive(uid, createdAt))) await removeAccountData(services.storage, uid);
+    }
   }
 
   async function retryOpenAccount(): Promise<void> {
@@ -188,10 +185,10 @@ export function createAuthStore(
   const subscriptions = [
     backend.subscribeToUid((uid) => {
       authUid = uid;
-      followAuthUid().catch(ignoreError);
+      followAuthUid().then(removeDeletedAccounts).catch(ignoreError);
     }),
     services.connectivity.subscribe((isOnline) => {
-      if (isOnline) void retryOpenAccount();
+      if (isOnline) retryOpenAccount().then(removeDeletedAccounts).catch(ignoreError);
     }),
   ];
   return store;

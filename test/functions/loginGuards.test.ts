@@ -6,6 +6,7 @@ import { authDependencies } from '@dev/functions/authDependencies';
 import {
   CLIENT_ATTEMPT_LIMIT,
   CLIENT_CODE_LIMIT,
+  CLIENT_STATUS_LIMIT,
   createAuthFunctions,
 } from '@functions/auth/createAuthFunctions';
 import { authDependencies as productionDependencies } from '@functions/auth/productionDependencies';
@@ -18,12 +19,14 @@ openIsolatedProject();
 afterEach(() => jest.restoreAllMocks());
 
 function createRequest(data: object, forwardedFor: string): any {
-  return { data: { code: '123456', timeZone: 'UTC', ...data }, rawRequest: { get: () => forwardedFor } };
+  const defaults = { code: '123456', timeZone: 'UTC', uid: 'player', createdAt: '2026-01-01T00:00:00.000Z' };
+  return { data: { ...defaults, ...data }, rawRequest: { get: () => forwardedFor } };
 }
 
 test.each([
   ['requestCode', CLIENT_CODE_LIMIT, undefined],
   ['verifyCode', CLIENT_ATTEMPT_LIMIT, 'permission-denied'],
+  ['getAccountStatus', CLIENT_STATUS_LIMIT, undefined],
 ])(
   '%s limits a client that forges X-Forwarded-For, and no other client',
   async (name, limit, usualErrorCode) => {

@@ -125,6 +125,19 @@ describe('deleting the account', () => {
     await waitUntilErased(secondPhone);
   });
 
+  test('removes the copy on a phone that had signed out', async () => {
+    const { uid, phone } = await startPhoneWithGame();
+    const secondPhone = await EmulatorPhone.start(uid);
+    await phone.auth.signOut();
+    await phone.stop();
+    await secondPhone.auth.deleteAccount();
+    expect(phone.storage.findKeys(game.id)).toHaveLength(2);
+
+    await phone.launch(null);
+
+    await waitUntilErased(phone);
+  });
+
   test('is finished at the next launch after an interruption on the server', async () => {
     const { uid, phone } = await startPhoneWithGame();
     await phone.stop();

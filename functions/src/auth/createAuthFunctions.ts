@@ -1,7 +1,9 @@
 import { getAuth } from 'firebase-admin/auth';
 import { type CallableOptions, type CallableRequest, HttpsError } from 'firebase-functions/v2/https';
+import { z } from 'zod';
 import { requestCodeInputSchema, verifyCodeInputSchema } from '@/logic/auth/login';
-import { createCallable, parseRequestData } from '../platform/callable';
+import { readActiveProfile } from '../platform/activeAccount';
+import { createCallable, documentIdSchema, parseRequestData } from '../platform/callable';
 import { consumeRateLimit, HOUR_MS, type RateLimit } from '../platform/rateLimit';
 import { findOrCreateAccount } from './findOrCreateAccount';
 import { createKeyedHasher } from './keyedHasher';
@@ -11,6 +13,9 @@ import { sendLoginCode, type SmtpSettings } from './sendLoginCode';
 /** These leave room for a squad of 50 that signs in on one network. */
 export const CLIENT_CODE_LIMIT: RateLimit = { name: 'clientCodes', maxCount: 60, windowMs: HOUR_MS };
 export const CLIENT_ATTEMPT_LIMIT: RateLimit = { name: 'clientAttempts', maxCount: 120, windowMs: HOUR_MS };
+export const CLIENT_STATUS_LIMIT: RateLimit = { name: 'clientStatuses', maxCount: 120, windowMs: HOUR_MS };
+
+const accountStatusInputSchema = z.object({ uid: documentIdSchema, createdAt: z.iso.datetime() });
 
 export interface AuthDependencies {
   /** The secrets that the getters read. */
@@ -51,6 +56,13 @@ export function createAuthFunctions(dependencies: AuthDependencies) {
       }
       const uid = await findOrCreateAccount(addressHash, timeZone);
       return { token: await getAuth().createCustomToken(uid) };
+    }),
+
+    // Only the owner's phones know `createdAt`, so any other caller gets the same reply for every uid.
+    getAccountStatus: createCallable(options, async (request) => {
+      const { uid, createdAt } = parseRequestData(accountStatusInputSchema, request);
+      await consumeClientLimit(CLIENT_STATUS_LIMIT, request);
+      return { isActive: (await readActiveProfile(uid))?.createdAt === createdAt };
     }),
   };
 }

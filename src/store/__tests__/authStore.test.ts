@@ -47,21 +47,6 @@ describe('launching', () => {
     expect(phone.storage.findKeys(game.id)).toHaveLength(2);
   });
 
-  test('removes the local copy of an account that was deleted while the app was closed', async () => {
-    const phone = await startPhone();
-    await phone.sessionState.addRecording(game, 'watch');
-    await finishBackgroundWork();
-    await phone.stop();
-    getRemoteAccount().setProfile(null);
-    phone.authUid = null;
-
-    await phone.launch();
-    await finishBackgroundWork();
-
-    expect(phone.auth.status).toBe('signedOut');
-    expect(phone.storage.findKeys('')).toEqual([]);
-  });
-
   test('fails offline without a stored profile, and recovers on reconnection', async () => {
     const phone = await startPhone({ isOnline: false });
     expect(phone.auth.status).toBe('failed');
@@ -98,6 +83,62 @@ describe('signing out', () => {
     expect(closeSignal.aborted).toBe(true);
     await expect(records.writeRecord('count', z.number(), 1)).rejects.toThrow('closed');
     expect(jest.getTimerCount()).toBe(0);
+  });
+});
+
+describe('an account that another phone deletes', () => {
+  async function createStoppedPhone({ isSignedOut = false } = {}) {
+    const phone = await startPhoneWithUnsyncedGame();
+    if (isSignedOut) await phone.auth.signOut();
+    await phone.stop();
+    getRemoteAccount().setProfile(null);
+    phone.authUid = null;
+    return phone;
+  }
+
+  test.each([
+    ['closed', false],
+    ['signed out', true],
+  ])('is removed, with its unsynced game, from a phone that was %s', async (_, isSignedOut) => {
+    const phone = await createStoppedPhone({ isSignedOut });
+
+    await phone.launch();
+    await finishBackgroundWork();
+
+    expect(phone.auth.status).toBe('signedOut');
+    expect(phone.storage.findKeys('')).toEqual([]);
+  });
+
+  test('is removed while another account is signed in, which keeps its data', async () => {
+    const phone = await createStoppedPhone({ isSignedOut: true });
+    phone.authUid = 'other';
+
+    await phone.launch();
+    await finishBackgroundWork();
+
+    expect(phone.storage.findKeys(`accounts/${UID}/`)).toEqual([]);
+    expect(phone.storage.findKeys('accounts/other/profile')).toHaveLength(1);
+  });
+
+  test('is kept while the server does not confirm the deletion', async () => {
+    const phone = await createStoppedPhone();
+    phone.isServerReachable = false;
+
+    await phone.launch();
+    await advanceTime(120_000);
+
+    expect(phone.storage.findKeys(game.id)).toHaveLength(2);
+  });
+
+  test('is removed on reconnection after an offline launch', async () => {
+    const phone = await createStoppedPhone();
+    await phone.setOnline(false);
+    await phone.launch();
+
+    await phone.setOnline(true);
+    await finishBackgroundWork();
+
+    expect(phone.storage.findKeys('')).toEqual([]);
   });
 });
 

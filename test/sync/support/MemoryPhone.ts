@@ -85,6 +85,8 @@ export class MemoryPhone extends Phone {
       deleteAccount: async () => {
         await callFunction(() => this.server.getAccount(this.authUid).setProfile(null));
       },
+      isAccountActive: (uid, createdAt) =>
+        callFunction(() => this.server.getAccount(uid).profile?.createdAt === createdAt),
       createAccountRemote: (uid) => createMemoryRemote(this.server.getAccount(uid), link),
     };
   }
