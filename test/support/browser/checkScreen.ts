@@ -4,8 +4,8 @@ import { MIN_TARGET_SIZE } from '@/theme/tokens';
 import { findLayoutFaults } from './findLayoutFaults';
 import { applyTextScale, resetTextScale } from './textScale';
 
-const STANDARD_SIZE = { width: 390, height: 844 };
-const SMALL_SIZE = { width: 320, height: 568 };
+export const STANDARD_SIZE = { width: 390, height: 844 };
+export const SMALL_SIZE = { width: 320, height: 568 };
 const FULL_LENGTH_SIZE = { width: 390, height: 1700 };
 const LARGE_TEXT_SCALE = 1.3;
 const RELAYOUT_DURATION_MS = 200;
@@ -55,16 +55,6 @@ function findAnimatedElements(page: Page): Promise<string[]> {
   }, MOTION_SAMPLE_DURATION_MS);
 }
 
-/** Runs `action` on the smallest phone with large text. */
-async function runWithLargeText(page: Page, action: () => Promise<void>): Promise<void> {
-  await page.setViewportSize(SMALL_SIZE);
-  await page.waitForTimeout(RELAYOUT_DURATION_MS);
-  await applyTextScale(page, LARGE_TEXT_SCALE);
-  await action();
-  await resetTextScale(page);
-  await page.setViewportSize(STANDARD_SIZE);
-}
-
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.waitForTimeout(RELAYOUT_DURATION_MS);
   await page.screenshot({
@@ -81,7 +71,9 @@ async function saveScreenshots(page: Page, name: string): Promise<void> {
       await saveScreenshot(page, `${name}.${size.width}-${colorScheme}`);
     }
   }
-  await runWithLargeText(page, () => saveScreenshot(page, `${name}.320-large-text`));
+  await applyTextScale(page, LARGE_TEXT_SCALE);
+  await saveScreenshot(page, `${name}.320-large-text`);
+  await resetTextScale(page);
   await page.setViewportSize(FULL_LENGTH_SIZE);
   await saveScreenshot(page, `${name}.390-full-length`);
   await page.setViewportSize(STANDARD_SIZE);
@@ -92,6 +84,17 @@ async function expectNoFaults(message: string, findFaults: () => Promise<string[
   await expect.configure({ soft: true }).poll(findFaults, { message, timeout: 10_000 }).toEqual([]);
 }
 
+async function checkLargeTextLayout(page: Page, name: string): Promise<void> {
+  await page.setViewportSize(SMALL_SIZE);
+  await page.waitForTimeout(RELAYOUT_DURATION_MS);
+  await expectNoFaults(`${name}: layout`, async () => {
+    await applyTextScale(page, LARGE_TEXT_SCALE);
+    return findLayoutFaults(page);
+  });
+  await resetTextScale(page);
+  await page.setViewportSize(STANDARD_SIZE);
+}
+
 /**
  * Checks what `page` shows: labels, roles and contrast in both themes, target sizes, that nothing moves under reduced
  * motion, and the layout at 320 pt with 130 % text. With SAVE_SCREENSHOTS set, it also saves
@@ -99,7 +102,7 @@ async function expectNoFaults(message: string, findFaults: () => Promise<string[
  */
 export async function checkScreen(page: Page, name: string): Promise<void> {
   if (process.env.SAVE_SCREENSHOTS) await saveScreenshots(page, name);
-  await runWithLargeText(page, () => expectNoFaults(`${name}: layout`, () => findLayoutFaults(page)));
+  await checkLargeTextLayout(page, name);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await expectNoFaults(`${name}: ${colorScheme} theme`, () => findAccessibilityViolations(page));

@@ -11,7 +11,7 @@ export interface MeasuredText {
   content: string;
   /** Whether `numberOfLines` cuts the text short. */
   isTruncated: boolean;
-  /** The part of the layout that no ancestor clips. Content that vertical scrolling can reveal counts as inside it. */
+  /** The part of the layout that no ancestor clips. Content that scrolling can reveal counts as inside it. */
   clipBox: Box;
   /** Identifies the enclosing scroll view or alert. Texts of different layers may pass behind each other. */
   layerIndex: number;
@@ -27,23 +27,29 @@ export function measureTexts(page: Page): Promise<MeasuredText[]> {
     const listAncestors = (element: Element): Element[] =>
       element.parentElement ? [element.parentElement, ...listAncestors(element.parentElement)] : [];
 
-    const isScrollView = (element: Element) => getComputedStyle(element).overflowY === 'auto';
-    const isLayer = (element: Element) => isScrollView(element) || element.role === 'alert';
+    const isLayer = (element: Element) =>
+      getComputedStyle(element).overflow.includes('auto') || element.role === 'alert';
+
+    /** Lists the boxes of the ancestors that clip `element` on one axis, inside the nearest that scrolls on it. */
+    function listClipBoxes(element: Element, property: 'overflowX' | 'overflowY'): Box[] {
+      const boxes: Box[] = [];
+      for (const ancestor of listAncestors(element)) {
+        const overflow = getComputedStyle(ancestor)[property];
+        if (overflow === 'auto') break;
+        if (overflow === 'hidden') boxes.push(ancestor.getBoundingClientRect());
+      }
+      return boxes;
+    }
 
     function getClipBox(element: Element): Box {
-      const box = { left: 0, right: innerWidth, top: -Infinity, bottom: Infinity };
-      let isInsideScrollView = false;
-      for (const ancestor of listAncestors(element)) {
-        isInsideScrollView ||= isScrollView(ancestor);
-        if (getComputedStyle(ancestor).overflow === 'visible') continue;
-        const { left, right, top, bottom } = ancestor.getBoundingClientRect();
-        box.left = Math.max(box.left, left);
-        box.right = Math.min(box.right, right);
-        if (isInsideScrollView) continue;
-        box.top = Math.max(box.top, top);
-        box.bottom = Math.min(box.bottom, bottom);
-      }
-      return box;
+      const horizontalBoxes = listClipBoxes(element, 'overflowX');
+      const verticalBoxes = listClipBoxes(element, 'overflowY');
+      return {
+        left: Math.max(...horizontalBoxes.map((box) => box.left)),
+        right: Math.min(...horizontalBoxes.map((box) => box.right)),
+        top: Math.max(...verticalBoxes.map((box) => box.top)),
+        bottom: Math.min(...verticalBoxes.map((box) => box.bottom)),
+      };
     }
 
     function measureWords(element: Element): MeasuredText['words'] {

@@ -2,24 +2,42 @@ import type { Page } from '@playwright/test';
 
 const STYLE_ID = 'text-scale';
 
+interface Fiber {
+  child: Fiber | null;
+  sibling: Fiber | null;
+  stateNode: unknown;
+  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+}
+
+export async function resetTextScale(page: Page): Promise<void> {
+  await page.evaluate((styleId) => document.getElementById(styleId)?.remove(), STYLE_ID);
+}
+
 /**
  * Scales the text of `page` as a phone's text size setting does, which react-native-web ignores.
- * react-native-web also drops `maxFontSizeMultiplier`, so that prop is read from the element's React fiber.
+ * react-native-web also drops `maxFontSizeMultiplier`, so that prop is read from React's fiber tree.
  */
 export async function applyTextScale(page: Page, scale: number): Promise<void> {
+  await resetTextScale(page);
   await page.evaluate(
     ({ requestedScale, styleId }) => {
-      function getMaxScale(element: Element): number {
-        const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-        let fiber = fiberKey && Reflect.get(element, fiberKey);
-        while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-        return fiber ? fiber.memoizedProps.maxFontSizeMultiplier : Infinity;
+      const maxScaleByNode = new Map<unknown, number>();
+      function collectMaxScales(parent: Fiber, parentMaxScale: number): void {
+        for (let fiber = parent.child; fiber; fiber = fiber.sibling) {
+          const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier ?? parentMaxScale;
+          maxScaleByNode.set(fiber.stateNode, maxScale);
+          collectMaxScales(fiber, maxScale);
+        }
       }
+      const [, container] = Object.entries(document.getElementById('root')!).find(([key]) =>
+        key.startsWith('__reactContainer'),
+      )!;
+      collectMaxScales(container.stateNode.current, Infinity);
 
       const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')];
       const rules = elements.map((element, index) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
-        const elementScale = Math.min(requestedScale, getMaxScale(element));
+        const elementScale = Math.min(requestedScale, maxScaleByNode.get(element)!);
         element.dataset.textIndex = String(index);
         return `[data-text-index="${index}"] {
           font-size: calc(${fontSize} * ${elementScale}) !important;
@@ -32,8 +50,4 @@ export async function applyTextScale(page: Page, scale: number): Promise<void> {
     },
     { requestedScale: scale, styleId: STYLE_ID },
   );
-}
-
-export async function resetTextScale(page: Page): Promise<void> {
-  await page.evaluate((styleId) => document.getElementById(styleId)?.remove(), STYLE_ID);
 }
