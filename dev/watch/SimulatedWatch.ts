@@ -31,7 +31,7 @@ export class SimulatedWatch implements WatchTransport {
   private readonly operations = new SerialQueue();
 
   constructor(private readonly storage: KeyValueStorage) {
-    void this.operations.run(async () => {
+    void this.operations.runTask(async () => {
       const contextJson = await storage.getItem(CONTEXT_KEY);
       if (contextJson !== null) this.store.setState({ context: JSON.parse(contextJson) });
       await this.transferQueuedFiles();
@@ -40,7 +40,7 @@ export class SimulatedWatch implements WatchTransport {
 
   /** Stamps `recording` with the paired account, if there is one, and queues it. */
   sendRecording(recording: Recording): Promise<void> {
-    return this.operations.run(() => {
+    return this.operations.runTask(() => {
       const accountId = this.store.getState().context.accountId ?? undefined;
       return this.queueFile(recording.id, JSON.stringify({ accountId, ...recording }));
     });
@@ -49,12 +49,12 @@ export class SimulatedWatch implements WatchTransport {
   /** Queues `text` unchanged: it may be corrupt, unstamped or stamped with another account. */
   sendFile(text: string): Promise<void> {
     const recordingId = /"id"\s*:\s*"([\w-]+)"/.exec(text)?.[1] ?? Math.random().toString(16).slice(2);
-    return this.operations.run(() => this.queueFile(recordingId, text));
+    return this.operations.runTask(() => this.queueFile(recordingId, text));
   }
 
   /** Becoming reachable transfers every unacknowledged file again. */
   setReachable(isReachable: boolean): Promise<void> {
-    return this.operations.run(() => {
+    return this.operations.runTask(() => {
       this.store.setState({ isReachable });
       return this.transferQueuedFiles();
     });
@@ -75,14 +75,14 @@ export class SimulatedWatch implements WatchTransport {
   }
 
   acknowledgeRecording(recordingId: string): Promise<void> {
-    return this.operations.run(async () => {
+    return this.operations.runTask(async () => {
       await this.storage.removeItem(QUEUE_PREFIX + createWatchFileName(recordingId));
       await this.loadQueuedFileNames();
     });
   }
 
   updateContext(context: WatchContext): Promise<void> {
-    return this.operations.run(() => {
+    return this.operations.runTask(() => {
       this.store.setState({ context });
       return this.storage.setItem(CONTEXT_KEY, JSON.stringify(context));
     });

@@ -85,14 +85,14 @@ export class AccountDatabase {
     }
     await Promise.all([
       ...[this.profile, this.pitches, this.venues].map((repository) =>
-        repository.load(repository.selectOwnPaths(this.allPaths)),
+        repository.loadRecords(repository.selectOwnPaths(this.allPaths)),
       ),
       this.loadSessionSlice(FIRST_PAGE_SIZE),
     ]);
   }
 
   /** Loads everything else. Calls share one load, and a call after a failure resumes it. */
-  loadCompletely(): Promise<void> {
+  loadAllRecords(): Promise<void> {
     this.completeLoad ??= this.loadRemainingRecords().catch((error) => {
       this.completeLoad = null;
       throw error;
@@ -102,7 +102,7 @@ export class AccountDatabase {
 
   /** Runs `task` exclusively, once every record is in memory. */
   async runTransaction<Result>(task: () => Promise<Result>): Promise<Result> {
-    await this.loadCompletely();
+    await this.loadAllRecords();
     return this.storage.runExclusive(task);
   }
 
@@ -138,11 +138,11 @@ export class AccountDatabase {
   }
 
   private removeDeletedSessions(ids: string[]): Promise<void> {
-    return this.removeLeftovers(this.sessions.evict(ids), ids);
+    return this.removeOrphanedKeys(this.sessions.evictRecords(ids), ids);
   }
 
   /** Nothing refers to these keys any more, so a failure is harmless: the next launch removes them. */
-  private async removeLeftovers(sessionPaths: string[], trackIds: string[]): Promise<void> {
+  private async removeOrphanedKeys(sessionPaths: string[], trackIds: string[]): Promise<void> {
     await Promise.allSettled([
       this.storage.removePathsAndCopies(sessionPaths),
       this.tracks.removeTracks(trackIds),
@@ -150,7 +150,7 @@ export class AccountDatabase {
   }
 
   private async loadSessionSlice(size: number): Promise<void> {
-    await this.sessions.load(this.unloadedSessionPaths.slice(0, size));
+    await this.sessions.loadRecords(this.unloadedSessionPaths.slice(0, size));
     this.unloadedSessionPaths.splice(0, size);
   }
 
@@ -160,10 +160,10 @@ export class AccountDatabase {
       await this.storage.runExclusive(() => this.loadSessionSlice(SLICE_SIZE));
     }
     await this.storage.runExclusive(async () => {
-      await this.tombstones.load(this.tombstones.selectOwnPaths(this.allPaths));
+      await this.tombstones.loadRecords(this.tombstones.selectOwnPaths(this.allPaths));
       this.tracks.indexPaths(this.allPaths);
       const orphanTrackIds = this.tracks.getIds().filter((id) => !this.sessions.hasId(id));
-      await this.removeLeftovers(this.deletedSessionPaths, orphanTrackIds);
+      await this.removeOrphanedKeys(this.deletedSessionPaths, orphanTrackIds);
     });
     this.sessions.notifyListeners();
   }

@@ -39,7 +39,7 @@ export class AccountStorage {
 
   /** Every read-modify-write runs in here. A task that has not started when the account closes rejects. */
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.queue.run(() => {
+    return this.queue.runTask(() => {
       if (this.closeSignal.aborted) throw new Error('The account is closed: closeSignal.aborted is true.');
       return task();
     });

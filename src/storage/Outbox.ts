@@ -10,7 +10,7 @@ export interface OutboxChannel {
   /** Orders the writes of the channel. */
   compareIds?(firstId: string, secondId: string): number;
   /** Resolves to false when the write is permanently rejected, and rejects when a retry may succeed. */
-  send(id: string): Promise<boolean>;
+  sendRecord(id: string): Promise<boolean>;
 }
 
 interface QueuedWrite {
@@ -27,7 +27,7 @@ export class Outbox {
   private sendingKey: string | null = null;
   /** The write that waits for `retryTimer`. It holds back the queue, which keeps uploads in order. */
   private retryingKey: string | null = null;
-  /** The queue skips these records until they change or `retryAll` is called. */
+  /** The queue skips these records until they change or `retryAllWrites` is called. */
   private rejectedRecords = new WeakSet<object>();
   private readonly retryTimer = new RetryTimer();
   private readonly listeners = new Set<() => void>();
@@ -56,18 +56,18 @@ export class Outbox {
     };
   }
 
-  pause(): void {
+  pauseQueue(): void {
     this.isPaused = true;
     this.retryingKey = null;
-    this.retryTimer.reset();
+    this.retryTimer.resetBackoff();
     this.notifyListeners();
   }
 
   /** Resumes the queue and retries every failed write. Resolves when the queue is empty or waits for a retry. */
-  retryAll(): Promise<void> {
+  retryAllWrites(): Promise<void> {
     this.isPaused = false;
     this.rejectedRecords = new WeakSet();
-    this.retryTimer.reset();
+    this.retryTimer.resetBackoff();
     this.notifyListeners();
     return this.sendQueuedWrites();
   }
@@ -110,13 +110,13 @@ export class Outbox {
     this.retryingKey = null;
     this.notifyListeners();
     try {
-      const isAccepted = await channel.send(id);
+      const isAccepted = await channel.sendRecord(id);
       if (!isAccepted && record) this.rejectedRecords.add(record);
-      this.retryTimer.reset();
+      this.retryTimer.resetBackoff();
     } catch {
       if (!this.isPaused) {
         this.retryingKey = key;
-        this.retryTimer.schedule(() => this.sendQueuedWrites());
+        this.retryTimer.scheduleRetry(() => this.sendQueuedWrites());
       }
     }
     this.sendingKey = null;

@@ -10,23 +10,23 @@ export class RetryTimer {
     return this.timer !== null;
   }
 
-  schedule(retry: () => void): void {
-    this.cancel();
+  scheduleRetry(onRetry: () => void): void {
+    this.cancelRetry();
     const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** this.failureCount, MAX_DELAY_MS);
     this.failureCount += 1;
     this.timer = setTimeout(() => {
       this.timer = null;
-      retry();
+      onRetry();
     }, delayMs);
   }
 
-  cancel(): void {
+  cancelRetry(): void {
     if (this.timer !== null) clearTimeout(this.timer);
     this.timer = null;
   }
 
-  reset(): void {
-    this.cancel();
+  resetBackoff(): void {
+    this.cancelRetry();
     this.failureCount = 0;
   }
 }

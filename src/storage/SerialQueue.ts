@@ -3,7 +3,7 @@ export class SerialQueue {
   private tail: Promise<unknown> = Promise.resolve();
 
   /** `task` must not wait for another task of the same queue. */
-  run<Result>(task: () => Promise<Result>): Promise<Result> {
+  runTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.tail.then(task);
     this.tail = result.catch(() => undefined);
     return result;

@@ -12,7 +12,7 @@ export class SignInStorage {
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Resolves to the uid that was signed in when the app last ran. */
-  async load(): Promise<string | null> {
+  async loadUid(): Promise<string | null> {
     const textsByKey = new Map(await this.storage.multiGet([UID_KEY, DELETING_UID_KEY]));
     this.storedUid = textsByKey.get(UID_KEY) ?? null;
     this.deletingUid = textsByKey.get(DELETING_UID_KEY) ?? null;

@@ -87,7 +87,7 @@ export class SyncedRepository<Value extends object> {
   }
 
   /** Does not notify the listeners, so that a load in many slices causes one render. */
-  async load(paths: string[]): Promise<void> {
+  async loadRecords(paths: string[]): Promise<void> {
     const texts = await this.storage.readTexts(paths);
     paths.forEach((path, index) => {
       const text = texts[index];
@@ -99,14 +99,14 @@ export class SyncedRepository<Value extends object> {
   }
 
   queueCreate(value: Value): Promise<void> {
-    return this.write([{ value, isCreateQueued: true, queuedFieldNames: [] }]);
+    return this.writeRecords([{ value, isCreateQueued: true, queuedFieldNames: [] }]);
   }
 
   /** Queues `changes`. `initialValue` is the value to edit when no record has `id`. */
   async queueEdit(id: string, changes: Partial<Value>, initialValue?: Value): Promise<void> {
     const isNew = initialValue !== undefined && !this.recordsById.has(id);
     const record = isNew ? applyPulledValue(undefined, initialValue) : this.requireRecord(id);
-    await this.write([applyLocalEdit(record, changes)]);
+    await this.writeRecords([applyLocalEdit(record, changes)]);
   }
 
   applyPulledValues(pulledValues: Value[]): Promise<void> {
@@ -118,29 +118,30 @@ export class SyncedRepository<Value extends object> {
       }
       return applyPulledValue(record, pulledValue);
     });
-    return this.write(records);
+    return this.writeRecords(records);
   }
 
   /** Changes fields on this phone only. */
   async setUnqueuedFields(id: string, changes: Partial<Value>): Promise<void> {
     const record = this.getRecord(id);
-    if (record) await this.write([{ ...record, value: { ...record.value, ...changes } }]);
+    if (record) await this.writeRecords([{ ...record, value: { ...record.value, ...changes } }]);
   }
 
-  /** Returns the record to send, and to pass to `acknowledge`. */
+  /** Returns the record to send, and to pass to `acknowledgeWrite`. */
   beginSend(id: string): SyncedRecord<Value> {
     this.contradictedIds.delete(id);
     return this.requireRecord(id);
   }
 
-  async acknowledge(id: string, sentRecord: SyncedRecord<Value>): Promise<void> {
+  async acknowledgeWrite(id: string, sentRecord: SyncedRecord<Value>): Promise<void> {
     const record = this.getRecord(id);
     // A contradicting value may be newer than the write and will not be pulled again, so the write repeats.
-    if (record && !this.contradictedIds.has(id)) await this.write([applyAcknowledgement(record, sentRecord)]);
+    if (record && !this.contradictedIds.has(id))
+      await this.writeRecords([applyAcknowledgement(record, sentRecord)]);
   }
 
   /** Removes the records from memory at once, and returns their paths for the caller to remove from storage. */
-  evict(ids: string[]): string[] {
+  evictRecords(ids: string[]): string[] {
     const paths = ids.flatMap((id) => {
       const record = this.getRecord(id);
       const path = record ? this.getPath(record.value) : this.unreadablePathsById.get(id);
@@ -165,7 +166,7 @@ export class SyncedRepository<Value extends object> {
   }
 
   /** Notifies the listeners once for all of `records`. */
-  private async write(records: SyncedRecord<Value>[]): Promise<void> {
+  private async writeRecords(records: SyncedRecord<Value>[]): Promise<void> {
     const results = await Promise.allSettled(records.map((record) => this.writeIfChanged(record)));
     if (results.some((result) => result.status === 'fulfilled' && result.value)) this.notifyListeners();
     const failure = results.find((result) => result.status === 'rejected');

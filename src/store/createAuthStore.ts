@@ -36,7 +36,7 @@ export function createAuthStore(
   let deletion: Promise<void> | null = null;
   let isDisposed = false;
 
-  function startOpening(uid: string): ActiveAccount {
+  function startOpeningAccount(uid: string): ActiveAccount {
     const closeController = new AbortController();
     const closeSignal = closeController.signal;
     const storage = new AccountStorage(services.storage, uid, closeSignal);
@@ -75,13 +75,13 @@ export function createAuthStore(
     // The notifications describe the games of the account that closed.
     if (isLeavingAccount) await services.notifications.cancelAllNotifications().catch(ignoreError);
     if (uid === null) return;
-    active ??= startOpening(uid);
+    active ??= startOpeningAccount(uid);
     if (uid === authUid) active.authenticated.resolve();
   }
 
   /** Brings the open account and the stored data in line with `authUid`. */
-  function followAuthUid(): Promise<void> {
-    return transitions.run(async () => {
+  function applyAuthUid(): Promise<void> {
+    return transitions.runTask(async () => {
       const uid = authUid;
       if (isDisposed || uid === undefined) return;
       await activateAccount(uid);
@@ -109,7 +109,7 @@ export function createAuthStore(
   }
 
   async function retryOpenAccount(): Promise<void> {
-    await transitions.run(async () => {
+    await transitions.runTask(async () => {
       if (!active || store.getState().status !== 'failed') return;
       const { uid } = active;
       await closeActiveAccount('loading');
@@ -120,14 +120,14 @@ export function createAuthStore(
 
   /** This precedes every change of user, so that a launch never opens the account of the previous one. */
   function removeStoredUid(): Promise<void> {
-    return transitions.run(() => signInStorage.writeUid(null));
+    return transitions.runTask(() => signInStorage.writeUid(null));
   }
 
   async function signOutOfFirebase(): Promise<void> {
     await removeStoredUid();
     await backend.signOut();
     authUid = null;
-    await followAuthUid();
+    await applyAuthUid();
   }
 
   function runDeletion(deleteRemoteRecords: () => Promise<void>): Promise<void> {
@@ -158,7 +158,7 @@ export function createAuthStore(
     async verifyCode(email, code) {
       await removeStoredUid();
       authUid = await backend.signIn(email, code, services.getTimeZone());
-      await followAuthUid();
+      await applyAuthUid();
       await waitUntilOpened();
     },
     retryOpenAccount,
@@ -170,14 +170,14 @@ export function createAuthStore(
     dispose() {
       isDisposed = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      return transitions.run(() => closeActiveAccount('loading'));
+      return transitions.runTask(() => closeActiveAccount('loading'));
     },
   }));
 
   // Firebase Auth waits for the network before it reports a stored user, so the last account opens without it.
   transitions
-    .run(async () => {
-      const storedUid = await signInStorage.load();
+    .runTask(async () => {
+      const storedUid = await signInStorage.loadUid();
       if (storedUid !== null && authUid === undefined) await activateAccount(storedUid);
     })
     .catch(ignoreError);
@@ -185,7 +185,7 @@ export function createAuthStore(
   const subscriptions = [
     backend.subscribeToUid((uid) => {
       authUid = uid;
-      followAuthUid().then(removeDeletedAccounts).catch(ignoreError);
+      applyAuthUid().then(removeDeletedAccounts).catch(ignoreError);
     }),
     services.connectivity.subscribe((isOnline) => {
       if (isOnline) retryOpenAccount().then(removeDeletedAccounts).catch(ignoreError);

@@ -49,6 +49,6 @@ export async function openAccount(uid: string, options: SyncEngineOptions): Prom
     venueStore: createVenueStore(database),
     syncStatusStore: syncEngine.statusStore,
   };
-  syncEngine.start();
+  syncEngine.startSync();
   return account;
 }

@@ -16,7 +16,7 @@ let phone, store;
 const getStatuses = () => store.getState().fileImports.map(({ result }) => result?.status);
 
 beforeEach(async () => {
-  phone = await EmulatorPhone.start(await createAccount());
+  phone = await EmulatorPhone.startPhone(await createAccount());
   await phone.setOnline(false);
   phone.account.services.createId = randomUUID;
   store = createFileImportStore(phone.account);

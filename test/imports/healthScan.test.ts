@@ -16,7 +16,7 @@ const getScanState = (phone) => getFeatureStore(phone.account, createHealthScanS
 let uid, health, phone;
 
 async function startPhone() {
-  const newPhone = await EmulatorPhone.start(uid);
+  const newPhone = await EmulatorPhone.startPhone(uid);
   await newPhone.waitUntilSynced();
   return newPhone;
 }
@@ -136,7 +136,7 @@ test("a deleted game's copy from another source does not return after a restart"
   health.addWorkout({ ...game, id: randomUUID() });
   await scanWorkouts();
   await phone.sessionState.deleteSession(game.id);
-  await phone.restart();
+  await phone.restartApp();
   await phone.waitUntilSynced();
   expect(await scanWorkouts()).toBe(0);
 });

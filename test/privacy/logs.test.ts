@@ -46,7 +46,7 @@ function expectRefusal(promise: Promise<unknown>, code: string) {
 }
 
 async function signUp(email: string): Promise<EmulatorPhone> {
-  const phone = await EmulatorPhone.start(null);
+  const phone = await EmulatorPhone.startPhone(null);
   await expectRefusal(phone.client.callFunction('requestCode', { email: `${email}@` }), 'invalid-argument');
   await phone.auth.requestCode(email);
   const code = findLoginCode(await readLatestMail(email));

@@ -71,11 +71,11 @@ export async function openRulesProject(initialRules: string) {
     return true;
   }
 
-  async function close() {
+  async function closeProject() {
     await environment.clearFirestore();
     await Promise.all(apps.map(deleteApp));
   }
 
   await resetDocuments();
-  return { loadRules, runCase, close };
+  return { loadRules, runCase, closeProject };
 }

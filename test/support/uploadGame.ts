@@ -4,7 +4,7 @@ import type { Recording } from '@/logic/recording/recording';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { getAdminClients } from '@dev/backend/admin';
 import { createGameDocuments, type GameOptions } from '@dev/seed/createGameDocuments';
-import { hasCurrentServerFields, type SessionDocument } from '@functions/sessions/sessionDocument';
+import { hasCurrentServerFields, type StoredSession } from '@functions/sessions/storedSession';
 import { getUserReference } from './accounts';
 import type { Player } from './players';
 import { waitUntil } from './waitUntil';
@@ -20,7 +20,7 @@ export function waitForSessionTrigger(uid: string): Promise<void> {
   return waitUntil(async () => {
     const sessions = (await user.collection('sessions').select('trim', 'ranked', 'rankedInputKey').get())
       .docs;
-    expect(sessions.every((session) => hasCurrentServerFields(session.data() as SessionDocument))).toBe(true);
+    expect(sessions.every((session) => hasCurrentServerFields(session.data() as StoredSession))).toBe(true);
 
     const games = sessions
       .filter((session) => session.get('ranked'))

@@ -11,7 +11,7 @@ const game = buildGame();
 
 async function startPhoneWithGame() {
   const uid = await createAccount();
-  const phone = await EmulatorPhone.start(uid);
+  const phone = await EmulatorPhone.startPhone(uid);
   await phone.sessionState.addRecording(game, 'watch');
   await phone.waitUntilSynced();
   return { uid, phone };
@@ -19,7 +19,7 @@ async function startPhoneWithGame() {
 
 describe('signing in', () => {
   async function requestCode() {
-    const phone = await EmulatorPhone.start(null, { timeZone: 'Europe/Lisbon' });
+    const phone = await EmulatorPhone.startPhone(null, { timeZone: 'Europe/Lisbon' });
     const email = createUniqueEmail();
     await phone.auth.requestCode(email);
     return { phone, email, code: findLoginCode(await readLatestMail(email)) };
@@ -81,7 +81,7 @@ describe('renaming a venue', () => {
 
   test('reaches a second phone', async () => {
     const { uid, phone } = await startPhoneWithGame();
-    const secondPhone = await EmulatorPhone.start(uid);
+    const secondPhone = await EmulatorPhone.startPhone(uid);
     const venueId = await waitForVenueId(phone);
 
     await phone.venueState.renameVenue(venueId, ' The Rec ');
@@ -94,7 +94,7 @@ describe('renaming a venue', () => {
     const venueId = await waitForVenueId(phone);
     await phone.setOnline(false);
     await phone.venueState.renameVenue(venueId, 'The Rec');
-    const secondPhone = await EmulatorPhone.start(uid);
+    const secondPhone = await EmulatorPhone.startPhone(uid);
     await secondPhone.sessionState.deleteSession(game.id);
     await waitUntil(async () => expect(await readCollection(uid, 'venues')).toEqual({}));
 
@@ -114,7 +114,7 @@ describe('deleting the account', () => {
 
   test('removes the remote and local records, and signs a second phone out', async () => {
     const { uid, phone } = await startPhoneWithGame();
-    const secondPhone = await EmulatorPhone.start(uid);
+    const secondPhone = await EmulatorPhone.startPhone(uid);
     await secondPhone.waitUntilSynced();
 
     await phone.auth.deleteAccount();
@@ -127,23 +127,23 @@ describe('deleting the account', () => {
 
   test('removes the copy on a phone that had signed out', async () => {
     const { uid, phone } = await startPhoneWithGame();
-    const secondPhone = await EmulatorPhone.start(uid);
+    const secondPhone = await EmulatorPhone.startPhone(uid);
     await phone.auth.signOut();
-    await phone.stop();
+    await phone.stopApp();
     await secondPhone.auth.deleteAccount();
     expect(phone.storage.findKeys(game.id)).toHaveLength(2);
 
-    await phone.launch(null);
+    await phone.launchApp(null);
 
     await waitUntilErased(phone);
   });
 
   test('is finished at the next launch after an interruption on the server', async () => {
     const { uid, phone } = await startPhoneWithGame();
-    await phone.stop();
+    await phone.stopApp();
     await getUserReference(uid).update({ deletionStartedAt: new Date().toISOString() });
 
-    await phone.launch(uid);
+    await phone.launchApp(uid);
 
     await waitUntilErased(phone);
     expect((await getUserReference(uid).get()).exists).toBe(false);

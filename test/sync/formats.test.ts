@@ -24,7 +24,7 @@ async function createAccountFromFixture(): Promise<string> {
 }
 
 test('a phone opens Firestore documents of version 1', async () => {
-  const phone = await EmulatorPhone.start(await createAccountFromFixture());
+  const phone = await EmulatorPhone.startPhone(await createAccountFromFixture());
   await phone.waitUntilSynced();
 
   const [session] = phone.sessionState.sessions;
@@ -53,7 +53,7 @@ test('a session in an unknown format does not stop the others, and arrives once 
   };
   const reference = await getUserReference(uid).collection('sessions').add(unknownSession);
 
-  const phone = await EmulatorPhone.start(uid);
+  const phone = await EmulatorPhone.startPhone(uid);
 
   await waitUntil(() => expect(phone.syncStatus.hasCompletedFirstPull).toBe(true));
   expect(phone.sessionState.sessions).toMatchObject([{ id: SESSION_ID }]);
@@ -63,7 +63,7 @@ test('a session in an unknown format does not stop the others, and arrives once 
   await waitUntil(async () => expect(await phone.storage.getItem(cursorKey)).toContain(SESSION_ID));
   const readableSession = firestoreV1.collections.sessions[SESSION_ID];
   await reference.set({ ...readableSession, updatedAt: unknownSession.updatedAt });
-  await phone.restart();
+  await phone.restartApp();
 
   await waitUntil(() => expect(phone.findSession(reference.id)).toBeDefined());
 });

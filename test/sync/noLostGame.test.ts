@@ -6,17 +6,17 @@ import { waitUntil } from '@test/support/waitUntil';
 import { generateCommands } from './support/commands';
 import { EmulatorPhone, stopPhones } from './support/EmulatorPhone';
 import { readCollection } from './support/readCollection';
-import { SequenceRunner, type World } from './support/SequenceRunner';
+import { SequenceRunner, type TestEnvironment } from './support/SequenceRunner';
 
 const MAX_DELAY_MS = 200;
 
-async function createEmulatorWorld(): Promise<World> {
+async function createEmulatorEnvironment(): Promise<TestEnvironment> {
   const uids = [await createAccount(), await createAccount()];
   return {
     uids,
-    phones: [await EmulatorPhone.start(uids[0]), await EmulatorPhone.start(uids[0])],
+    phones: [await EmulatorPhone.startPhone(uids[0]), await EmulatorPhone.startPhone(uids[0])],
     runAction: (action) => action,
-    wait: (durationMs) => sleep(Math.min(durationMs, MAX_DELAY_MS)),
+    advanceTime: (durationMs) => sleep(Math.min(durationMs, MAX_DELAY_MS)),
     waitUntil,
     async readServer(uid) {
       const sessions = Object.entries(await readCollection(uid, 'sessions'));
@@ -40,12 +40,12 @@ async function expectMonthlyStatsToEqualRecount(uid: string) {
 test.each(fc.sample(generateCommands(25, 35), { seed: 1, numRuns: 10 }).map((commands) => [commands]))(
   'random sequence %# loses no game, and the monthly stats equal a recount',
   async (commands) => {
-    const world = await createEmulatorWorld();
+    const environment = await createEmulatorEnvironment();
 
-    await new SequenceRunner(world).run(commands);
+    await new SequenceRunner(environment).runCommands(commands);
 
     await stopPhones();
-    for (const uid of world.uids) await expectMonthlyStatsToEqualRecount(uid);
+    for (const uid of environment.uids) await expectMonthlyStatsToEqualRecount(uid);
   },
   300_000,
 );

@@ -10,7 +10,7 @@ import { EmulatorPhone } from './support/EmulatorPhone';
 
 async function startPhoneWithGame() {
   const uid = await createAccount({ isPro: true });
-  const phone = await EmulatorPhone.start(uid);
+  const phone = await EmulatorPhone.startPhone(uid);
   phone.account.services.firebase = phone.client;
   const recording = buildRecording();
   await phone.sessionState.addRecording(recording, 'watch');

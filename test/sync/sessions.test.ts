@@ -11,13 +11,13 @@ let phone: EmulatorPhone;
 
 beforeEach(async () => {
   uid = await createAccount();
-  phone = await EmulatorPhone.start(uid);
+  phone = await EmulatorPhone.startPhone(uid);
 });
 
 async function uploadGameAndStartSecondPhone() {
   await phone.sessionState.addRecording(game, 'watch');
   await phone.waitUntilSynced();
-  const secondPhone = await EmulatorPhone.start(uid);
+  const secondPhone = await EmulatorPhone.startPhone(uid);
   await secondPhone.waitUntilSynced();
   return secondPhone;
 }
@@ -25,7 +25,7 @@ async function uploadGameAndStartSecondPhone() {
 test('a game received offline is local, survives a restart and uploads on reconnection', async () => {
   await phone.setOnline(false);
   await phone.sessionState.addRecording(game, 'watch');
-  await phone.restart();
+  await phone.restartApp();
   expect(phone.findSession(game.id).syncState).toBe('local');
   expect(await readCollection(uid, 'sessions')).toEqual({});
 
@@ -78,7 +78,7 @@ test('an upload whose reply is lost is stored once, and a later edit follows it'
 test('two phones that receive the same recording upload one game', async () => {
   await phone.setOnline(false);
   await phone.sessionState.addRecording(game, 'watch');
-  const secondPhone = await EmulatorPhone.start(uid);
+  const secondPhone = await EmulatorPhone.startPhone(uid);
   await secondPhone.sessionState.addRecording(game, 'watch');
   await secondPhone.sessionState.editSession(game.id, { title: 'Sunday 5s' });
   await secondPhone.waitUntilSynced();

@@ -47,7 +47,7 @@ async function countCopies() {
 
 beforeEach(async () => {
   uid = await createAccount();
-  phone = await EmulatorPhone.start(uid);
+  phone = await EmulatorPhone.startPhone(uid);
   watch = new SimulatedWatch(new MemoryStorage());
   notifications = new FakeNotifications();
   connectPhone();

@@ -1,11 +1,14 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
-import { LOGIN_CODE_LENGTH, LOGIN_CODE_LIFETIME_MINUTES } from '@/logic/auth/login';
+import {
+  LOGIN_CODE_LENGTH,
+  LOGIN_CODE_LIFETIME_MINUTES,
+  MAX_LOGIN_CODE_ATTEMPT_COUNT,
+} from '@/logic/auth/login';
 import { checkRateLimit, DAY_MS, HOUR_MS, type RateLimit } from '../platform/rateLimit';
 import { runTransaction } from '../platform/runTransaction';
 import { getLoginCodeReference } from './references';
 
-const MAX_ATTEMPT_COUNT = 5;
 const ADDRESS_CODE_LIMIT: RateLimit = { name: 'addressCodes', maxCount: 5, windowMs: HOUR_MS };
 const ADDRESS_FAILURE_LIMIT: RateLimit = { name: 'addressFailures', maxCount: 20, windowMs: DAY_MS };
 
@@ -48,7 +51,8 @@ export function redeemLoginCode(addressHash: string, codeHash: string): Promise<
     }
     recordFailure();
     const failedAttemptCount = stored.failedAttemptCount + 1;
-    if (failedAttemptCount < MAX_ATTEMPT_COUNT) transaction.update(reference, { failedAttemptCount });
+    if (failedAttemptCount < MAX_LOGIN_CODE_ATTEMPT_COUNT)
+      transaction.update(reference, { failedAttemptCount });
     else transaction.delete(reference);
     return false;
   });

@@ -1,7 +1,7 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { redactError } from '../platform/redactError';
 import { handleSessionChange } from './handleSessionChange';
-import type { SessionDocument } from './sessionDocument';
+import type { StoredSession } from './storedSession';
 
 export function createSessionFunctions() {
   return {
@@ -11,8 +11,8 @@ export function createSessionFunctions() {
       ({ params, data }) =>
         handleSessionChange({
           ...params,
-          before: data?.before.data() as SessionDocument | undefined,
-          after: data?.after.data() as SessionDocument | undefined,
+          before: data?.before.data() as StoredSession | undefined,
+          after: data?.after.data() as StoredSession | undefined,
         }).catch((error: unknown) => {
           throw redactError(error);
         }),

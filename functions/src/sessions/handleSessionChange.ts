@@ -4,16 +4,16 @@ import { getUserCollection } from '../platform/references';
 import { recountVenue } from '../venues/recountVenue';
 import { assignFreeSession } from './assignFreeSession';
 import { recountMonthlyStats } from './recountMonthlyStats';
-import { hasCurrentServerFields, type SessionDocument } from './sessionDocument';
+import { hasCurrentServerFields, type StoredSession } from './storedSession';
 import { updateServerFields } from './updateServerFields';
 
 export interface SessionChange {
   uid: string;
   sessionId: string;
   /** Undefined when the session was created. */
-  before?: SessionDocument;
+  before?: StoredSession;
   /** Undefined when the session was deleted. */
-  after?: SessionDocument;
+  after?: StoredSession;
 }
 
 /** Returns the old and the new value that are present, or none when the value is unchanged. */

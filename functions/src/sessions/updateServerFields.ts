@@ -6,7 +6,7 @@ import { getUserCollection } from '../platform/references';
 import { findOrCreateVenue } from '../venues/findOrCreateVenue';
 import { computeRankedValues } from './computeRankedValues';
 import { readRecording } from './readRecording';
-import { getRankedInputKey, hasCurrentServerFields, type SessionDocument } from './sessionDocument';
+import { getRankedInputKey, hasCurrentServerFields, type StoredSession } from './storedSession';
 
 /** Derives the ranked values, game key and venue of a session from its points and its current trim. */
 export async function updateServerFields(uid: string, sessionId: string): Promise<void> {
@@ -14,7 +14,7 @@ export async function updateServerFields(uid: string, sessionId: string): Promis
   const recording = await readRecording(uid, sessionId);
 
   await runAccountTransaction(uid, async (transaction, profile) => {
-    const session = (await transaction.get(reference)).data() as SessionDocument | undefined;
+    const session = (await transaction.get(reference)).data() as StoredSession | undefined;
     if (session === undefined || hasCurrentServerFields(session)) return;
 
     const ranked = recording && computeRankedValues(recording, session.trim, profile.timeZone);

@@ -13,7 +13,7 @@ import { documentIdSchema } from '../platform/callable';
 import { getUserCollection } from '../platform/references';
 import { computeRankedValues } from '../sessions/computeRankedValues';
 import { readRecording } from '../sessions/readRecording';
-import { hasCurrentServerFields, type SessionDocument } from '../sessions/sessionDocument';
+import { hasCurrentServerFields, type StoredSession } from '../sessions/storedSession';
 import { readDisplayName, readSquadsOfPlayer } from './squadDocuments';
 
 interface Game {
@@ -26,7 +26,7 @@ interface Game {
 
 /** Computes the ranked values of a session whose upload or trim the trigger has not handled yet. */
 async function readGame(uid: string, snapshot: DocumentSnapshot): Promise<Game | null> {
-  const session = snapshot.data() as SessionDocument;
+  const session = snapshot.data() as StoredSession;
   let ranked = session.ranked;
   if (!hasCurrentServerFields(session)) {
     const recording = await readRecording(uid, snapshot.id);

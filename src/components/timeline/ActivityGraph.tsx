@@ -3,7 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { formatDuration } from '@/logic/format/time';
-import type { Activity } from '@/logic/timeline/activityLevels';
+import type { ActivityLevels } from '@/logic/timeline/activityLevels';
 import { type Boundary, clampToBoundary, findNearestBoundary } from '@/logic/timeline/timeline';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
@@ -23,7 +23,7 @@ const SOURCE_LABELS = {
 };
 
 interface ActivityGraphProps {
-  activity: Activity;
+  activity: ActivityLevels;
   recordingEndT: number;
   boundaries: Boundary[];
   /** Called with the moved boundary during a drag, and with null when the drag ends or is cancelled. */

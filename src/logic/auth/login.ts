@@ -3,6 +3,7 @@ import { profileSettingsSchema } from '@/logic/profile/profile';
 
 export const LOGIN_CODE_LENGTH = 6;
 export const LOGIN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_LOGIN_CODE_ATTEMPT_COUNT = 5;
 
 /** RFC 5321, section 4.5.3.1.3: a path holds 256 octets, including its two angle brackets. */
 const MAX_EMAIL_LENGTH = 254;

@@ -28,7 +28,7 @@ export interface FrameSize {
 }
 
 /** Convolves each row with `kernel` and transposes the result, so two calls blur both axes. */
-function blurAndTranspose(
+function blurAndTransposeGrid(
   values: Float64Array,
   columnCount: number,
   kernel: readonly number[],
@@ -119,7 +119,7 @@ export function computeDensityGrid(
   }
 
   const kernel = createGaussianKernel(innerColumnCount * BANDWIDTH_RATIO);
-  const density = blurAndTranspose(blurAndTranspose(sums, columnCount, kernel), rowCount, kernel);
+  const density = blurAndTransposeGrid(blurAndTransposeGrid(sums, columnCount, kernel), rowCount, kernel);
   fadeMarginInPlace(density, columnCount, rowCount);
   const peak = Math.max(...density) || 1;
   return { columnCount, rowCount, values: density.map((value) => (value / peak) ** DENSITY_EXPONENT) };

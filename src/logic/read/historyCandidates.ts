@@ -86,7 +86,7 @@ function compareWithBaseline(
   return { comparison, score: Math.abs(value - baselineValue) / deviation };
 }
 
-function findPersonalBests(context: ReadContext): Candidate[] {
+function findPersonalBestCandidates(context: ReadContext): Candidate[] {
   if (!context.isRanked) return [];
   const metrics = createMetrics(context);
   const topics = { distance: 'distance', topSpeed: 'speed', sprintCount: 'sprintCount' } as const;
@@ -120,7 +120,7 @@ function findShortAppearance(context: ReadContext): Candidate | null {
 export function findHistoryCandidates(context: ReadContext): Candidate[] {
   const metrics = createMetrics(context);
   const shortAppearance = findShortAppearance(context);
-  const candidates = findPersonalBests(context);
+  const candidates = findPersonalBestCandidates(context);
   if (shortAppearance) candidates.push(shortAppearance);
 
   const comparedMetrics = [

@@ -25,7 +25,7 @@ function computeDeltas(values: readonly number[]): number[] {
   return values.map((value, index) => (index === 0 ? value : value - values[index - 1]));
 }
 
-function accumulateInPlace(deltas: number[]): number[] {
+function accumulateDeltasInPlace(deltas: number[]): number[] {
   for (let index = 1; index < deltas.length; index++) deltas[index] += deltas[index - 1];
   return deltas;
 }
@@ -67,7 +67,7 @@ function readColumn(reader: PbfReader): number[] {
   if (deltas.length > MAX_SAMPLE_COUNT) {
     throw new RangeError(`column length must be at most ${MAX_SAMPLE_COUNT}, received ${deltas.length}`);
   }
-  return accumulateInPlace(deltas);
+  return accumulateDeltasInPlace(deltas);
 }
 
 function readUnvalidatedRecording(bytes: Uint8Array): unknown {
@@ -83,7 +83,7 @@ function readUnvalidatedRecording(bytes: Uint8Array): unknown {
   const [lats, lons, bpms] = [FIELDS.lat, FIELDS.lon, FIELDS.bpm].map(getColumn);
   const [speeds, accuracies, distances] = OPTIONAL_COLUMNS.map((name) => getColumn(FIELDS[name]));
   // A missing value becomes negative or NaN, and parseRecording drops both.
-  const locations = accumulateInPlace(getColumn(FIELDS.locationIntervals)).map((t, index) => ({
+  const locations = accumulateDeltasInPlace(getColumn(FIELDS.locationIntervals)).map((t, index) => ({
     t,
     lat: lats[index] / SAMPLE_SCALES.degrees,
     lon: lons[index] / SAMPLE_SCALES.degrees,
@@ -91,7 +91,7 @@ function readUnvalidatedRecording(bytes: Uint8Array): unknown {
     accuracyM: accuracies[index] / SAMPLE_SCALES.accuracyM,
     distanceM: distances[index] / SAMPLE_SCALES.distanceM,
   }));
-  const heartRates = accumulateInPlace(getColumn(FIELDS.heartRateIntervals)).map((t, index) => ({
+  const heartRates = accumulateDeltasInPlace(getColumn(FIELDS.heartRateIntervals)).map((t, index) => ({
     t,
     bpm: bpms[index],
   }));

@@ -28,7 +28,7 @@ function quantizeValue(value: number, scale: number): number {
 }
 
 /** Sorts by time and thins to 2 Hz, or to 1 Hz past three hours, which bounds the encoded size. */
-function sortAndThin<Sample extends { t: number }>(samples: Sample[], durationMs: number): Sample[] {
+function sortAndThinSamples<Sample extends { t: number }>(samples: Sample[], durationMs: number): Sample[] {
   const intervalMs = durationMs > LONG_RECORDING_MS ? 2 * MIN_INTERVAL_MS : MIN_INTERVAL_MS;
   const thinned: Sample[] = [];
   let previousT = 0;
@@ -37,7 +37,7 @@ function sortAndThin<Sample extends { t: number }>(samples: Sample[], durationMs
     const sample = samples[index];
     const { t } = sample;
     if (t < previousT)
-      return sortAndThin(
+      return sortAndThinSamples(
         samples.sort((a, b) => a.t - b.t),
         durationMs,
       );
@@ -74,7 +74,7 @@ export function normalizeLocations(inputs: readonly unknown[], durationMs: numbe
     }
     samples.push(sample);
   }
-  return sortAndThin(samples, durationMs);
+  return sortAndThinSamples(samples, durationMs);
 }
 
 export function normalizeHeartRates(inputs: readonly unknown[], durationMs: number): HeartRateSample[] {
@@ -90,5 +90,5 @@ export function normalizeHeartRates(inputs: readonly unknown[], durationMs: numb
       samples.push({ t: quantizeValue(t, 1), bpm: Math.round(bpm) });
     }
   }
-  return sortAndThin(samples, durationMs);
+  return sortAndThinSamples(samples, durationMs);
 }

@@ -7,7 +7,7 @@ const LEVEL_COUNT = 72;
 const MAX_MEAN_SPEED_MPS = 4;
 const BASELINE_BPM = 60;
 
-export interface Activity {
+export interface ActivityLevels {
   source: 'speed' | 'heartRate' | 'none';
   /** From 0 to 1, one for each equal interval of the analysed range. */
   levels: number[];
@@ -19,7 +19,7 @@ function normalizeLevels(values: number[]): number[] {
 }
 
 /** Measures activity by speed, or by heart rate in a game without GPS. */
-export function computeActivityLevels(analysis: GameAnalysis): Activity {
+export function computeActivityLevels(analysis: GameAnalysis): ActivityLevels {
   if (analysis.stats.centroid !== null) {
     const speedsMps = computeActivitySeries(analysis, LEVEL_COUNT).map(({ speedMps }) =>
       Math.min(speedMps, MAX_MEAN_SPEED_MPS),

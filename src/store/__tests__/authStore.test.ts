@@ -16,7 +16,7 @@ async function startPhoneWithUnsyncedGame() {
 
 describe('launching', () => {
   test('is signed out without a stored user', async () => {
-    const phone = await MemoryPhone.start(getServer(), null);
+    const phone = await MemoryPhone.startPhone(getServer(), null);
 
     expect(phone.auth).toMatchObject({ status: 'signedOut', account: null });
   });
@@ -28,7 +28,7 @@ describe('launching', () => {
     phone.monitor.documentReadCount = 0;
     const launchTimeMs = Date.now();
 
-    await phone.restart();
+    await phone.restartApp();
 
     expect(Date.now()).toBe(launchTimeMs);
     expect(phone.sessionState.sessions).toHaveLength(1);
@@ -40,7 +40,7 @@ describe('launching', () => {
     const phone = await startPhoneWithUnsyncedGame();
     phone.authUid = null;
 
-    await phone.restart();
+    await phone.restartApp();
     await finishBackgroundWork();
 
     expect(phone.auth.status).toBe('signedOut');
@@ -90,7 +90,7 @@ describe('an account that another phone deletes', () => {
   async function createStoppedPhone({ isSignedOut = false } = {}) {
     const phone = await startPhoneWithUnsyncedGame();
     if (isSignedOut) await phone.auth.signOut();
-    await phone.stop();
+    await phone.stopApp();
     getRemoteAccount().setProfile(null);
     phone.authUid = null;
     return phone;
@@ -102,7 +102,7 @@ describe('an account that another phone deletes', () => {
   ])('is removed, with its unsynced game, from a phone that was %s', async (_, isSignedOut) => {
     const phone = await createStoppedPhone({ isSignedOut });
 
-    await phone.launch();
+    await phone.launchApp();
     await finishBackgroundWork();
 
     expect(phone.auth.status).toBe('signedOut');
@@ -113,7 +113,7 @@ describe('an account that another phone deletes', () => {
     const phone = await createStoppedPhone({ isSignedOut: true });
     phone.authUid = 'other';
 
-    await phone.launch();
+    await phone.launchApp();
     await finishBackgroundWork();
 
     expect(phone.storage.findKeys(`accounts/${UID}/`)).toEqual([]);
@@ -124,7 +124,7 @@ describe('an account that another phone deletes', () => {
     const phone = await createStoppedPhone();
     phone.isServerReachable = false;
 
-    await phone.launch();
+    await phone.launchApp();
     await advanceTime(120_000);
 
     expect(phone.storage.findKeys(game.id)).toHaveLength(2);
@@ -133,7 +133,7 @@ describe('an account that another phone deletes', () => {
   test('is removed on reconnection after an offline launch', async () => {
     const phone = await createStoppedPhone();
     await phone.setOnline(false);
-    await phone.launch();
+    await phone.launchApp();
 
     await phone.setOnline(true);
     await finishBackgroundWork();
@@ -167,7 +167,7 @@ describe('deleting the account', () => {
     await phone.setOnline(false);
 
     await expect(runToCompletion(phone.auth.deleteAccount())).rejects.toMatchObject({ code: 'unreachable' });
-    await phone.restart();
+    await phone.restartApp();
     await phone.auth.signOut();
 
     expect(getRemoteAccount().profile).not.toBeNull();
@@ -182,7 +182,7 @@ describe('deleting the account', () => {
       phone.storage.writeCountBeforeCrash = writeCount + 1;
       await expect(runToCompletion(phone.auth.deleteAccount())).rejects.toThrow('crashed');
 
-      await phone.restart();
+      await phone.restartApp();
       await finishBackgroundWork();
 
       expect(phone.auth.status).toBe('signedOut');

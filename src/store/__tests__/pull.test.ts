@@ -6,7 +6,7 @@ const { startPhone, getServer, getRemoteAccount, addRemoteGames } = setUpMemoryA
 
 test('a first pull of 500 games updates the store once per page', async () => {
   addRemoteGames(500);
-  const phone = await MemoryPhone.start(getServer(), UID);
+  const phone = await MemoryPhone.startPhone(getServer(), UID);
   const sessionCounts = [];
   phone.account.sessionStore.subscribe(({ sessions }) => sessionCounts.push(sessions.length));
   expect(phone.syncStatus.hasCompletedFirstPull).toBe(false);
@@ -45,7 +45,7 @@ test('changes that did not fit on the disk are pulled again', async () => {
 test('a write that commits just after a pull, with a timestamp inside that pull, is received', async () => {
   addRemoteGames(2);
   const { sessions } = getRemoteAccount();
-  const phone = await MemoryPhone.start(getServer(), UID);
+  const phone = await MemoryPhone.startPhone(getServer(), UID);
   await advanceTime(500);
 
   sessions.set({ ...sessions.get('game-0'), placeName: 'Venue B' }, 1);
@@ -58,7 +58,7 @@ test('a failed pull keeps the games on the phone, and is retried', async () => {
   addRemoteGames(1);
   const phone = await startPhone();
   phone.isServerReachable = false;
-  await phone.restart();
+  await phone.restartApp();
   await finishBackgroundWork();
   expect(phone.sessionState.sessions).toHaveLength(1);
 
@@ -70,7 +70,7 @@ test('a failed pull keeps the games on the phone, and is retried', async () => {
 });
 
 test('a first pull that cannot reach the server is reported until a retry succeeds', async () => {
-  const phone = await MemoryPhone.start(getServer(), UID);
+  const phone = await MemoryPhone.startPhone(getServer(), UID);
   phone.isServerReachable = false;
   await finishBackgroundWork();
   expect(phone.syncStatus).toMatchObject({ hasCompletedFirstPull: false, hasFirstPullFailed: true });
@@ -93,18 +93,18 @@ describe('a game in a format that the app does not know', () => {
 
   async function countRelaunchReads(phone: MemoryPhone) {
     phone.monitor.documentReadCount = 0;
-    await phone.restart();
+    await phone.restartApp();
     await finishBackgroundWork();
     return phone.monitor.documentReadCount;
   }
 
   test('arrives after an update of the app, however many launches later', async () => {
     const phone = await startPhoneWithSkippedGame();
-    await phone.restart();
+    await phone.restartApp();
     await finishBackgroundWork();
 
     phone.unknownFormatIds = [];
-    await phone.restart();
+    await phone.restartApp();
     await finishBackgroundWork();
 
     expect(phone.sessionState.sessions).toMatchObject([{ id: 'game-1' }, { id: 'game-0' }]);
@@ -126,7 +126,7 @@ describe('a launch with 500 games', () => {
     addRemoteGames(500);
     const phone = await startPhone();
     phone.monitor.documentReadCount = 0;
-    await phone.restart();
+    await phone.restartApp();
     return phone;
   }
 

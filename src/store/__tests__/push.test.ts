@@ -108,7 +108,7 @@ test('syncNow resolves at once when offline', async () => {
 test('the phone and the server agree when another edit overtakes the reply to a rename', async () => {
   const phone = await startPhone();
   phone.listenerDelayMs = 1;
-  await phone.restart();
+  await phone.restartApp();
   await phone.sessionState.addRecording(game, 'watch');
   await finishBackgroundWork();
 
@@ -125,7 +125,7 @@ describe('the time zone', () => {
     const phone = await startPhone();
 
     phone.timeZone = 'Asia/Tokyo';
-    await phone.restart();
+    await phone.restartApp();
     await finishBackgroundWork();
 
     expect(getRemoteAccount().profile.timeZone).toBe('Asia/Tokyo');
@@ -135,7 +135,7 @@ describe('the time zone', () => {
     const phone = await startPhone({ timeZone: 'Europe/London' });
     await startPhone({ timeZone: 'Asia/Tokyo' });
 
-    await phone.restart();
+    await phone.restartApp();
     await finishBackgroundWork();
 
     expect(getRemoteAccount().profile.timeZone).toBe('Asia/Tokyo');

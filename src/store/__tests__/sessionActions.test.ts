@@ -62,7 +62,7 @@ describe('addRecording', () => {
     phone.storage.writeCountBeforeCrash = 1;
     await expect(phone.sessionState.addRecording(game, 'watch')).rejects.toThrow('crashed');
 
-    await phone.restart();
+    await phone.restartApp();
     await finishBackgroundWork();
 
     expect(phone.storage.findKeys(game.id)).toEqual([]);
@@ -119,7 +119,7 @@ describe('deleteSession', () => {
       phone.storage.writeCountBeforeCrash = writeCount;
 
       await phone.sessionState.deleteSession(game.id);
-      await phone.restart();
+      await phone.restartApp();
 
       expect(phone.sessionState.sessions).toEqual([]);
       await finishBackgroundWork();

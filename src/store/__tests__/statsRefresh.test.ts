@@ -22,7 +22,7 @@ test('a pitch that is saved offline applies to an earlier game, also after a res
   await phone.setOnline(false);
 
   await phone.pitchState.savePitch(pitch);
-  await phone.restart();
+  await phone.restartApp();
   await finishBackgroundWork();
 
   expect(phone.findSession(game.id).stats.pitchId).toBe(pitch.id);

@@ -23,7 +23,7 @@ async function addGames() {
 async function corruptAndRestart(keyPart: string, text = CORRUPT_TEXT) {
   const [key] = phone.storage.findKeys(keyPart);
   phone.storage.items.set(key, text);
-  await phone.restart();
+  await phone.restartApp();
   await finishBackgroundWork();
   return key;
 }

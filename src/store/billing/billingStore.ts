@@ -58,7 +58,7 @@ export function createBillingStore(account: Account): StoreApi<BillingState> {
 
   async function confirmEntitlement(entitlement: Entitlement): Promise<BillingResult> {
     const status = await submitProof(entitlement);
-    if (status === 'unconfirmed') refreshTask.request();
+    if (status === 'unconfirmed') refreshTask.requestRun();
     return { status };
   }
 
@@ -72,6 +72,6 @@ export function createBillingStore(account: Account): StoreApi<BillingState> {
         (entitlement) => (entitlement ? confirmEntitlement(entitlement) : { status: 'notFound' }),
         () => ({ status: 'failed' }),
       ),
-    refreshEntitlement: () => refreshTask.request(),
+    refreshEntitlement: () => refreshTask.requestRun(),
   }));
 }

@@ -40,7 +40,7 @@ export function createHealthScanStore(account: Account) {
   const store = createStore<HealthScanState>(() => ({
     pendingWorkoutIds: [],
     unreviewedCount: 0,
-    scanWorkouts: () => queue.run(runScan).catch(() => 0),
+    scanWorkouts: () => queue.runTask(runScan).catch(() => 0),
     markWorkoutHandled: (workoutId) =>
       updateEntries((entries) => {
         entries[workoutId] = { firstSeenT: Date.now(), state: 'handled' };
@@ -67,7 +67,7 @@ export function createHealthScanStore(account: Account) {
 
   function updateEntries(update: (entriesByWorkoutId: Record<string, WorkoutEntry>) => void): Promise<void> {
     return queue
-      .run(async () => {
+      .runTask(async () => {
         const record = await readScanRecord();
         if (!record) return;
         update(record.entriesByWorkoutId);

@@ -54,7 +54,7 @@ export function createReadStore(account: Account): StoreApi<ReadState> {
         failuresById: { ...failuresById, [sessionId]: undefined },
       }));
       await saveIndex();
-      queueTask.request();
+      queueTask.requestRun();
     },
   }));
 
@@ -154,7 +154,7 @@ export function createReadStore(account: Account): StoreApi<ReadState> {
   );
 
   for (const source of [sessionStore, syncStatusStore, profileStore])
-    source.subscribe(() => queueTask.request());
-  queueTask.request();
+    source.subscribe(() => queueTask.requestRun());
+  queueTask.requestRun();
   return store;
 }

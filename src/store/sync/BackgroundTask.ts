@@ -1,20 +1,20 @@
 import { RetryTimer } from '@/storage/RetryTimer';
 
-/** Runs `task` on request, never twice at once, and again with backoff after it rejects. */
+/** Calls `runTask` on request, never twice at once, and again with backoff after it rejects. */
 export class BackgroundTask {
   private isRunning = false;
   private isRequested = false;
   private readonly retryTimer = new RetryTimer();
 
   constructor(
-    private readonly task: () => Promise<void>,
+    private readonly runTask: () => Promise<void>,
     private readonly closeSignal: AbortSignal,
   ) {
-    closeSignal.addEventListener('abort', () => this.retryTimer.cancel());
+    closeSignal.addEventListener('abort', () => this.retryTimer.cancelRetry());
   }
 
   /** A request during a run causes one more run. */
-  request(): void {
+  requestRun(): void {
     this.isRequested = true;
     if (!this.isRunning) void this.runWhileRequested();
   }
@@ -24,10 +24,10 @@ export class BackgroundTask {
     while (this.isRequested && !this.closeSignal.aborted) {
       this.isRequested = false;
       try {
-        await this.task();
-        this.retryTimer.reset();
+        await this.runTask();
+        this.retryTimer.resetBackoff();
       } catch {
-        if (!this.closeSignal.aborted) this.retryTimer.schedule(() => this.request());
+        if (!this.closeSignal.aborted) this.retryTimer.scheduleRetry(() => this.requestRun());
       }
     }
     this.isRunning = false;

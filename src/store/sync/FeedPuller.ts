@@ -54,7 +54,7 @@ export class FeedPuller<Value> {
     await this.pullByIds([...(storedCursor?.skippedIds ?? []), ...this.collection.getUnreadableIds()]);
   }
 
-  listen(onError: () => void): void {
+  subscribeToChanges(onError: () => void): void {
     const onChanges = (changes: Changes<Value>) => this.applyChanges(changes).catch(onError);
     this.stopSignal.addEventListener(
       'abort',

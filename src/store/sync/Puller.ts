@@ -9,7 +9,7 @@ export interface PullerCallbacks {
   /** `isActive` is false when the account is deleted, or its deletion has started. */
   onAccountStatus(isActive: boolean): void;
   /** The phone has everything that the server had at the start of the pull. */
-  onCaughtUp(): Promise<void>;
+  onComplete(): Promise<void>;
   /** An attempt failed, and a retry is scheduled. */
   onFailure(): void;
 }
@@ -26,9 +26,9 @@ export class Puller {
     private readonly callbacks: PullerCallbacks,
   ) {}
 
-  /** Resolves when the pull has caught up, failed or been stopped. A failure schedules a retry. */
-  async restart(): Promise<void> {
-    this.retryTimer.cancel();
+  /** Resolves when the pull has completed, failed or been stopped. A failure schedules a retry. */
+  async restartPull(): Promise<void> {
+    this.retryTimer.cancelRetry();
     this.stopController.abort();
     this.stopController = new AbortController();
     this.latestAttempt = this.runAttempt(this.stopController);
@@ -38,8 +38,8 @@ export class Puller {
     }
   }
 
-  stop(): void {
-    this.retryTimer.reset();
+  stopPull(): void {
+    this.retryTimer.resetBackoff();
     this.stopController.abort();
   }
 
@@ -47,7 +47,7 @@ export class Puller {
     const scheduleRetry = () => {
       if (stopController.signal.aborted) return;
       stopController.abort();
-      this.retryTimer.schedule(() => this.restart());
+      this.retryTimer.scheduleRetry(() => this.restartPull());
       this.callbacks.onFailure();
     };
     await this.pullAndListen(stopController.signal, scheduleRetry).catch(scheduleRetry);
@@ -87,11 +87,11 @@ export class Puller {
     }
     if (stopSignal.aborted) return;
 
-    [...sessionDependencies, sessions].forEach((puller) => puller.listen(onError));
+    [...sessionDependencies, sessions].forEach((puller) => puller.subscribeToChanges(onError));
     const onProfile = (profile: Profile | null) => this.applyProfile(profile, stopSignal).catch(onError);
     stopSignal.addEventListener('abort', remote.profile.subscribe(onProfile, onError));
-    await this.callbacks.onCaughtUp();
-    if (!stopSignal.aborted) this.retryTimer.reset();
+    await this.callbacks.onComplete();
+    if (!stopSignal.aborted) this.retryTimer.resetBackoff();
   }
 
   private async applyProfile(profile: Profile | null, stopSignal: AbortSignal): Promise<void> {

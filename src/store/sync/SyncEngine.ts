@@ -36,7 +36,7 @@ export class SyncEngine {
   private readonly syncTask: BackgroundTask;
   private readonly statsRefreshTask: BackgroundTask;
   private readonly trackDownloadTask: BackgroundTask;
-  private isCaughtUp = false;
+  private isPullComplete = false;
   /** Resolved and replaced when the phone goes offline or the account closes. */
   private interruption = createDeferred();
 
@@ -45,18 +45,18 @@ export class SyncEngine {
     this.outbox = new Outbox(createOutboxChannels(database, remote));
     this.puller = new Puller(database, remote, {
       onAccountStatus,
-      onCaughtUp: () => this.finishPull(),
+      onComplete: () => this.finishPull(),
       onFailure: () => this.reportPullFailure(),
     });
     this.trackLoader = new TrackLoader(database, remote.sessions, services.connectivity);
     const statsRefresher = new StatsRefresher(database, this.trackLoader, closeSignal);
     this.syncTask = new BackgroundTask(() => this.syncNow(), closeSignal);
     this.statsRefreshTask = new BackgroundTask(async () => {
-      await database.loadCompletely();
+      await database.loadAllRecords();
       await statsRefresher.refreshStaleSessions();
     }, closeSignal);
     this.trackDownloadTask = new BackgroundTask(async () => {
-      if (this.isCaughtUp) await this.trackLoader.downloadMissingTracks();
+      if (this.isPullComplete) await this.trackLoader.downloadMissingTracks();
     }, closeSignal);
     this.statusStore = createStore<SyncStatusState>(() => ({
       isOnline: services.connectivity.isOnline(),
@@ -73,7 +73,7 @@ export class SyncEngine {
   }
 
   /** Call this once, after the first page is loaded. */
-  start(): void {
+  startSync(): void {
     const { database, services, closeSignal } = this.options;
     const publishWriteCounts = () => setChangedState(this.statusStore, this.outbox.getWriteCounts());
     this.outbox.subscribe(publishWriteCounts);
@@ -83,8 +83,8 @@ export class SyncEngine {
         void this.outbox.sendQueuedWrites();
       });
     }
-    database.pitches.subscribe(() => this.statsRefreshTask.request());
-    database.sessions.subscribe(() => this.requestSessionUpkeep());
+    database.pitches.subscribe(() => this.statsRefreshTask.requestRun());
+    database.sessions.subscribe(() => this.requestSessionTasks());
 
     const unsubscribe = services.connectivity.subscribe((isOnline) => this.applyConnectivity(isOnline));
     closeSignal.addEventListener('abort', () => {
@@ -92,18 +92,18 @@ export class SyncEngine {
       this.stopNetworkWork();
     });
     publishWriteCounts();
-    this.requestSessionUpkeep();
+    this.requestSessionTasks();
     this.applyConnectivity(services.connectivity.isOnline());
   }
 
-  private requestSessionUpkeep(): void {
-    this.statsRefreshTask.request();
-    this.trackDownloadTask.request();
+  private requestSessionTasks(): void {
+    this.statsRefreshTask.requestRun();
+    this.trackDownloadTask.requestRun();
   }
 
   private applyConnectivity(isOnline: boolean): void {
     setChangedState(this.statusStore, { isOnline });
-    if (isOnline) this.syncTask.request();
+    if (isOnline) this.syncTask.requestRun();
     else this.stopNetworkWork();
   }
 
@@ -112,9 +112,9 @@ export class SyncEngine {
   }
 
   private stopNetworkWork(): void {
-    this.isCaughtUp = false;
-    this.outbox.pause();
-    this.puller.stop();
+    this.isPullComplete = false;
+    this.outbox.pauseQueue();
+    this.puller.stopPull();
     this.interruption.resolve();
     this.interruption = createDeferred();
   }
@@ -125,10 +125,10 @@ export class SyncEngine {
 
   private async pushAndPull(): Promise<void> {
     const { database, services, authenticated } = this.options;
-    await Promise.all([database.loadCompletely(), authenticated]);
+    await Promise.all([database.loadAllRecords(), authenticated]);
     // A full disk must not stop the uploads. The next sync compares the time zones again.
     await syncTimeZone(database, services.getTimeZone()).catch(() => undefined);
-    if (this.canUseNetwork()) await Promise.all([this.outbox.retryAll(), this.puller.restart()]);
+    if (this.canUseNetwork()) await Promise.all([this.outbox.retryAllWrites(), this.puller.restartPull()]);
   }
 
   private reportPullFailure(): void {
@@ -141,7 +141,7 @@ export class SyncEngine {
     await database.storage.writeValue(FIRST_PULL_PATH, z.boolean(), true);
     await rebuildUnreadableRecords(database, this.trackLoader);
     setChangedState(this.statusStore, { hasCompletedFirstPull: true, hasFirstPullFailed: false });
-    this.isCaughtUp = this.canUseNetwork();
-    this.requestSessionUpkeep();
+    this.isPullComplete = this.canUseNetwork();
+    this.requestSessionTasks();
   }
 }

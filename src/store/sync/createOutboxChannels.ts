@@ -5,7 +5,7 @@ import { getQueuedFields, type SyncedRecord } from '@/storage/syncedRecord';
 import type { SyncedRepository } from '@/storage/SyncedRepository';
 
 interface ChannelOptions<Value> {
-  write(record: SyncedRecord<Value>): Promise<WriteResult>;
+  writeRecord(record: SyncedRecord<Value>): Promise<WriteResult>;
   /** Resolves to true when the server's state explains the rejection, and has been applied to the phone. */
   resolveRejection?(record: SyncedRecord<Value>): Promise<boolean>;
   compareRecords?(first: SyncedRecord<Value>, second: SyncedRecord<Value>): number;
@@ -15,7 +15,7 @@ interface ChannelOptions<Value> {
 export function createOutboxChannels(database: AccountDatabase, remote: AccountRemote): OutboxChannel[] {
   function createChannel<Value extends object>(
     repository: SyncedRepository<Value>,
-    { write, resolveRejection, compareRecords }: ChannelOptions<Value>,
+    { writeRecord, resolveRejection, compareRecords }: ChannelOptions<Value>,
   ): OutboxChannel {
     return {
       name: repository.directory,
@@ -25,10 +25,10 @@ export function createOutboxChannels(database: AccountDatabase, remote: AccountR
         compareRecords &&
         ((firstId, secondId) =>
           compareRecords(repository.requireRecord(firstId), repository.requireRecord(secondId))),
-      async send(id) {
+      async sendRecord(id) {
         const record = repository.beginSend(id);
-        if ((await write(record)) === 'rejected') return (await resolveRejection?.(record)) ?? false;
-        await database.runTransaction(() => repository.acknowledge(id, record));
+        if ((await writeRecord(record)) === 'rejected') return (await resolveRejection?.(record)) ?? false;
+        await database.runTransaction(() => repository.acknowledgeWrite(id, record));
         return true;
       },
     };
@@ -42,19 +42,19 @@ export function createOutboxChannels(database: AccountDatabase, remote: AccountR
 
   return [
     createChannel(database.profile, {
-      write: (record) => remote.profile.updateSettings(getQueuedFields(record)),
+      writeRecord: (record) => remote.profile.updateSettings(getQueuedFields(record)),
     }),
 
     createChannel(database.pitches, {
-      write: ({ value }) => remote.pitches.writePitch(value.id, value.pitch),
+      writeRecord: ({ value }) => remote.pitches.writePitch(value.id, value.pitch),
     }),
 
     createChannel(database.tombstones, {
-      write: ({ value }) => remote.tombstones.deleteSession(value.id),
+      writeRecord: ({ value }) => remote.tombstones.deleteSession(value.id),
     }),
 
     createChannel(database.sessions, {
-      async write(record) {
+      async writeRecord(record) {
         const { id } = record.value;
         if (!record.isCreateQueued) return remote.sessions.updateSession(id, getQueuedFields(record));
         const track = await database.tracks.readTrack(id);
@@ -74,11 +74,11 @@ export function createOutboxChannels(database: AccountDatabase, remote: AccountR
     }),
 
     createChannel(database.venues, {
-      write: ({ value }) => remote.venues.renameVenue(value.id, value.name),
+      writeRecord: ({ value }) => remote.venues.renameVenue(value.id, value.name),
       async resolveRejection({ value: { id } }) {
         // The server deletes a venue with its last session.
         if ((await remote.venues.fetchValue(id)) !== null) return false;
-        await database.runTransaction(() => database.storage.removePaths(database.venues.evict([id])));
+        await database.runTransaction(() => database.storage.removePaths(database.venues.evictRecords([id])));
         return true;
       },
     }),

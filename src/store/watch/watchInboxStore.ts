@@ -48,13 +48,13 @@ export function createWatchInboxStore(account: Account): StoreApi<WatchInboxStat
     return {
       pendingFiles: [],
       hasScanError: false,
-      scanFiles: () => operations.run(runScan),
+      scanFiles: () => operations.runTask(runScan),
       claimFile(fileName) {
         claimedFileNames.add(fileName);
-        return operations.run(runScan);
+        return operations.runTask(runScan);
       },
       discardFile: (fileName) =>
-        operations.run(async () => {
+        operations.runTask(async () => {
           await releaseWatchFile(services.watch, fileName);
           await runScan();
         }),
@@ -63,7 +63,7 @@ export function createWatchInboxStore(account: Account): StoreApi<WatchInboxStat
         await services.shareSheet.shareTextFile({ name: fileName, mimeType: 'application/json', text });
       },
       dismissFile: (fileName) =>
-        operations.run(async () => {
+        operations.runTask(async () => {
           const dismissedFileNames = [...(await readDismissedFileNames()), fileName];
           await records.writeRecord(DISMISSED_RECORD_NAME, dismissedFileNamesSchema, dismissedFileNames);
           await runScan();

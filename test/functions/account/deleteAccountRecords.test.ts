@@ -88,10 +88,10 @@ test.each([
 describe('a trigger in flight', () => {
   /** Leaves one upload and one recount pending. */
   async function createAccountWithPendingEvents() {
-    const account = await SimulatedAccount.create();
-    await account.upload(buildRecording());
+    const account = await SimulatedAccount.createAccount();
+    await account.uploadGame(buildRecording());
     await account.deliverEvent(account.pendingEvents.shift());
-    await account.upload(buildRecording({ startedAt: '2026-10-04T10:00:00.000Z' }));
+    await account.uploadGame(buildRecording({ startedAt: '2026-10-04T10:00:00.000Z' }));
     return account;
   }
 

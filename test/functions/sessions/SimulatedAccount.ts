@@ -13,7 +13,7 @@ export class SimulatedAccount {
 
   private constructor(readonly uid: string) {}
 
-  static async create(profile?: Partial<Profile>) {
+  static async createAccount(profile?: Partial<Profile>) {
     return new SimulatedAccount(await createAccount(profile));
   }
 
@@ -34,19 +34,19 @@ export class SimulatedAccount {
     return getUserReference(this.uid).update(changes);
   }
 
-  async upload(recording: Recording, changes: { session?: object; points?: object } = {}) {
+  async uploadGame(recording: Recording, changes: { session?: object; points?: object } = {}) {
     const { session, points } = createGameDocuments(recording);
     await this.getReference('points', recording.id).set({ ...points, ...changes.points });
     await this.getReference('sessions', recording.id).set({ ...session, ...changes.session });
     await this.queueEvents();
   }
 
-  async edit(id: string, changes: object) {
+  async editSession(id: string, changes: object) {
     await this.getReference('sessions', id).update({ ...changes, updatedAt: FieldValue.serverTimestamp() });
     await this.queueEvents();
   }
 
-  async delete(id: string) {
+  async deleteSession(id: string) {
     await this.getReference('sessions', id).delete();
     await this.getReference('points', id).delete();
     await this.queueEvents();
@@ -62,8 +62,8 @@ export class SimulatedAccount {
     while (this.pendingEvents.length > 0) await this.deliverEvent(this.pendingEvents.shift());
   }
 
-  async uploadAndDeliver(...recordings: Recording[]) {
-    for (const recording of recordings) await this.upload(recording);
+  async uploadAndDeliverGames(...recordings: Recording[]) {
+    for (const recording of recordings) await this.uploadGame(recording);
     await this.deliverAllEvents();
   }
 

@@ -7,9 +7,9 @@ import { SimulatedAccount } from './SimulatedAccount';
 
 /** Creates a career of one processed game a week at one venue. The last game is on 6 September 2026. */
 export async function createCareer(gameCount: number) {
-  const account = await SimulatedAccount.create();
+  const account = await SimulatedAccount.createAccount();
   const lastGame = buildRecording({ startedAt: '2026-09-06T10:00:00.000Z' });
-  await account.uploadAndDeliver(lastGame);
+  await account.uploadAndDeliverGames(lastGame);
   const { ranked, ...session } = await account.readSession(lastGame.id);
   const batch = getFirestore().batch();
   for (let weekCount = 1; weekCount < gameCount; weekCount++) {
@@ -28,7 +28,7 @@ export async function createCareer(gameCount: number) {
 /** Counts what the two runs of the trigger do for one more game. */
 export async function countUploadOperations(account: SimulatedAccount) {
   const game = buildRecording({ startedAt: '2026-09-13T10:00:00.000Z' });
-  await account.upload(game);
+  await account.uploadGame(game);
   const event = { uid: account.uid, sessionId: game.id };
   const uploaded: any = await account.readSession(game.id);
   const first = await countDocumentOperations(() => handleSessionChange({ ...event, after: uploaded }));

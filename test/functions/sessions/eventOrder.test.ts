@@ -11,12 +11,12 @@ const games = [
 ];
 
 const CLIENT_WRITES: ((account: SimulatedAccount) => Promise<void>)[] = [
-  ...games.map((game) => (account: SimulatedAccount) => account.upload(game)),
-  (account) => account.edit(games[0].id, { trim: { startT: 0, endT: 200_000 } }),
-  (account) => account.edit(games[2].id, { title: 'Sunday 5s' }),
-  (account) => account.edit(games[0].id, { trim: { startT: 0, endT: 400_000 } }),
-  (account) => account.delete(games[3].id),
-  (account) => account.delete(games[1].id),
+  ...games.map((game) => (account: SimulatedAccount) => account.uploadGame(game)),
+  (account) => account.editSession(games[0].id, { trim: { startT: 0, endT: 200_000 } }),
+  (account) => account.editSession(games[2].id, { title: 'Sunday 5s' }),
+  (account) => account.editSession(games[0].id, { trim: { startT: 0, endT: 400_000 } }),
+  (account) => account.deleteSession(games[3].id),
+  (account) => account.deleteSession(games[1].id),
 ];
 
 openIsolatedProject();
@@ -35,7 +35,7 @@ async function readResult(account: SimulatedAccount) {
 }
 
 test('events that arrive late, twice and in any order give the result of an ordered delivery', async () => {
-  const orderedAccount = await SimulatedAccount.create();
+  const orderedAccount = await SimulatedAccount.createAccount();
   for (const write of CLIENT_WRITES) {
     await write(orderedAccount);
     await orderedAccount.deliverAllEvents();
@@ -44,7 +44,7 @@ test('events that arrive late, twice and in any order give the result of an orde
   expect(expectedResult.monthlyStats).toMatchObject([{ distanceM: 1200 }, { distanceM: 2400 }]);
 
   const property = fc.asyncProperty(fc.infiniteStream(fc.noBias(fc.nat(999))), async (choices) => {
-    const account = await SimulatedAccount.create();
+    const account = await SimulatedAccount.createAccount();
     const writes = [...CLIENT_WRITES];
     const repeatedEvents = new Set();
     while (writes.length + account.pendingEvents.length > 0) {

@@ -16,6 +16,6 @@ test('an upload takes the same reads after 500 games as after 20', async () => {
 test('a rename takes no read', async () => {
   const account = await createCareer(1);
   const [{ id }] = await account.readCollection('sessions');
-  await account.edit(id, { title: 'Sunday 5s' });
+  await account.editSession(id, { title: 'Sunday 5s' });
   expect(await countDocumentReads(() => handleSessionChange(account.pendingEvents[0]))).toBe(0);
 });

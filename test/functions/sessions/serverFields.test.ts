@@ -10,7 +10,7 @@ let account: SimulatedAccount;
 openIsolatedProject();
 
 beforeEach(async () => {
-  account = await SimulatedAccount.create();
+  account = await SimulatedAccount.createAccount();
 });
 
 async function readFreeSessionIds() {
@@ -20,7 +20,7 @@ async function readFreeSessionIds() {
 
 describe('ranked values', () => {
   test('come from the points, not from the stats that the client wrote', async () => {
-    await account.upload(firstGame, { session: { stats: { distanceM: 99_000 } } });
+    await account.uploadGame(firstGame, { session: { stats: { distanceM: 99_000 } } });
     await account.deliverAllEvents();
     expect((await account.readSession(firstGame.id)).ranked).toMatchObject({
       distanceM: 1800,
@@ -29,8 +29,8 @@ describe('ranked values', () => {
   });
 
   test('follow the trim', async () => {
-    await account.uploadAndDeliver(firstGame);
-    await account.edit(firstGame.id, { trim: { startT: 200_000, endT: 500_000 } });
+    await account.uploadAndDeliverGames(firstGame);
+    await account.editSession(firstGame.id, { trim: { startT: 200_000, endT: 500_000 } });
     await account.deliverAllEvents();
     expect((await account.readSession(firstGame.id)).ranked).toMatchObject({
       distanceM: 900,
@@ -41,8 +41,8 @@ describe('ranked values', () => {
 
   test('are null for points that cannot be decoded, and the other games still count', async () => {
     const warn = jest.spyOn(logger, 'warn').mockImplementation();
-    await account.upload(firstGame, { points: { track: 'not a track!' } });
-    await account.uploadAndDeliver(secondGame);
+    await account.uploadGame(firstGame, { points: { track: 'not a track!' } });
+    await account.uploadAndDeliverGames(secondGame);
     expect(await account.readSession(firstGame.id)).toMatchObject({
       ranked: null,
       gameKey: null,
@@ -55,17 +55,17 @@ describe('ranked values', () => {
 
 describe('the free session', () => {
   test('is the earliest upload, even when its event arrives last and its game is newer', async () => {
-    await account.upload(secondGame);
-    await account.upload(firstGame);
+    await account.uploadGame(secondGame);
+    await account.uploadGame(firstGame);
     account.pendingEvents.reverse();
     await account.deliverAllEvents();
     expect(await readFreeSessionIds()).toEqual([secondGame.id]);
   });
 
   test('is not assigned again after it is deleted', async () => {
-    await account.uploadAndDeliver(firstGame);
-    await account.delete(firstGame.id);
-    await account.uploadAndDeliver(secondGame);
+    await account.uploadAndDeliverGames(firstGame);
+    await account.deleteSession(firstGame.id);
+    await account.uploadAndDeliverGames(secondGame);
     expect(await readFreeSessionIds()).toEqual([]);
   });
 });
@@ -85,35 +85,35 @@ describe('monthly stats', () => {
     ['Unknown/Zone', '2026-08-31T23:59:00.000Z', '2026-08'],
   ])('in %s a game at %s counts in %s', async (timeZone, startedAt, expectedMonth) => {
     await account.updateProfile({ timeZone });
-    await account.uploadAndDeliver(buildRecording({ startedAt, timeZone: 'America/Lima' }));
+    await account.uploadAndDeliverGames(buildRecording({ startedAt, timeZone: 'America/Lima' }));
     expect(await readSessionCounts()).toEqual({ [expectedMonth]: 1 });
   });
 
   test('a trim after a change of time zone keeps the month', async () => {
     const game = buildRecording({ startedAt: '2026-08-31T23:30:00.000Z' });
-    await account.uploadAndDeliver(game);
+    await account.uploadAndDeliverGames(game);
     await account.updateProfile({ timeZone: 'Asia/Tokyo' });
-    await account.edit(game.id, { trim: { startT: 0, endT: 400_000 } });
+    await account.editSession(game.id, { trim: { startT: 0, endT: 400_000 } });
     await account.deliverAllEvents();
     expect(await readSessionCounts()).toEqual({ '2026-08': 1 });
   });
 
   test("a game displaces an overlapping one across a month's edge until it is deleted", async () => {
     const longerGame = buildRecording({ startedAt: '2026-08-31T23:59:00.000Z', durationSec: 900 });
-    await account.uploadAndDeliver(buildRecording({ startedAt: '2026-09-01T00:01:00.000Z' }));
-    await account.uploadAndDeliver(longerGame);
+    await account.uploadAndDeliverGames(buildRecording({ startedAt: '2026-09-01T00:01:00.000Z' }));
+    await account.uploadAndDeliverGames(longerGame);
     expect(await readSessionCounts()).toEqual({ '2026-08': 1 });
 
-    await account.delete(longerGame.id);
+    await account.deleteSession(longerGame.id);
     await account.deliverAllEvents();
     expect(await readSessionCounts()).toEqual({ '2026-09': 1 });
   });
 });
 
 test('deleting a session removes its read', async () => {
-  await account.uploadAndDeliver(firstGame);
+  await account.uploadAndDeliverGames(firstGame);
   await account.getReference('gameReads', firstGame.id).set({ status: 'ready' });
-  await account.delete(firstGame.id);
+  await account.deleteSession(firstGame.id);
   await account.deliverAllEvents();
   expect(await account.readCollection('gameReads')).toEqual([]);
 });

@@ -15,8 +15,8 @@ async function readRanking(squad, account, metric, month = '2026-09') {
 
 test('a tie goes to the earlier game end, whoever uploads or joins first', async () => {
   const { squad, accounts } = await createSquadAccounts({ displayName: 'Later' }, { displayName: 'Earlier' });
-  await accounts[0].uploadAndDeliver(buildRecording({ startedAt: '2026-09-07T10:00:00.000Z' }));
-  await accounts[1].uploadAndDeliver(buildRecording({ startedAt: '2026-09-06T10:00:00.000Z' }));
+  await accounts[0].uploadAndDeliverGames(buildRecording({ startedAt: '2026-09-07T10:00:00.000Z' }));
+  await accounts[1].uploadAndDeliverGames(buildRecording({ startedAt: '2026-09-06T10:00:00.000Z' }));
   for (const metric of ['distanceM', 'peakSpeedMps', 'sessions']) {
     const [first, second] = await readRanking(squad, accounts[0], metric);
     expect([first.displayName, second.displayName, first.value]).toEqual(['Earlier', 'Later', second.value]);
@@ -29,7 +29,7 @@ test("a game counts in the month of its start in its owner's time zone", async (
     ...timeZones.map((timeZone) => ({ timeZone, displayName: timeZone })),
   );
   for (const account of accounts) {
-    await account.uploadAndDeliver(buildRecording({ startedAt: '2026-08-31T23:55:00.000Z' }));
+    await account.uploadAndDeliverGames(buildRecording({ startedAt: '2026-08-31T23:55:00.000Z' }));
   }
   const readRankedNames = async (month) =>
     (await readRanking(squad, accounts[0], 'sessions', month))
@@ -47,18 +47,18 @@ test('the leaderboard follows an upload, a trim and a delete', async () => {
     await account.deliverAllEvents();
     return (await readRanking(squad, account, 'distanceM'))[0].value;
   };
-  await account.upload(recording);
+  await account.uploadGame(recording);
   expect(await readDistanceM()).toBe(1800);
-  await account.edit(recording.id, { trim: { startT: 0, endT: 300_000 } });
+  await account.editSession(recording.id, { trim: { startT: 0, endT: 300_000 } });
   expect(await readDistanceM()).toBe(900);
-  await account.delete(recording.id);
+  await account.deleteSession(recording.id);
   expect(await readDistanceM()).toBe(0);
 });
 
 test('a game without GPS ranks on the sessions list only, and one under 5 minutes on none', async () => {
   const { squad, accounts } = await createSquadAccounts({}, {});
-  await accounts[0].uploadAndDeliver(buildRecording({ hasGps: false }));
-  await accounts[1].uploadAndDeliver(buildRecording({ durationSec: 299 }));
+  await accounts[0].uploadAndDeliverGames(buildRecording({ hasGps: false }));
+  await accounts[1].uploadAndDeliverGames(buildRecording({ durationSec: 299 }));
   const readRanks = async (metric) => (await readRanking(squad, accounts[0], metric)).map(({ rank }) => rank);
   expect(await readRanks('sessions')).toEqual([1, null]);
   expect(await readRanks('distanceM')).toEqual([null, null]);
@@ -76,7 +76,7 @@ test('a member appears under the current name, also without a game', async () =>
 test("the reply holds a member's totals and ranks, and not when the member played", async () => {
   const { squad, accounts } = await createSquadAccounts({ displayName: 'Player A' });
   const [{ uid }] = accounts;
-  await accounts[0].uploadAndDeliver(buildRecording());
+  await accounts[0].uploadAndDeliverGames(buildRecording());
   expect((await readLeaderboard(uid, squad.id, '2026-09')).members).toEqual([
     {
       uid,

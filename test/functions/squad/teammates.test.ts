@@ -30,8 +30,8 @@ async function createSharedGame(callerOptions = {}, teammateOptions = {}) {
     buildRecording(callerOptions),
     buildRecording(teammateOptions),
   ];
-  await caller.uploadAndDeliver(callerRecording);
-  await teammate.uploadAndDeliver(teammateRecording);
+  await caller.uploadAndDeliverGames(callerRecording);
+  await teammate.uploadAndDeliverGames(teammateRecording);
   const readTeammates = () => findTeammates(caller.uid, callerRecording.id, true);
   const readTrack = async () => decodeRecording((await readTeammates())[0].track);
   const readMaxDistanceM = async () =>
@@ -50,7 +50,7 @@ async function createSharedGame(callerOptions = {}, teammateOptions = {}) {
 
 async function mapPitch(account: SimulatedAccount, sessionId: string, size) {
   await account.getReference('pitches', 'pitch').set({ corners: buildPitchCorners(size) });
-  await account.edit(sessionId, { 'stats.pitchId': 'pitch' });
+  await account.editSession(sessionId, { 'stats.pitchId': 'pitch' });
 }
 
 describe('matching', () => {
@@ -78,9 +78,9 @@ describe('matching', () => {
 
   test('a game played before joining matches, and a stranger at the same game does not', async () => {
     const game = await createSharedGame();
-    const newcomer = await SimulatedAccount.create({ displayName: 'Player C' });
+    const newcomer = await SimulatedAccount.createAccount({ displayName: 'Player C' });
     const recording = buildRecording();
-    await newcomer.uploadAndDeliver(recording);
+    await newcomer.uploadAndDeliverGames(recording);
     expect(await findTeammates(newcomer.uid, recording.id, true)).toEqual([]);
     expect(await game.readTeammates()).toMatchObject([{ displayName: 'Player B' }]);
     await joinSquad(newcomer.uid, game.squad.inviteCode);
@@ -93,21 +93,21 @@ describe('matching', () => {
   test('a teammate with two games and two shared squads is listed once, with the longer overlap', async () => {
     const game = await createSharedGame({}, { durationSec: 300 });
     await createSeedSquad('Second', game.caller.uid, [game.teammate.uid]);
-    await game.teammate.uploadAndDeliver(buildRecording());
+    await game.teammate.uploadAndDeliverGames(buildRecording());
     expect(await game.readTeammates()).toMatchObject([{ totals: { durationSec: 600 } }]);
   });
 
   test("the caller's game matches before its trigger has run", async () => {
     const { caller } = await createSharedGame();
     const recording = buildRecording();
-    await caller.upload(recording);
+    await caller.uploadGame(recording);
     expect(await findTeammates(caller.uid, recording.id, false)).toMatchObject([{ track: null }]);
   });
 
   test('a game with an undecodable track has no teammates before its trigger has run', async () => {
     const { caller } = await createSharedGame();
     const recording = buildRecording();
-    await caller.upload(recording, { points: { track: 'unreadable' } });
+    await caller.uploadGame(recording, { points: { track: 'unreadable' } });
     expect(await findTeammates(caller.uid, recording.id, false)).toEqual([]);
   });
 });
@@ -115,7 +115,7 @@ describe('matching', () => {
 describe('access', () => {
   test("another player's session id gives no track", async () => {
     const { teammateRecording, caller } = await createSharedGame();
-    for (const { uid } of [caller, await SimulatedAccount.create()]) {
+    for (const { uid } of [caller, await SimulatedAccount.createAccount()]) {
       await expect(findTeammates(uid, teammateRecording.id, true)).rejects.toMatchObject({
         code: 'not-found',
       });
@@ -140,7 +140,7 @@ describe('access', () => {
       startedAt: getStartAfter(-3600),
       center: offsetPosition(DEFAULT_CENTER, 900, 0),
     });
-    await game.caller.edit(game.callerRecording.id, {
+    await game.caller.editSession(game.callerRecording.id, {
       'stats.centroid': DEFAULT_CENTER,
       trim: { startT: 0, endT: 7_200_000 },
     });
@@ -166,7 +166,7 @@ describe('the shared track', () => {
 
   test("leaves out the teammate's pauses, and a trim whose trigger has not run", async () => {
     const game = await createSharedGame({}, { pauses: [{ startT: 100_000, endT: 150_000 }] });
-    await game.teammate.edit(game.teammateRecording.id, { trim: { startT: 0, endT: 400_000 } });
+    await game.teammate.editSession(game.teammateRecording.id, { trim: { startT: 0, endT: 400_000 } });
     const times = (await game.readTrack()).locations.map(({ t }) => t);
     expect(times.filter((t) => (t > 100_000 && t < 150_000) || t > 400_000)).toEqual([]);
     expect(times).toHaveLength(352);
@@ -202,7 +202,7 @@ describe('the shared track', () => {
 
   test("is not lengthened by a trim past the end of the caller's recording", async () => {
     const game = await createSharedGame({}, { durationSec: 1200 });
-    await game.caller.edit(game.callerRecording.id, { trim: { startT: 0, endT: 1_200_000 } });
+    await game.caller.editSession(game.callerRecording.id, { trim: { startT: 0, endT: 1_200_000 } });
     expect((await game.readTrack()).endedAt).toBe(getStartAfter(600));
   });
 });

@@ -12,7 +12,7 @@ setLogLevel('silent');
 const runningPhones = new Set<EmulatorPhone>();
 
 export async function stopPhones() {
-  await Promise.all([...runningPhones].map((phone) => phone.stop()));
+  await Promise.all([...runningPhones].map((phone) => phone.stopApp()));
 }
 
 afterEach(stopPhones);
@@ -22,35 +22,35 @@ export class EmulatorPhone extends Phone {
   client: ReturnType<typeof createClient>;
 
   /** A uid of null starts signed out. */
-  static async start(uid: string | null, options?: PhoneOptions) {
+  static async startPhone(uid: string | null, options?: PhoneOptions) {
     const phone = new EmulatorPhone(options);
-    await phone.launch(uid);
+    await phone.launchApp(uid);
     return phone;
   }
 
-  async launch(uid: string | null) {
+  async launchApp(uid: string | null) {
     this.client = createClient();
-    if (uid !== null) await this.authenticate(uid);
+    if (uid !== null) await this.signInToFirebase(uid);
     if (!this.isOnline) await disableNetwork(this.client.firestore);
     this.createStore(createFirebaseBackend(this.client));
     runningPhones.add(this);
     await waitUntil(() => expect(this.auth.status).not.toBe('loading'));
   }
 
-  async stop() {
+  async stopApp() {
     runningPhones.delete(this);
-    await this.kill();
+    await this.killApp();
     await terminate(this.client.firestore);
   }
 
-  async restart() {
+  async restartApp() {
     const uid = this.client.auth.currentUser?.uid ?? null;
-    await this.stop();
-    await this.launch(uid);
+    await this.stopApp();
+    await this.launchApp(uid);
   }
 
   async signIn(uid: string) {
-    await this.authenticate(uid);
+    await this.signInToFirebase(uid);
     await waitUntil(() => expect(this.auth.status).toMatch(/signedIn|failed/));
   }
 
@@ -65,7 +65,7 @@ export class EmulatorPhone extends Phone {
     );
   }
 
-  private async authenticate(uid: string) {
+  private async signInToFirebase(uid: string) {
     await signInWithCustomToken(this.client.auth, await getAdminClients().auth.createCustomToken(uid));
   }
 }

@@ -10,7 +10,7 @@ export class FaultyStorage extends MemoryStorage {
   readonly readKeys: string[] = [];
 
   /** Refuses every further write, and returns the storage of the next launch. */
-  crash(): FaultyStorage {
+  simulateCrash(): FaultyStorage {
     this.hasCrashed = true;
     const nextStorage = new FaultyStorage(this.items);
     nextStorage.freeWriteCount = this.freeWriteCount;

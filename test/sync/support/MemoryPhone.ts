@@ -23,15 +23,15 @@ export class MemoryPhone extends Phone {
     super(options);
   }
 
-  static async start(server: MemoryServer, uid: string | null, options?: PhoneOptions) {
+  static async startPhone(server: MemoryServer, uid: string | null, options?: PhoneOptions) {
     const phone = new MemoryPhone(server, options);
     phone.authUid = uid;
-    await phone.launch();
+    await phone.launchApp();
     return phone;
   }
 
   /** Resolves as soon as the status is not 'loading'. */
-  async launch() {
+  async launchApp() {
     this.createStore(this.createBackend());
     await runToCompletion(
       new Promise((resolve) =>
@@ -40,13 +40,13 @@ export class MemoryPhone extends Phone {
     );
   }
 
-  async stop() {
-    await runToCompletion(this.kill());
+  async stopApp() {
+    await runToCompletion(this.killApp());
   }
 
-  async restart() {
-    await this.stop();
-    await this.launch();
+  async restartApp() {
+    await this.stopApp();
+    await this.launchApp();
   }
 
   signIn(uid: string) {

@@ -83,9 +83,9 @@ export abstract class Phone {
   }
 
   /** Stops the app without warning: no later write reaches the storage that the next launch reads. */
-  protected async kill() {
+  protected async killApp() {
     const killedStorage = this.storage;
-    this.storage = killedStorage.crash();
+    this.storage = killedStorage.simulateCrash();
     await this.auth.dispose();
   }
 }

@@ -9,12 +9,12 @@ import type { MemoryPhone } from './MemoryPhone';
 type AnyPhone = MemoryPhone | EmulatorPhone;
 
 /** Two phones, two accounts and their server, in memory or on the emulators. */
-export interface World {
+export interface TestEnvironment {
   uids: string[];
   /** Both start signed in to the first account. */
   phones: AnyPhone[];
   runAction<Result>(action: Promise<Result>): Promise<Result>;
-  wait(durationMs: number): Promise<void>;
+  advanceTime(durationMs: number): Promise<void>;
   waitUntil(runAssertions: () => Promise<void>): Promise<void>;
   readServer(uid: string): Promise<{ sessions: any[]; tracksById: Record<string, string> }>;
 }
@@ -36,25 +36,25 @@ export class SequenceRunner {
   private readonly accountIndexes: number[];
   private commandCount = 0;
 
-  constructor(private readonly world: World) {
-    this.models = world.uids.map(() => new AccountModel());
-    this.accountIndexes = world.phones.map(() => 0);
+  constructor(private readonly environment: TestEnvironment) {
+    this.models = environment.uids.map(() => new AccountModel());
+    this.accountIndexes = environment.phones.map(() => 0);
   }
 
-  async run(commands: any[]) {
+  async runCommands(commands: any[]) {
     for (const command of commands) {
       this.commandCount += 1;
       await this.applyCommand(command);
-      await this.world.wait(command.delayMs);
-      for (const [phoneIndex, phone] of this.world.phones.entries()) {
-        if (phone.storage.hasCrashed) await phone.restart();
+      await this.environment.advanceTime(command.delayMs);
+      for (const [phoneIndex, phone] of this.environment.phones.entries()) {
+        if (phone.storage.hasCrashed) await phone.restartApp();
         if (!phone.account) continue;
-        expect(phone.account.uid).toBe(this.world.uids[this.accountIndexes[phoneIndex]]);
+        expect(phone.account.uid).toBe(this.environment.uids[this.accountIndexes[phoneIndex]]);
         this.getModel(phoneIndex).checkPhone(phoneIndex, phone.sessionState.sessions);
       }
     }
     await this.removeFaults();
-    for (const accountIndex of this.world.uids.keys()) await this.checkConvergence(accountIndex);
+    for (const accountIndex of this.environment.uids.keys()) await this.checkConvergence(accountIndex);
   }
 
   private getModel(phoneIndex: number) {
@@ -62,12 +62,12 @@ export class SequenceRunner {
   }
 
   private async applyCommand(command) {
-    const phone = this.world.phones[command.phoneIndex];
+    const phone = this.environment.phones[command.phoneIndex];
     switch (command.type) {
       case 'toggleOnline':
         return phone.setOnline(!phone.isOnline);
       case 'restart':
-        return phone.restart();
+        return phone.restartApp();
       case 'scheduleCrash':
         return (phone.storage.writeCountBeforeCrash = command.writeCount);
       case 'loseReply':
@@ -79,7 +79,7 @@ export class SequenceRunner {
       case 'switchAccount':
         return this.switchAccount(command.phoneIndex, 1 - this.accountIndexes[command.phoneIndex]);
       default:
-        if (phone.account) await this.world.runAction(this.tryAction(phone, command));
+        if (phone.account) await this.environment.runAction(this.tryAction(phone, command));
     }
   }
 
@@ -128,7 +128,7 @@ export class SequenceRunner {
 
   private async addRecording(phoneIndex: number, recording, source) {
     const model = this.getModel(phoneIndex);
-    const result = await this.world.phones[phoneIndex].sessionState.addRecording(recording, source);
+    const result = await this.environment.phones[phoneIndex].sessionState.addRecording(recording, source);
     if (result.status === 'deleted') expect(model.isDeleted(recording.id)).toBe(true);
     else if (result.status === 'overlapping')
       expect([source, result.session.startedAt]).toEqual(['file', recording.startedAt]);
@@ -136,7 +136,7 @@ export class SequenceRunner {
   }
 
   private async editSession(phoneIndex: number, id: string, field: 'title' | 'trim', value: unknown) {
-    const { phones } = this.world;
+    const { phones } = this.environment;
     const model = this.getModel(phoneIndex);
     const syncedPhoneIndexes = [...phones.keys()].filter(
       (index) =>
@@ -149,37 +149,37 @@ export class SequenceRunner {
   }
 
   private async switchAccount(phoneIndex: number, accountIndex: number) {
-    const phone = this.world.phones[phoneIndex];
+    const phone = this.environment.phones[phoneIndex];
     try {
-      await this.world.runAction(phone.auth.signOut());
+      await this.environment.runAction(phone.auth.signOut());
     } catch (error) {
       if (phone.storage.hasCrashed) return;
       throw error;
     }
-    await phone.signIn(this.world.uids[accountIndex]);
+    await phone.signIn(this.environment.uids[accountIndex]);
     this.accountIndexes[phoneIndex] = accountIndex;
   }
 
   private async removeFaults() {
-    for (const phone of this.world.phones) {
+    for (const phone of this.environment.phones) {
       phone.storage.freeWriteCount = Infinity;
       phone.storage.writeCountBeforeCrash = Infinity;
-      if (phone.storage.hasCrashed) await phone.restart();
+      if (phone.storage.hasCrashed) await phone.restartApp();
       if (!phone.isOnline) await phone.setOnline(true);
-      await this.world.runAction(phone.auth.retryOpenAccount());
+      await this.environment.runAction(phone.auth.retryOpenAccount());
     }
   }
 
   /** With no faults and no action by the player, both phones and the server must come to hold the model. */
   private async checkConvergence(accountIndex: number) {
-    const { phones, uids } = this.world;
+    const { phones, uids } = this.environment;
     const model = this.models[accountIndex];
     for (const phoneIndex of phones.keys()) {
       if (this.accountIndexes[phoneIndex] !== accountIndex)
         await this.switchAccount(phoneIndex, accountIndex);
     }
-    await this.world.waitUntil(async () => {
-      const { sessions, tracksById } = await this.world.readServer(uids[accountIndex]);
+    await this.environment.waitUntil(async () => {
+      const { sessions, tracksById } = await this.environment.readServer(uids[accountIndex]);
       model.checkServer(sessions);
       const expectedTracks = sessions.map(({ id }) => [
         id,

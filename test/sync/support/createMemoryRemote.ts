@@ -15,18 +15,18 @@ export interface MemoryLink {
 
 /** Runs `handleRequest` on the server. The link can fail before the request arrives, or before the reply does. */
 export async function sendRequest<Result>(link: MemoryLink, handleRequest: () => Result): Promise<Result> {
-  async function crossLink() {
+  async function transmitMessage() {
     await sleep(ONE_WAY_DELAY_MS);
     if (!link.isReachable()) throw new Error('The server is unreachable.');
   }
-  await crossLink();
+  await transmitMessage();
   const result = handleRequest();
-  await crossLink();
+  await transmitMessage();
   return result;
 }
 
 export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): AccountRemote {
-  const read = <Result>(getResult: () => Result) =>
+  const sendRead = <Result>(getResult: () => Result) =>
     sendRequest(link, () => {
       if (account.profile === null) throw new Error('permission-denied');
       return getResult();
@@ -41,20 +41,20 @@ export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): Ac
   function addListener(
     listeners: Set<any>,
     initialArguments: any[][],
-    deliver: (...parameters: any[]) => void,
+    onEvent: (...parameters: any[]) => void,
   ) {
     const listener = (...parameters) =>
-      setTimeout(() => listeners.has(listener) && deliver(...parameters), link.listenerDelayMs);
+      setTimeout(() => listeners.has(listener) && onEvent(...parameters), link.listenerDelayMs);
     listeners.add(listener);
     initialArguments.forEach((parameters) => listener(...parameters));
     return () => void listeners.delete(listener);
   }
 
   const createFeed = (collection: MemoryCollection<any>) => ({
-    fetchValue: (id) => read(() => collection.get(id)),
-    fetchByIds: (ids) => read(() => link.parseValues(ids.flatMap((id) => collection.get(id) ?? []))),
+    fetchValue: (id) => sendRead(() => collection.get(id)),
+    fetchByIds: (ids) => sendRead(() => link.parseValues(ids.flatMap((id) => collection.get(id) ?? []))),
     fetchPage: (after) =>
-      read(() => {
+      sendRead(() => {
         const entries = collection.getEntriesAfter(after).slice(0, PAGE_SIZE);
         const changes = link.parseValues(entries.map(({ value }) => value));
         return { ...changes, cursor: entries.at(-1)?.cursor ?? null, hasMore: entries.length === PAGE_SIZE };
@@ -80,7 +80,7 @@ export function createMemoryRemote(account: MemoryAccount, link: MemoryLink): Ac
       ...createFeed(account.sessions),
       createSession: (session, track) => sendWrite(() => account.createSession(session, track)),
       updateSession: (id, changes) => sendWrite(() => account.sessions.update(id, changes)),
-      fetchTrack: (id) => read(() => account.tracksById.get(id) ?? null),
+      fetchTrack: (id) => sendRead(() => account.tracksById.get(id) ?? null),
     },
     tombstones: {
       ...createFeed(account.tombstones),

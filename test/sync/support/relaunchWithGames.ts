@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { createGameDocuments } from '@dev/seed/createGameDocuments';
-import { getRankedInputKey } from '@functions/sessions/sessionDocument';
+import { getRankedInputKey } from '@functions/sessions/storedSession';
 import { createAccount, getUserReference } from '@test/support/accounts';
 import { waitUntil } from '@test/support/waitUntil';
 import { EmulatorPhone } from './EmulatorPhone';
@@ -35,7 +35,7 @@ async function createAccountWithGames(gameCount: number) {
 /** Pulls `gameCount` games to a phone and relaunches it. Its monitor holds the reads of the relaunch alone. */
 export async function relaunchWithGames(gameCount: number): Promise<EmulatorPhone> {
   const uid = await createAccountWithGames(gameCount);
-  const phone = await EmulatorPhone.start(uid);
+  const phone = await EmulatorPhone.startPhone(uid);
   await waitUntil(() => {
     expect(phone.storage.findKeys('/tracks/')).toHaveLength(gameCount);
     const [cursorKey] = phone.storage.findKeys('/cursors/sessions');
@@ -45,10 +45,10 @@ export async function relaunchWithGames(gameCount: number): Promise<EmulatorPhon
       .at(-1);
     expect(JSON.parse(phone.storage.items.get(cursorKey)).id).toBe(lastId);
   });
-  await phone.stop();
+  await phone.stopApp();
   phone.monitor.documentReadCount = 0;
 
-  await phone.launch(uid);
+  await phone.launchApp(uid);
 
   await waitUntil(() => expect(phone.monitor.listenerCount).toBe(LISTENER_COUNT));
   return phone;

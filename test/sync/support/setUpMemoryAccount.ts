@@ -20,7 +20,7 @@ export function setUpMemoryAccount() {
 
   /** Resolves to a signed-in phone that has finished its first pull. */
   async function startPhone(options?: PhoneOptions): Promise<MemoryPhone> {
-    const phone = await MemoryPhone.start(server, UID, options);
+    const phone = await MemoryPhone.startPhone(server, UID, options);
     await finishBackgroundWork();
     return phone;
   }
