@@ -18,8 +18,8 @@ export interface Backend {
   signIn(email: string, code: string, timeZone: string): Promise<string>;
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
-  /** Needs no sign-in. Resolves to false when the account is deleted, or its deletion has started. */
-  isAccountActive(uid: string, createdAt: string): Promise<boolean>;
+  /** Needs no sign-in. A deletion that has started counts, as it cannot be undone. */
+  isAccountDeleted(uid: string): Promise<boolean>;
   createAccountRemote(uid: string, closeSignal: AbortSignal): AccountRemote;
 }
 
@@ -49,9 +49,9 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseSe
       await callFunction(functions, 'deleteAccount', {}, z.unknown(), DELETE_ACCOUNT_TIMEOUT_MS);
     },
 
-    async isAccountActive(uid, createdAt) {
-      const outputSchema = z.object({ isActive: z.boolean() });
-      return (await callFunction(functions, 'getAccountStatus', { uid, createdAt }, outputSchema)).isActive;
+    async isAccountDeleted(uid) {
+      const outputSchema = z.object({ isDeleted: z.boolean() });
+      return (await callFunction(functions, 'getAccountStatus', { uid }, outputSchema)).isDeleted;
     },
     createAccountRemote: (uid, closeSignal) => createFirestoreRemote(firestore, uid, closeSignal),
   };

@@ -4,7 +4,7 @@ import { hasCallErrorCode } from '@/firebase/callFunction';
 import type { Services } from '@/services/services';
 import { AccountDatabase } from '@/storage/AccountDatabase';
 import { AccountStorage, removeAccountData } from '@/storage/AccountStorage';
-import { listStoredAccounts } from '@/storage/listStoredAccounts';
+import { listStoredUids } from '@/storage/listStoredUids';
 import { SerialQueue } from '@/storage/SerialQueue';
 import { SignInStorage } from '@/storage/SignInStorage';
 import type { AuthState } from './authState';
@@ -102,9 +102,9 @@ export function createAuthStore(
    */
   async function removeDeletedAccounts(): Promise<void> {
     await waitUntilOpened();
-    for (const { uid, createdAt } of await listStoredAccounts(services.storage)) {
+    for (const uid of await listStoredUids(services.storage)) {
       if (isDisposed || uid === active?.uid || !services.connectivity.isOnline()) continue;
-      if (!(await backend.isAccountActive(uid, createdAt))) await removeAccountData(services.storage, uid);
+      if (await backend.isAccountDeleted(uid)) await removeAccountData(services.storage, uid);
     }
   }
 

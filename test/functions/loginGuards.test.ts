@@ -19,7 +19,7 @@ openIsolatedProject();
 afterEach(() => jest.restoreAllMocks());
 
 function createRequest(data: object, forwardedFor: string): any {
-  const defaults = { code: '123456', timeZone: 'UTC', uid: 'player', createdAt: '2026-01-01T00:00:00.000Z' };
+  const defaults = { code: '123456', timeZone: 'UTC', uid: 'player' };
   return { data: { ...defaults, ...data }, rawRequest: { get: () => forwardedFor } };
 }
 

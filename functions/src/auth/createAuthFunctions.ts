@@ -15,7 +15,7 @@ export const CLIENT_CODE_LIMIT: RateLimit = { name: 'clientCodes', maxCount: 60,
 export const CLIENT_ATTEMPT_LIMIT: RateLimit = { name: 'clientAttempts', maxCount: 120, windowMs: HOUR_MS };
 export const CLIENT_STATUS_LIMIT: RateLimit = { name: 'clientStatuses', maxCount: 120, windowMs: HOUR_MS };
 
-const accountStatusInputSchema = z.object({ uid: documentIdSchema, createdAt: z.iso.datetime() });
+const accountStatusInputSchema = z.object({ uid: documentIdSchema });
 
 export interface AuthDependencies {
   /** The secrets that the getters read. */
@@ -58,11 +58,11 @@ export function createAuthFunctions(dependencies: AuthDependencies) {
       return { token: await getAuth().createCustomToken(uid) };
     }),
 
-    // Only the owner's phones know `createdAt`, so any other caller gets the same reply for every uid.
+    // The caller is a phone that holds a copy of the account, but no longer a valid token.
     getAccountStatus: createCallable(options, async (request) => {
-      const { uid, createdAt } = parseRequestData(accountStatusInputSchema, request);
+      const { uid } = parseRequestData(accountStatusInputSchema, request);
       await consumeClientLimit(CLIENT_STATUS_LIMIT, request);
-      return { isActive: (await readActiveProfile(uid))?.createdAt === createdAt };
+      return { isDeleted: (await readActiveProfile(uid)) === null };
     }),
   };
 }

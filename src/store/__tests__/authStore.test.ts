@@ -74,6 +74,17 @@ describe('signing out', () => {
     expect(getRemoteAccount().sessions.get(game.id)).not.toBeNull();
   });
 
+  test("keeps an unsynced game of an active account whose profile differs from the phone's", async () => {
+    const phone = await startPhoneWithUnsyncedGame();
+    await phone.auth.signOut();
+    getRemoteAccount().setProfile({ ...getRemoteAccount().profile, createdAt: '2020-01-01T00:00:00Z' });
+
+    await phone.restartApp();
+    await finishBackgroundWork();
+
+    expect(phone.storage.findKeys(game.id)).toHaveLength(2);
+  });
+
   test('closes the account, which then refuses writes and leaves no timer', async () => {
     const phone = await startPhone();
     const { closeSignal, records } = phone.account;
@@ -126,6 +137,16 @@ describe('an account that another phone deletes', () => {
 
     await phone.launchApp();
     await advanceTime(120_000);
+
+    expect(phone.storage.findKeys(game.id)).toHaveLength(2);
+  });
+
+  test('is kept when its stored profile is unreadable', async () => {
+    const phone = await createStoppedPhone();
+    phone.storage.items.set(phone.storage.findKeys('/profile/')[0], '{');
+
+    await phone.launchApp();
+    await finishBackgroundWork();
 
     expect(phone.storage.findKeys(game.id)).toHaveLength(2);
   });

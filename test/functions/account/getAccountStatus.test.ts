@@ -1,36 +1,32 @@
-import { randomUUID } from 'node:crypto';
 import { getUserReference } from '@functions/platform/references';
 import { createAccount } from '@test/support/accounts';
 import { createClient } from '@test/support/players';
 
-const getAccountStatus = (input: object) => createClient().callFunction('getAccountStatus', input);
+const getAccountStatus = (uid: string) => createClient().callFunction('getAccountStatus', { uid });
 
-async function createStatusInput() {
+test('a signed-out caller learns only that an active account is not deleted', async () => {
+  expect(await getAccountStatus(await createAccount())).toEqual({ isDeleted: false });
+});
+
+test.each([
+  ['is missing', (user) => user.delete()],
+  ['has deletionStartedAt', (user) => user.update({ deletionStartedAt: new Date().toISOString() })],
+])('an account whose user document %s is deleted', async (_, changeUser) => {
   const uid = await createAccount();
-  return { uid, createdAt: (await getUserReference(uid).get()).get('createdAt') };
-}
+  await changeUser(getUserReference(uid));
 
-test("a signed-out caller who knows the account's createdAt learns that it is active", async () => {
-  expect(await getAccountStatus(await createStatusInput())).toEqual({ isActive: true });
+  expect(await getAccountStatus(uid)).toEqual({ isDeleted: true });
 });
 
-test('an account whose deletion has started is not active', async () => {
-  const input = await createStatusInput();
-  await getUserReference(input.uid).update({ deletionStartedAt: new Date().toISOString() });
+test('an invalid user document gives an error, not a deletion', async () => {
+  const uid = await createAccount();
+  await getUserReference(uid).update({ createdAt: 'invalid' });
 
-  expect(await getAccountStatus(input)).toEqual({ isActive: false });
-});
-
-test('with another createdAt, an active account and a missing one give the same reply', async () => {
-  const createdAt = '2001-01-01T00:00:00.000Z';
-
-  for (const uid of [await createAccount(), randomUUID()]) {
-    expect(await getAccountStatus({ uid, createdAt })).toEqual({ isActive: false });
-  }
+  await expect(getAccountStatus(uid)).rejects.toMatchObject({ code: 'functions/internal' });
 });
 
 test('a uid that is a path is refused', async () => {
-  const input = { ...(await createStatusInput()), uid: 'player/sessions/game' };
-
-  await expect(getAccountStatus(input)).rejects.toMatchObject({ code: 'functions/invalid-argument' });
+  await expect(getAccountStatus('player/sessions/game')).rejects.toMatchObject({
+    code: 'functions/invalid-argument',
+  });
 });

@@ -85,8 +85,7 @@ export class MemoryPhone extends Phone {
       deleteAccount: async () => {
         await callFunction(() => this.server.getAccount(this.authUid).setProfile(null));
       },
-      isAccountActive: (uid, createdAt) =>
-        callFunction(() => this.server.getAccount(uid).profile?.createdAt === createdAt),
+      isAccountDeleted: (uid) => callFunction(() => this.server.getAccount(uid).profile === null),
       createAccountRemote: (uid) => createMemoryRemote(this.server.getAccount(uid), link),
     };
   }
