@@ -4,11 +4,11 @@ import { useRef, useState } from 'react';
 export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>(null);
-  const isRunning = useRef(false);
+  const isPendingRef = useRef(false);
 
   async function runAction(...args: Args): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
     setIsPending(true);
     setError(null);
     try {
@@ -16,7 +16,7 @@ export function useAsyncAction<Args extends unknown[]>(action: (...args: Args) =
     } catch (actionError) {
       setError(actionError);
     } finally {
-      isRunning.current = false;
+      isPendingRef.current = false;
       setIsPending(false);
     }
   }

@@ -1,6 +1,6 @@
 import { darkColors, lightColors } from './tokens';
 
-/** First, second and third place. */
+/** The colours of ranks 1 to 3. */
 export const medalColors = {
   dark: [darkColors.accent, '#C5C9D6', '#D2935F'],
   light: [lightColors.accent, '#5F6675', '#96521F'],
@@ -19,7 +19,7 @@ const TEAMMATE_COLORS = [
   '#C5C9B0',
 ];
 
-/** The colour of a teammate's marker on turf. */
+/** Returns the colour of a teammate's marker on turf. */
 export function getTeammateColor(index: number): string {
   return TEAMMATE_COLORS[index % TEAMMATE_COLORS.length];
 }

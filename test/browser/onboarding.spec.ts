@@ -13,6 +13,8 @@ test('a new player goes through onboarding and stays signed in after an offline 
   await checkScreen(page, 'onboarding-welcome');
 
   await press(page, 'Get started');
+  await page.getByLabel('E-mail address').waitFor();
+  await checkScreen(page, 'onboarding-email');
   await page.getByLabel('E-mail address').fill(email);
   await setOnline(page, false);
   await press(page, 'Send code');
@@ -22,6 +24,7 @@ test('a new player goes through onboarding and stays signed in after an offline 
   await setOnline(page, true);
   await press(page, 'Send code');
   await page.getByLabel('Six-digit code').waitFor();
+  await checkScreen(page, 'onboarding-code');
   const code = findLoginCode(await readLatestMail(email));
   await page.getByLabel('Six-digit code').fill(code === '123456' ? '654321' : '123456');
   await page.getByText('That code is wrong').waitFor();
@@ -36,10 +39,14 @@ test('a new player goes through onboarding and stays signed in after an offline 
   await checkScreen(page, 'onboarding-health');
   await press(page, 'Continue');
   await page.getByText('Step 2 of 3').waitFor();
-  await press(page, 'Not now');
+  await checkScreen(page, 'onboarding-location');
+  await page.evaluate(() => turfprintDev.services.permissions.setAnswer('denied'));
+  await press(page, 'Continue');
+  await page.getByText('Carry on without it').waitFor();
   await checkScreen(page, 'onboarding-location-denied');
   await press(page, 'Carry on without it');
   await checkScreen(page, 'onboarding-notifications');
+  await page.evaluate(() => turfprintDev.services.permissions.setAnswer('granted'));
   await press(page, 'Continue');
   await page.getByText('Record your first session on your watch.').waitFor();
   await checkScreen(page, 'home-empty');
@@ -48,12 +55,4 @@ test('a new player goes through onboarding and stays signed in after an offline 
   await page.reload();
   await expect(page.getByText("You're offline. Games will sync later.")).toBeVisible();
   await checkScreen(page, 'home-empty-offline');
-});
-
-test('an unknown link offers a way back', async ({ page }) => {
-  await openApp(page, '/no-such-screen');
-  await page.getByText('That link goes nowhere').waitFor();
-  await checkScreen(page, 'not-found');
-  await press(page, 'Open Turfprint');
-  await expect(page.getByText('Get started')).toBeVisible();
 });

@@ -4,27 +4,51 @@ import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/su
 import { checkScreen } from '@test/support/browser/checkScreen';
 import { buildRecording } from '@test/support/recordings';
 
-test('Settings validates input, and warns before signing out with an unsynced game', async ({ page }) => {
+test('a setting is validated, and its text is discarded only after a question', async ({ page }) => {
   await openSignedInApp(page, await createAccount(), '/settings');
   await page.getByText('Free plan').waitFor();
   await checkScreen(page, 'settings-free');
 
   await press(page, /^Birth year/);
+  await page.getByLabel('Year', { exact: true }).waitFor();
+  await checkScreen(page, 'settings-birth-year');
   await page.getByLabel('Year', { exact: true }).fill('95');
   await press(page, 'Save');
   await page.getByText(/^Enter a year from/).waitFor();
   await checkScreen(page, 'settings-invalid-year');
-  await press(page, 'Close');
-  await press(page, 'Discard');
 
+  await press(page, 'Close');
+  await page.getByText('Discard changes?').waitFor();
+  await checkScreen(page, 'settings-discard');
+  await press(page, 'Keep editing');
+  await expect(page.getByLabel('Year', { exact: true })).toHaveValue('95');
+  await expect(page.getByLabel('Year', { exact: true })).toBeFocused();
+});
+
+test('the data credits name OpenStreetMap', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/settings');
   await press(page, 'Data credits');
+  await expect(page.getByText(/OpenStreetMap contributors/)).toBeVisible();
   await checkScreen(page, 'settings-credits');
-  await press(page, 'Close');
+});
 
+test('a failed restore is reported in a toast', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/settings');
+  await page.getByText('Free plan').waitFor();
+  await setOnline(page, false);
+  await checkScreen(page, 'settings-offline');
+
+  await press(page, 'Restore purchase');
+  await expect(page.getByRole('alert')).toHaveText('Try again when online.');
+});
+
+test('signing out with an unsynced game shows a warning', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/settings');
+  await page.getByText('Free plan').waitFor();
   await setOnline(page, false);
   await sendFromWatch(page, buildRecording());
   await press(page, 'Sign out');
-  await page.getByText(/^1 game hasn't synced yet/).waitFor();
+  await expect(page.getByText(/^1 game hasn't synced yet/)).toBeVisible();
   await checkScreen(page, 'settings-sign-out');
 });
 

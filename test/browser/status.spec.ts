@@ -92,3 +92,11 @@ baseTest('a screen that throws is replaced by the recovery screen', async ({ pag
   await press(page, 'Back');
   await expect(page.getByTestId('game-card')).toBeVisible();
 });
+
+test('an unknown link offers a way back', async ({ page }) => {
+  await openApp(page, '/no-such-screen');
+  await page.getByText('That link goes nowhere').waitFor();
+  await checkScreen(page, 'not-found');
+  await press(page, 'Open Turfprint');
+  await expect(page.getByText('Get started')).toBeVisible();
+});

@@ -1,12 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { MAX_LOGIN_CODE_ATTEMPT_COUNT } from '@/logic/auth/login';
 import { findLoginCode } from '@dev/backend/inbox';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { MemoryStorage } from '@dev/fakes/MemoryStorage';
 import { createAccount } from '@test/support/accounts';
 import { backendAddress } from '@test/support/backendAddress';
+import { hideKeyboard, showKeyboard } from '@test/support/keyboard';
 import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
 import { createSignedInClient } from '@test/support/players';
-import { createNewPhone, enterText, press, renderApp } from '@test/support/renderApp';
+import { createNewPhone, createSignedInPhone, enterText, press, renderApp } from '@test/support/renderApp';
 
 async function submitEmail(email: string) {
   await press('Get started');
@@ -19,6 +22,12 @@ async function requestMailedCode(): Promise<string> {
   await submitEmail(email);
   await screen.findByLabelText('Six-digit code');
   return findLoginCode(await readLatestMail(email));
+}
+
+async function enterWrongCode(mailedCode: string) {
+  await enterText('Six-digit code', '');
+  await enterText('Six-digit code', mailedCode === '000000' ? '111111' : '000000');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled());
 }
 
 async function renderPermissionSteps() {
@@ -52,9 +61,40 @@ test('an invalid address shows an inline error', async () => {
 
 test('a wrong code shows an inline error', async () => {
   renderApp(createNewPhone());
-  const code = await requestMailedCode();
-  await enterText('Six-digit code', code === '000000' ? '111111' : '000000');
+  await enterWrongCode(await requestMailedCode());
   expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
+});
+
+test('the last permitted attempt asks for a new code, and a new code clears that message', async () => {
+  renderApp(createNewPhone());
+  const code = await requestMailedCode();
+  for (let index = 0; index < MAX_LOGIN_CODE_ATTEMPT_COUNT; index++) await enterWrongCode(code);
+  await screen.findByText(/That code has had too many tries/);
+
+  await press('Send a new code');
+  await screen.findByText('We sent you a new code.');
+  expect(screen.queryByText(/too many tries/)).toBeNull();
+});
+
+test('an open keyboard scrolls the field into view', async () => {
+  renderApp(createNewPhone(), '/email');
+  const body = await screen.findByTestId('onboarding-body');
+  showKeyboard();
+  fireEvent(body, 'layout', { nativeEvent: { layout: { y: 160 } } });
+  hideKeyboard();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 160, animated: false });
+});
+
+test('Back on the name step signs out', async () => {
+  renderApp(await createSignedInPhone(await createAccount({ displayName: null })));
+  await screen.findByLabelText('Your name');
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+});
+
+test('a link to a game opens the welcome screen while signed out', async () => {
+  renderApp(createNewPhone(), '/game/game-id');
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });
 
 test('an unreachable server shows "Try again when online."', async () => {

@@ -1,27 +1,46 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { hasCallErrorCode } from '@/firebase/callFunction';
 import { useAuthStore } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToast } from '@/hooks/useToast';
-import { LOGIN_CODE_LENGTH, LOGIN_CODE_LIFETIME_MINUTES } from '@/logic/auth/login';
+import {
+  LOGIN_CODE_LENGTH,
+  LOGIN_CODE_LIFETIME_MINUTES,
+  MAX_LOGIN_CODE_ATTEMPT_COUNT,
+} from '@/logic/auth/login';
 import { LoginCodeField } from './LoginCodeField';
 import { OnboardingStep } from './OnboardingStep';
-import { getSignInErrorMessage } from './signInMessages';
+import { getSignInErrorMessage, NO_ATTEMPTS_LEFT_MESSAGE } from './signInMessages';
 
 export function CodeScreen({ email }: { email: string }) {
   const requestCode = useAuthStore((state) => state.requestCode);
   const verifyCode = useAuthStore((state) => state.verifyCode);
   const showToast = useToast();
   const [code, setCode] = useState('');
-  const verify = useAsyncAction((digits: string) => verifyCode(email, digits));
+  // The server's reply does not distinguish a wrong code from one that has no attempts left.
+  const [failedAttemptCount, setFailedAttemptCount] = useState(0);
+  const verify = useAsyncAction(async (digits: string) => {
+    try {
+      await verifyCode(email, digits);
+    } catch (error) {
+      if (hasCallErrorCode(error, 'permission-denied')) setFailedAttemptCount((count) => count + 1);
+      throw error;
+    }
+  });
   const resend = useAsyncAction(async () => {
     verify.clearError();
     await requestCode(email);
     setCode('');
+    setFailedAttemptCount(0);
     showToast('We sent you a new code.');
   });
+  const errorMessage =
+    failedAttemptCount >= MAX_LOGIN_CODE_ATTEMPT_COUNT && !resend.error
+      ? NO_ATTEMPTS_LEFT_MESSAGE
+      : getSignInErrorMessage(verify.error ?? resend.error);
 
   function handleChange(digits: string) {
     if (digits === code) return;
@@ -33,7 +52,7 @@ export function CodeScreen({ email }: { email: string }) {
 
   return (
     <OnboardingStep
-      canGoBack
+      header={<ScreenHeader />}
       title="Check your"
       accentTitle="inbox"
       message={`Enter the code we sent to ${email}. It works for ${LOGIN_CODE_LIFETIME_MINUTES} minutes.`}
@@ -46,18 +65,14 @@ export function CodeScreen({ email }: { email: string }) {
         />
       }
     >
-      <View style={styles.field}>
-        <LoginCodeField value={code} isInvalid={Boolean(verify.error)} onChange={handleChange} />
-        <FieldError message={getSignInErrorMessage(verify.error ?? resend.error)} />
-        <Button
-          label="Send a new code"
-          variant="plain"
-          isLoading={resend.isPending}
-          onPress={resend.runAction}
-        />
-      </View>
+      <LoginCodeField value={code} isInvalid={Boolean(verify.error)} onChange={handleChange} />
+      <FieldError message={errorMessage} />
+      <Button
+        label="Send a new code"
+        variant="plain"
+        isLoading={resend.isPending}
+        onPress={resend.runAction}
+      />
     </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: 12 } });

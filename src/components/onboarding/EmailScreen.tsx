@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useAuthStore } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -31,7 +32,7 @@ export function EmailScreen() {
 
   return (
     <OnboardingStep
-      canGoBack
+      header={<ScreenHeader />}
       title="What's your"
       accentTitle={`e-${WORD_JOINER}mail?`}
       message="We'll send you a six-digit code. New or returning, there's no password to remember."

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useProfileStore } from '@/hooks/useAccount';
+import { useAuthStore } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { MAX_DISPLAY_NAME_LENGTH } from '@/logic/profile/profile';
 import { OnboardingStep } from './OnboardingStep';
@@ -14,10 +16,13 @@ export function NameScreen() {
   const save = useAsyncAction(async () => {
     if (displayName !== '') await updateSettings({ displayName });
   });
+  // This step follows sign-in, so the way back to another address is to sign out.
+  const signOut = useAsyncAction(useAuthStore((state) => state.signOut));
   return (
     <OnboardingStep
+      header={<ScreenHeader onBack={signOut.runAction} />}
       title="What do they"
-      accentTitle="call you?"
+      accentTitle={'call\u00A0you?'}
       message="Your squad sees this name on the leaderboard. You can change it in Settings."
       footer={
         <Button

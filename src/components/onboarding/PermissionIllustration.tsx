@@ -1,13 +1,12 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Watch from 'lucide-react-native/icons/watch';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { PitchIllustration } from '@/components/turf/PitchIllustration';
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { Stat } from '@/components/ui/Stat';
 import type { PermissionKind } from '@/services/permissions/permissions';
-import { intensityColors, spacing } from '@/theme/tokens';
+import { intensityColors, radius, spacing } from '@/theme/tokens';
+import { AppIcon } from './AppIcon';
 
 const HEART_RATE_PATH =
   'M2 92 C14 90 16 46 28 44 S40 62 50 54 S60 20 72 24 S82 56 94 48 S106 12 118 16 S128 50 138 46 S146 88 158 88 ' +
@@ -40,19 +39,25 @@ function HeartRateIllustration() {
   );
 }
 
+const EXAMPLE_NOTIFICATIONS = [
+  { title: 'Your game is ready', body: 'See your heatmap and stats.' },
+  { title: 'Your recap is here', body: 'See your month.' },
+];
+
 function NotificationsIllustration() {
   return (
     <View style={styles.notifications}>
-      <Card style={styles.notification}>
-        <ListRow icon={Watch} label="Your game is ready" description="See your heatmap and stats." />
-      </Card>
-      <Card style={styles.notification}>
-        <ListRow
-          icon={CalendarDays}
-          label="Your recap is here"
-          description="Your best game and your squad rank."
-        />
-      </Card>
+      {EXAMPLE_NOTIFICATIONS.map(({ title, body }) => (
+        <Card key={title} style={styles.notification}>
+          <AppIcon />
+          <View style={styles.notificationTexts}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="label" color="textSecondary">
+              {body}
+            </AppText>
+          </View>
+        </Card>
+      ))}
     </View>
   );
 }
@@ -63,7 +68,7 @@ const ILLUSTRATIONS = {
   notifications: NotificationsIllustration,
 };
 
-/** An example of what the permission gives. */
+/** An example of the feature that the permission enables. */
 export function PermissionIllustration({ kind }: { kind: PermissionKind }) {
   const Illustration = ILLUSTRATIONS[kind];
   return (
@@ -77,5 +82,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center' },
   figures: { flexDirection: 'row', gap: spacing.xl },
   notifications: { gap: 12 },
-  notification: { paddingVertical: spacing.sm },
+  notification: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.sheet },
+  notificationTexts: { flex: 1 },
 });

@@ -7,35 +7,34 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { OnboardingStep } from './OnboardingStep';
 import { PermissionIllustration } from './PermissionIllustration';
 import { PERMISSION_TEXTS } from './permissionTexts';
+import { StepProgress } from './StepProgress';
 
+/** It has no skip button: App Review requires an explanation to lead to the system prompt (guideline 5.1.1). */
 function PermissionStep({ stepIndex, onDone }: { stepIndex: number; onDone(): void }) {
   const { kind, title, accentTitle, reason, consequence } = PERMISSION_TEXTS[stepIndex];
   const { permissions } = useServices();
-  const [isRefused, setIsRefused] = useState(false);
+  const [isDenied, setIsDenied] = useState(false);
   const request = useAsyncAction(async () => {
     if ((await permissions.requestPermission(kind)) === 'granted') onDone();
-    else setIsRefused(true);
+    else setIsDenied(true);
   });
-  const isMissing = isRefused || Boolean(request.error);
+  const hasRequestFailed = isDenied || Boolean(request.error);
 
   return (
     <OnboardingStep
+      header={<StepProgress stepIndex={stepIndex} stepCount={PERMISSION_TEXTS.length} />}
       title={title}
       accentTitle={accentTitle}
       message={reason}
-      eyebrow={`Step ${stepIndex + 1} of ${PERMISSION_TEXTS.length}`}
       footer={
-        isMissing ? (
+        hasRequestFailed ? (
           <Button label="Carry on without it" onPress={onDone} />
         ) : (
-          <>
-            <Button label="Continue" isLoading={request.isPending} onPress={request.runAction} />
-            <Button label="Not now" variant="plain" onPress={() => setIsRefused(true)} />
-          </>
+          <Button label="Continue" isLoading={request.isPending} onPress={request.runAction} />
         )
       }
     >
-      {isMissing && <Banner icon={Info} message={`${consequence} You can change this in Settings.`} />}
+      {hasRequestFailed && <Banner icon={Info} message={`${consequence} You can change this in Settings.`} />}
       <PermissionIllustration kind={kind} />
     </OnboardingStep>
   );

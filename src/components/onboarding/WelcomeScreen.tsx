@@ -4,12 +4,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
+import { AppIcon } from './AppIcon';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
 export function WelcomeScreen() {
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const maxTitleScale = useMaxFontScale('headline');
+  const maxNoteScale = useMaxFontScale('label');
   const watchNote =
     Platform.OS === 'android'
       ? 'For Wear OS and other GPS watches.'
@@ -17,15 +21,18 @@ export function WelcomeScreen() {
   return (
     <Screen>
       <ScreenScroll contentContainerStyle={styles.content}>
-        <AppText variant="overline" color="accent" style={styles.wordmark}>
-          Turfprint
-        </AppText>
+        <View style={styles.brand}>
+          <AppIcon />
+          <AppText variant="overline" color="accent" style={styles.wordmark}>
+            Turfprint
+          </AppText>
+        </View>
         <View style={[styles.illustration, isShortScreen && styles.smallIllustration]}>
           <WelcomeIllustration />
         </View>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={maxTitleScale}>
           {'Every game\nleaves '}
-          <AppText variant="display" color="accent" maxFontSizeMultiplier={1.2}>
+          <AppText variant="display" color="accent" maxFontSizeMultiplier={maxTitleScale}>
             a print
           </AppText>
         </AppText>
@@ -36,7 +43,13 @@ export function WelcomeScreen() {
       </ScreenScroll>
       <ScreenFooter>
         <Button label="Get started" onPress={() => router.push('/email')} />
-        <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={maxNoteScale}
+          style={styles.note}
+        >
           {watchNote}
         </AppText>
       </ScreenFooter>
@@ -45,7 +58,8 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  content: { paddingTop: spacing.md, paddingBottom: spacing.md },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   wordmark: { fontSize: 14, letterSpacing: 3 },
   illustration: {
     flexGrow: 1,
@@ -53,6 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     transform: [{ rotate: '-3deg' }, { scale: 0.96 }],
   },
-  smallIllustration: { width: '74%', alignSelf: 'center', paddingVertical: 0 },
+  smallIllustration: { width: '66%', alignSelf: 'center', paddingVertical: 0 },
   note: { marginTop: spacing.sm },
 });

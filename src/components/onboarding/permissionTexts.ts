@@ -12,7 +12,7 @@ export interface PermissionText {
   title: string;
   accentTitle: string;
   reason: string;
-  /** What the player misses without the permission. */
+  /** The features that are unavailable without the permission. */
   consequence: string;
 }
 

@@ -1,6 +1,7 @@
 import { CallError } from '@/firebase/callFunction';
 
 export const INVALID_EMAIL_MESSAGE = "That doesn't look like an e-mail address.";
+export const NO_ATTEMPTS_LEFT_MESSAGE = 'That code has had too many tries. Ask for a new one.';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   unreachable: 'Try again when online.',

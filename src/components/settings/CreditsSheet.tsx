@@ -1,9 +1,6 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { ListRow } from '@/components/ui/ListRow';
-import { useToast } from '@/hooks/useToast';
-import { useTheme } from '@/theme/theme';
+import { LinkRow } from './LinkRow';
 
 const CREDITS = [
   {
@@ -31,18 +28,11 @@ const CREDITS = [
 ];
 
 export function CreditsSheet({ onClose }: { onClose(): void }) {
-  const { colors } = useTheme();
-  const showToast = useToast();
   return (
     <BottomSheet title="Data credits" onClose={onClose}>
       <View>
-        {CREDITS.map(({ url, ...credit }) => (
-          <ListRow
-            key={url}
-            {...credit}
-            accessory={<ExternalLink size={16} color={colors.textSecondary} />}
-            onPress={() => Linking.openURL(url).catch(() => showToast("Couldn't open the link.", 'error'))}
-          />
+        {CREDITS.map((credit) => (
+          <LinkRow key={credit.url} {...credit} />
         ))}
       </View>
     </BottomSheet>

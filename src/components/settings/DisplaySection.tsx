@@ -61,10 +61,9 @@ export function DisplaySection() {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
+    gap: 12,
+    paddingVertical: spacing.xs,
   },
 });

@@ -20,7 +20,7 @@ function describeMaxHrSource({ maxHrOverride, birthYear }: Profile): string {
 
 export function ProfileSection() {
   const profile = useProfileStore((state) => state.profile);
-  const [editedName, setEditedName] = useState<TextSettingName | null>(null);
+  const [editedSetting, setEditedSetting] = useState<TextSettingName | null>(null);
   const { displayName, birthYear, weightKg } = profile;
   return (
     <>
@@ -29,29 +29,29 @@ export function ProfileSection() {
           icon={User}
           label="Name"
           value={displayName ?? UNSET_TEXT}
-          onPress={() => setEditedName('displayName')}
+          onPress={() => setEditedSetting('displayName')}
         />
         <ListRow
           icon={Cake}
           label="Birth year"
           value={String(birthYear ?? UNSET_TEXT)}
-          onPress={() => setEditedName('birthYear')}
+          onPress={() => setEditedSetting('birthYear')}
         />
         <ListRow
           icon={Weight}
           label="Weight"
           value={weightKg === null ? UNSET_TEXT : `${weightKg} kg`}
-          onPress={() => setEditedName('weightKg')}
+          onPress={() => setEditedSetting('weightKg')}
         />
         <ListRow
           icon={HeartPulse}
           label="Max heart rate"
           description={describeMaxHrSource(profile)}
           value={`${getMaxHr(profile, new Date())} bpm`}
-          onPress={() => setEditedName('maxHrOverride')}
+          onPress={() => setEditedSetting('maxHrOverride')}
         />
       </SettingsSection>
-      {editedName && <SettingEntrySheet name={editedName} onClose={() => setEditedName(null)} />}
+      {editedSetting && <SettingEntrySheet name={editedSetting} onClose={() => setEditedSetting(null)} />}
     </>
   );
 }

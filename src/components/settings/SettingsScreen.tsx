@@ -1,6 +1,7 @@
 import { OfflineBanner } from '@/components/ui/Banner';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { DisplaySection } from './DisplaySection';
 import { PermissionsSection } from './PermissionsSection';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
         <DisplaySection />
         <PlanSection />
         <PermissionsSection />
+        <AboutSection />
         <AccountSection />
       </ScreenScroll>
     </Screen>

@@ -3,7 +3,7 @@ import { turfColors } from '@/theme/tokens';
 import { ILLUSTRATION_FRAME } from './illustration';
 import { TurfView } from './TurfView';
 
-/** A pitch with a dotted run, for empty states. */
+/** A pitch with a dotted track, for empty states. */
 export function PitchIllustration() {
   return (
     <TurfView frame={ILLUSTRATION_FRAME}>

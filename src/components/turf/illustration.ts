@@ -14,7 +14,7 @@ const PEAKS = [
   { x: 33, y: 11, radius: 2.2, weight: 0.24 },
 ];
 
-/** Returns a made-up heatmap for illustrations and locked previews. */
+/** Returns a synthetic heatmap for illustrations and locked previews. */
 export function computeIllustrationContours(): HeatmapContours {
   const values = Array.from({ length: COLUMN_COUNT * ROW_COUNT }, (_, index) => {
     const columnIndex = index % COLUMN_COUNT;

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { AppText } from './AppText';
 
 const BACKGROUNDS = {
@@ -19,10 +20,17 @@ interface BadgeProps {
 
 export function Badge({ label, color = 'accent', icon: Icon }: BadgeProps) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   return (
     <View style={[styles.badge, { backgroundColor: colors[BACKGROUNDS[color]] }]}>
       {Icon && <Icon size={12} color={colors[color]} />}
-      <AppText variant="caption" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { View } from 'react-native';
 import { useIsOnline } from '@/hooks/useAccount';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -17,10 +18,11 @@ interface BannerProps {
 export function Banner({ icon: Icon, message, tone = 'accent', action }: BannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  useAnnouncement(message);
   return (
     <View style={styles.banner}>
       <Icon size={18} color={colors[tone]} />
-      <AppText variant="label" aria-live="polite" style={styles.message}>
+      <AppText variant="label" style={styles.message}>
         {message}
       </AppText>
       {action && (

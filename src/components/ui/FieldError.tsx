@@ -1,11 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string | null | undefined }) {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText role="alert" variant="label" color="negative">

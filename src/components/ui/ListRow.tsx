@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -31,6 +32,7 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const maxValueScale = useMaxFontScale('label');
   const chevron = onPress && <ChevronRight size={18} color={colors.textSecondary} />;
   const content = (
     <>
@@ -44,7 +46,13 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <AppText variant="label" color="textSecondary" numberOfLines={1} style={styles.value}>
+        <AppText
+          variant="label"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxValueScale}
+          style={styles.value}
+        >
           {value}
         </AppText>
       )}

@@ -13,7 +13,7 @@ import { EmptyState } from './EmptyState';
 interface LockedCardProps {
   title: string;
   message: string;
-  /** Shown blurred. It must be made-up content and never the player's values. */
+  /** Shown blurred. It must be synthetic content and never the player's values. */
   placeholder: ReactNode;
 }
 

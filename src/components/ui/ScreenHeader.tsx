@@ -11,15 +11,17 @@ interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** Defaults to `navigateBack`. */
+  onBack?(): void;
 }
 
 /** The header of a pushed screen. */
-export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, actions, onBack = navigateBack }: ScreenHeaderProps) {
   const maxTitleScale = useMaxFontScale('headline');
   const maxSubtitleScale = useMaxFontScale('label');
   return (
     <View style={styles.header}>
-      <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
+      <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       <View style={styles.titles}>
         {title !== undefined && (
           <AppText role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={maxTitleScale}>
