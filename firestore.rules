@@ -76,7 +76,7 @@ service cloud.firestore {
     function isPeriod(value) {
       return hasOnlyFields(value, ['startT', 'endT', 'isRotated'])
         && hasTimeRange(value)
-        && value.isRotated is bool;
+        && (value.isRotated == null || value.isRotated is bool);
     }
 
     function isPeriodList(value) {

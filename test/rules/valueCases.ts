@@ -55,7 +55,7 @@ const SESSION_EDIT_VALUES: FieldValues = {
   periods: { allowed: [null, [PERIOD]], denied: [[], createList(3, PERIOD)] },
   'periods.0.extra': EXTRA_FIELD,
   'periods.0.startT': MEASUREMENT,
-  'periods.1.isRotated': BOOLEAN,
+  'periods.1.isRotated': { allowed: [null], denied: ['true', undefined] },
   stats: { denied: [null, {}] },
   'stats.extra': EXTRA_FIELD,
   'stats.analysisVersion': { denied: ['1'] },

@@ -64,6 +64,15 @@ test('offline edits of different fields on two phones are both kept', async () =
   }
 });
 
+test('periods without a rotation reach a second phone', async () => {
+  const secondPhone = await uploadGameAndStartSecondPhone();
+  const periods = [{ startT: 0, endT: 600_000, isRotated: null }];
+
+  await phone.sessionState.editSession(game.id, { periods });
+
+  await waitUntil(() => expect(secondPhone.findSession(game.id).periods).toEqual(periods));
+});
+
 test('an upload whose reply is lost is stored once, and a later edit follows it', async () => {
   await phone.waitUntilSynced();
   phone.monitor.lostReplyCount = 1;

@@ -3,7 +3,7 @@ import { hashText } from '@/logic/math/hashText';
 import type { Pitch } from '@/logic/pitch/pitch';
 import { findCandidatePitches } from '@/logic/pitch/selectPitch';
 import type { TimeRange } from '@/logic/recording/timeRange';
-import type { Period } from '@/logic/session/sessionStats';
+import type { EditedPeriod } from '@/logic/session/sessionStats';
 
 /** Increment when a change alters the stats of an existing recording, so that stored stats are recomputed. */
 export const ANALYSIS_VERSION = 1;
@@ -11,7 +11,7 @@ export const ANALYSIS_VERSION = 1;
 export interface AnalysisInputs {
   trim: TimeRange | null;
   /** Null detects the periods. */
-  periods: Period[] | null;
+  periods: EditedPeriod[] | null;
   /** All of the player's pitches. */
   pitches: readonly Pitch[];
 }

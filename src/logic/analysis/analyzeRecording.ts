@@ -2,7 +2,7 @@ import { computeHeartRateSpans, summarizeHeartRate } from '@/logic/cardio/heartR
 import type { HeartRateSpan } from '@/logic/cardio/heartRateSpans';
 import { createThumbnail } from '@/logic/heatmap/thumbnail';
 import { detectBreak } from '@/logic/periods/detectBreak';
-import { fitPeriodsToRange, orientPeriods } from '@/logic/periods/periods';
+import { fitPeriodsToRange, hasRotation, orientPeriods } from '@/logic/periods/periods';
 import { fitUnmarkedFrame } from '@/logic/pitch/fitFrame';
 import { getPitchFrame } from '@/logic/pitch/pitchCorners';
 import { findCandidatePitches, selectPitch } from '@/logic/pitch/selectPitch';
@@ -61,7 +61,7 @@ export function analyzeRecording(
   const playRanges = fittedPeriods ?? (detectedBreak ? subtractRanges(range, [detectedBreak]) : [range]);
   const pitch = selectPitch(id, findCandidatePitches(id, totals.centroid, pitches), track, playRanges);
   const frame = pitch ? getPitchFrame(pitch) : fitUnmarkedFrame(track, playRanges);
-  const periods = fittedPeriods ?? orientPeriods(track, frame, playRanges);
+  const periods = fittedPeriods?.every(hasRotation) ? fittedPeriods : orientPeriods(track, frame, playRanges);
   const view = { track, pitch, frame, periods };
   const framePositions = projectTrackToView(view);
   const heartRateSpans = computeHeartRateSpans(recording.heartRates, activeRanges);

@@ -4,7 +4,7 @@ import { projectColumnsToFrame } from '@/logic/pitch/frame';
 import type { Frame } from '@/logic/pitch/frame';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { clipRanges } from '@/logic/recording/timeRanges';
-import type { Period } from '@/logic/session/sessionStats';
+import type { EditedPeriod, Period } from '@/logic/session/sessionStats';
 import type { Track } from '@/logic/track/track';
 import { computeMedianPoint, samplePositions } from '@/logic/track/trackShape';
 
@@ -40,7 +40,7 @@ export function orientPeriods(track: Track, frame: Frame, ranges: readonly TimeR
 }
 
 /** Fits the player's periods to the trimmed range: ordered, disjoint, and reaching both of its ends. */
-export function fitPeriodsToRange(periods: readonly Period[], range: TimeRange): Period[] {
+export function fitPeriodsToRange(periods: readonly EditedPeriod[], range: TimeRange): EditedPeriod[] {
   const [first, second] = clipRanges(periods, range).sort((a, b) => a.startT - b.startT);
   if (!first) return [{ ...range, isRotated: periods[0].isRotated }];
   if (!second || second.endT <= first.endT) return [{ ...range, isRotated: first.isRotated }];
@@ -48,6 +48,10 @@ export function fitPeriodsToRange(periods: readonly Period[], range: TimeRange):
     { ...first, startT: range.startT },
     { ...second, startT: Math.max(second.startT, first.endT), endT: range.endT },
   ];
+}
+
+export function hasRotation(period: EditedPeriod): period is Period {
+  return period.isRotated !== null;
 }
 
 /** Returns the period that holds `t`. A break belongs to the period before it. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { rankedValuesSchema } from '@/logic/ranking/ranking';
 import { timeRangeSchema } from '@/logic/recording/timeRange';
-import { periodSchema, sessionStatsSchema } from './sessionStats';
+import { editedPeriodSchema, sessionStatsSchema } from './sessionStats';
 
 export const MAX_TITLE_LENGTH = 60;
 export const UNNAMED_PLACE = 'Unnamed pitch';
@@ -10,7 +10,7 @@ export const UNNAMED_PLACE = 'Unnamed pitch';
 export const sessionEditsSchema = z.object({
   title: z.string().min(1).max(MAX_TITLE_LENGTH).nullable(),
   trim: timeRangeSchema.nullable(),
-  periods: z.array(periodSchema).min(1).max(2).nullable(),
+  periods: z.array(editedPeriodSchema).min(1).max(2).nullable(),
 });
 
 /** The fields that the owner writes to `users/{uid}/sessions/{id}`, beside a server-timestamp `updatedAt`. */

@@ -5,6 +5,9 @@ import { timeRangeSchema } from '@/logic/recording/timeRange';
 /** `isRotated` is true when the period is turned by 180° in the pitch frame, so that the attack is to the right. */
 export const periodSchema = timeRangeSchema.extend({ isRotated: z.boolean() });
 
+/** An `isRotated` of null is detected from the positions. */
+export const editedPeriodSchema = periodSchema.extend({ isRotated: z.boolean().nullable() });
+
 export const sprintSchema = timeRangeSchema.extend({ distanceM: z.number(), peakSpeedMps: z.number() });
 
 /** A time-weighted density grid: row-major, one byte per cell, base64-encoded. */
@@ -44,6 +47,7 @@ export const sessionStatsSchema = z.object({
 });
 
 export type Period = z.infer<typeof periodSchema>;
+export type EditedPeriod = z.infer<typeof editedPeriodSchema>;
 export type Sprint = z.infer<typeof sprintSchema>;
 export type Thumbnail = z.infer<typeof thumbnailSchema>;
 export type SessionStats = z.infer<typeof sessionStatsSchema>;

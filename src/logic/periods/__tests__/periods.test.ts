@@ -97,6 +97,17 @@ describe("the player's edits", () => {
     expect(getRotations(replaceBreak(unbroken, recording.pauses[0]))).toEqual([false, true]);
   });
 
+  test.each([
+    ['moved', { startT: 500_000, endT: 950_000 }],
+    ['removed', null],
+  ])('leave a defender in defence when the break is %s before the pitch is mapped', (_, breakRange) => {
+    // Unmarked turf is centred between these two positions, so there the first one is in the attacking half.
+    const defender = buildTwoHalves([-28, 0], [-42, 0]);
+    const periods = replaceBreak(analyzeRecording(defender), breakRange);
+    const { zoneDistanceM, distanceM } = analyzeRecording(defender, { pitches, periods }).stats;
+    expect(zoneDistanceM).toEqual({ def: distanceM, mid: 0, att: 0 });
+  });
+
   test('keep the rotation of the only period that a trim leaves', () => {
     const trim = { startT: 1_000_000, endT: 1_400_000 };
     expect(analyzeRecording(recording, { trim, periods: analysis.periods }).periods).toEqual([
