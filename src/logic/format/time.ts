@@ -1,9 +1,13 @@
 import { format, isSameDay, isSameYear, subDays } from 'date-fns';
+import { MIN_RANKED_DURATION_SEC } from '@/logic/ranking/ranking';
 
 /** Returns, for example, "45 s", "42 min" or "1 h 37 min". */
 export function formatDuration(durationSec: number): string {
-  if (Math.round(durationSec) < 60) return `${Math.round(durationSec)} s`;
-  const totalMinutes = Math.round(durationSec / 60);
+  const totalSeconds = Math.round(durationSec);
+  if (totalSeconds < 60) return `${totalSeconds} s`;
+  // A game that is too short to be ranked must not read as long enough.
+  const roundMinutes = totalSeconds < MIN_RANKED_DURATION_SEC ? Math.floor : Math.round;
+  const totalMinutes = roundMinutes(totalSeconds / 60);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;

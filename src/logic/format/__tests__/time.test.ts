@@ -3,6 +3,8 @@ import { formatClock, formatDuration, formatRelativeGameDate } from '../time';
 test.each([
   [45, '45 s'],
   [59.7, '1 min'],
+  [299, '4 min'],
+  [300, '5 min'],
   [3590, '1 h'],
   [5820, '1 h 37 min'],
 ])('formatDuration(%d) is %s', (durationSec, expectedText) => {
