@@ -47,7 +47,7 @@ export class AccountClient {
     let abortRequest = () => {};
     const aborted = new Promise<never>((_resolve, reject) => {
       abortRequest = () =>
-        reject(new Error(`The account closed, or no reply came in ${REQUEST_TIMEOUT_MS} ms.`));
+        reject(new Error(`The request timed out after ${REQUEST_TIMEOUT_MS} ms, or closeSignal aborted.`));
     });
     const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
     this.closeSignal.addEventListener('abort', abortRequest);

@@ -25,7 +25,7 @@ export class Outbox {
   private isPaused = true;
   private drain: Promise<void> | null = null;
   private sendingKey: string | null = null;
-  /** The write that waits for `retryTimer`. It holds back the queue, which keeps uploads in order. */
+  /** The write that waits for `retryTimer`. It blocks the queue, which keeps uploads in order. */
   private retryingKey: string | null = null;
   /** The queue skips these records until they change or `retryAllWrites` is called. */
   private rejectedRecords = new WeakSet<object>();

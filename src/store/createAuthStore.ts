@@ -79,7 +79,7 @@ export function createAuthStore(
     if (uid === authUid) active.authenticated.resolve();
   }
 
-  /** Brings the open account and the stored data in line with `authUid`. */
+  /** Reconciles the open account and the stored data with `authUid`. */
   function applyAuthUid(): Promise<void> {
     return transitions.runTask(async () => {
       const uid = authUid;

@@ -36,7 +36,7 @@ export async function openAccount(uid: string, options: SyncEngineOptions): Prom
   const syncEngine = new SyncEngine(options);
   await Promise.all([database.loadFirstPage(), syncEngine.loadStatus()]);
   if (!database.getProfile()) await downloadProfile(options);
-  if (closeSignal.aborted) throw new Error('The account closed while it was opening.');
+  if (closeSignal.aborted) throw new Error('closeSignal aborted before openAccount completed.');
 
   const account: Account = {
     uid,

@@ -1,6 +1,7 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { type Profile, profileSchema } from '@/logic/profile/profile';
+import { readDocument } from './readDocument';
 import { getUserReference } from './references';
 import { runTransaction } from './runTransaction';
 
@@ -12,8 +13,7 @@ function parseActiveProfile(userSnapshot: DocumentSnapshot): Profile | null {
 
 /** Pass `transaction` before a write, so that the write cannot commit after the account's deletion starts. */
 export async function readActiveProfile(uid: string, transaction?: Transaction): Promise<Profile | null> {
-  const reference = getUserReference(uid);
-  return parseActiveProfile(await (transaction ? transaction.get(reference) : reference.get()));
+  return parseActiveProfile(await readDocument(getUserReference(uid), transaction));
 }
 
 export async function requireActiveProfile(uid: string, transaction?: Transaction): Promise<Profile> {

@@ -1,11 +1,7 @@
-import {
-  type DocumentReference,
-  type DocumentSnapshot,
-  getFirestore,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import { type DocumentSnapshot, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { readActiveProfile } from '../platform/activeAccount';
+import { readDocument } from '../platform/readDocument';
 
 /** `squads/{id}`. Functions read `memberIds`, which is in joining order; rules read the `members` documents. */
 export interface StoredSquad {
@@ -32,10 +28,6 @@ export function getInviteCodeReference(code: string) {
 /** `squadMemberships/{uid}` holds `squadIds`. Concurrent joins of one player conflict on it. */
 export function getMembershipReference(uid: string) {
   return getFirestore().collection('squadMemberships').doc(uid);
-}
-
-function readDocument(reference: DocumentReference, transaction?: Transaction) {
-  return transaction ? transaction.get(reference) : reference.get();
 }
 
 function parseSquad(snapshot: DocumentSnapshot): StoredSquad | null {

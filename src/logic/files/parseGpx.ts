@@ -26,7 +26,7 @@ function readSegment(segment: XmlElement): TrackPoint[] {
   return points;
 }
 
-/** Reads the element in which `exportGpx` writes what GPX has no place for. */
+/** Reads the element in which `exportGpx` writes the fields that GPX lacks. */
 function readGameExtension(game: XmlElement): Omit<Activity, 'locations'> {
   const readTime = (element: XmlElement, name: string) => parseTime(element.attributes[name] ?? '');
   const readRange = (element: XmlElement) => ({

@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/logic/recording/timeRange';
+import { getDurationMs } from '@/logic/recording/timeRanges';
 import type { Activity } from './activity';
 import { createPlannedRouteError } from './fileErrors';
 import {
@@ -61,7 +62,6 @@ function readLap(lap: XmlElement): Lap {
 function findPauses(laps: Lap[]): TimeRange[] {
   const pauses = laps.flatMap((lap) => findSegmentGaps(lap.tracks));
   const points = laps.flatMap((lap) => lap.tracks.flat()).sort((first, second) => first.t - second.t);
-  const getDurationMs = (range: TimeRange) => range.endT - range.startT;
   if (laps.some((lap) => lap.timerDurationMs <= 0)) return pauses;
 
   let untimedMs = getDurationMs(getTimeRange(points));

@@ -67,7 +67,7 @@ function createGaussianKernel(sigma: number): number[] {
   );
 }
 
-/** Returns the milliseconds that each sample in `ranges` stands for. */
+/** Returns the time weight, in milliseconds, of each sample in `ranges`. */
 export function computeSampleWeights(track: Track, ranges: readonly TimeRange[]): Float64Array {
   const { t, x, y } = track;
   const weightsMs = new Float64Array(t.length);

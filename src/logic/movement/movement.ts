@@ -2,7 +2,12 @@ import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import { summarizeHeartRate } from '@/logic/cardio/heartRateSpans';
 import { sumByBand } from '@/logic/math/statistics';
 import type { TimeRange } from '@/logic/recording/timeRange';
-import { clipRanges, divideRange, getTotalDurationSec } from '@/logic/recording/timeRanges';
+import {
+  clipRanges,
+  divideRange,
+  getTotalDurationSec,
+  selectRangesStartingIn,
+} from '@/logic/recording/timeRanges';
 import type { Sprint } from '@/logic/session/sessionStats';
 import { computePeakSpeedMps, SPRINT_SPEED_MPS } from '@/logic/track/sprints';
 import { computeStepDistancesM, getDistanceInRangeM } from '@/logic/track/track';
@@ -83,7 +88,7 @@ export function summarizeRange(analysis: GameAnalysis, range: TimeRange): RangeS
     durationSec: Math.round(durationSec),
     distancePerMinuteM: durationSec > 0 ? (measured.distanceM * 60) / durationSec : 0,
     peakSpeedMps: computePeakSpeedMps(analysis.track, range),
-    sprints: analysis.stats.sprints.filter(({ startT }) => startT >= range.startT && startT < range.endT),
+    sprints: selectRangesStartingIn(analysis.stats.sprints, range),
     avgHr: summarizeHeartRate(clipRanges(analysis.heartRateSpans, range)).avgHr,
   };
 }

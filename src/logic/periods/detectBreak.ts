@@ -1,5 +1,5 @@
 import type { TimeRange } from '@/logic/recording/timeRange';
-import { clipRanges, getTotalDurationSec, subtractRanges } from '@/logic/recording/timeRanges';
+import { clipRanges, getDurationMs, getTotalDurationSec, subtractRanges } from '@/logic/recording/timeRanges';
 import { getDistanceInRangeM, interpolatePoint } from '@/logic/track/track';
 import type { Track } from '@/logic/track/track';
 
@@ -7,7 +7,7 @@ const MIN_PAUSE_BREAK_MS = 60_000;
 /** Longer than a stoppage for a goal or a substitution. */
 const MIN_REST_BREAK_MS = 180_000;
 const MIN_PERIOD_SEC = 300;
-/** The shorter period's least share of the play, which tells half-time from a late start or an early substitution. */
+/** The shorter period's least share of the play, which distinguishes half-time from a late start or an early substitution. */
 const MIN_PERIOD_FRACTION = 0.3;
 /** A longer spell is no more likely to be half-time: it may as well be one on the bench. */
 const TYPICAL_BREAK_MS = 600_000;
@@ -55,8 +55,6 @@ function findWalkEndT(track: Track, restT: number, stepMs: number): number {
   }
   return walkEndT;
 }
-
-const getDurationMs = ({ startT, endT }: TimeRange) => endT - startT;
 
 /** Scores a candidate by its duration and by how evenly it divides the play. 0 rules it out. */
 function scoreBreak(candidate: TimeRange, activeRanges: readonly TimeRange[]): number {

@@ -2,7 +2,7 @@ import { computeCardioStats } from '@/logic/cardio/cardioStats';
 import { formatSpeed, joinMeasurement } from '@/logic/format/measurement';
 import { computeUsualGameValue } from '@/logic/history/gameHistory';
 import { computeHalfPacesM, computeSecondHalfChangeRatio } from '@/logic/history/gameMetrics';
-import type { TimeRange } from '@/logic/recording/timeRange';
+import { selectRangesStartingIn } from '@/logic/recording/timeRanges';
 import type { SessionStats, Sprint } from '@/logic/session/sessionStats';
 import {
   type Candidate,
@@ -26,10 +26,6 @@ const LATE_FRACTION = 0.75;
 
 function getReliableSprints(stats: SessionStats): Sprint[] {
   return stats.isSprintCountReliable && stats.periods.length > 0 ? stats.sprints : [];
-}
-
-function selectSprintsInRange(sprints: Sprint[], { startT, endT }: TimeRange): Sprint[] {
-  return sprints.filter((sprint) => sprint.startT >= startT && sprint.startT < endT);
 }
 
 /** Counts from 1 at the trimmed start and runs through the break, as the game's charts do. */
@@ -64,7 +60,9 @@ function compareHalfSprints({ game: { stats } }: ReadContext): Candidate | null 
   const durationsSec = stats.periods.map((period) => period.durationSec);
   if (Math.max(...durationsSec) > Math.min(...durationsSec) * MAX_HALF_DURATION_RATIO) return null;
   const sprints = getReliableSprints(stats);
-  const [firstHalf, secondHalf] = stats.periods.map((period) => selectSprintsInRange(sprints, period).length);
+  const [firstHalf, secondHalf] = stats.periods.map(
+    (period) => selectRangesStartingIn(sprints, period).length,
+  );
   if (firstHalf + secondHalf < MIN_COMPARED_SPRINT_COUNT) return null;
   const score = Math.abs(firstHalf - secondHalf) / Math.sqrt(firstHalf + secondHalf);
   if (score < 1) return null;
@@ -77,7 +75,7 @@ function findSprintBurst({ game: { stats } }: ReadContext): Candidate | null {
   const sprints = getReliableSprints(stats);
   let burst: Sprint[] = [];
   for (const { startT } of sprints) {
-    const windowSprints = selectSprintsInRange(sprints, { startT, endT: startT + BURST_WINDOW_MS });
+    const windowSprints = selectRangesStartingIn(sprints, { startT, endT: startT + BURST_WINDOW_MS });
     if (windowSprints.length > burst.length) burst = windowSprints;
   }
   const expectedCount = (sprints.length * BURST_WINDOW_MS) / (stats.durationSec * 1000);
@@ -105,7 +103,7 @@ function findSpellWithoutSprint({ game: { stats } }: ReadContext): Candidate | n
     if (period.endT - period.startT - period.durationSec * 1000 > MINUTE_MS) continue;
     let startT = period.startT;
     for (const next of [
-      ...selectSprintsInRange(sprints, period),
+      ...selectRangesStartingIn(sprints, period),
       { startT: period.endT, endT: period.endT },
     ]) {
       if (next.startT - startT > spell.endT - spell.startT) spell = { startT, endT: next.startT };

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { MAX_RECORDING_DURATION_MS, MAX_RECORDING_SIZE_BYTES } from './recording';
+import { MAX_RECORDING_DURATION_MS } from './recording';
 import type { Recording, RecordingSource } from './recording';
 import { RecordingError } from './RecordingError';
 import { isNumberInRange, normalizeHeartRates, normalizeLocations } from './samples';
 import type { TimeRange } from './timeRange';
-import { clipRanges, mergeRanges } from './timeRanges';
+import { clipRanges, getDurationMs, mergeRanges } from './timeRanges';
 
 export const MAX_PAUSE_COUNT = 2000;
 
@@ -53,7 +53,7 @@ function normalizePauses(inputs: readonly unknown[], durationMs: number): TimeRa
     return isValid ? [{ startT: Math.round(startT), endT: Math.round(endT) }] : [];
   });
   return mergeRanges(clipRanges(pauses, { startT: 0, endT: durationMs }))
-    .sort((a, b) => b.endT - b.startT - (a.endT - a.startT))
+    .sort((a, b) => getDurationMs(b) - getDurationMs(a))
     .slice(0, MAX_PAUSE_COUNT)
     .sort((a, b) => a.startT - b.startT);
 }
@@ -91,18 +91,13 @@ export function parseRecording(input: unknown, source: RecordingSource): Recordi
   };
 }
 
-export function parseRecordingJson(text: string, source: RecordingSource): Recording {
-  if (text.length > MAX_RECORDING_SIZE_BYTES && source !== 'watch') {
-    throw new RecordingError(
-      `recording size must be at most 25 MB, received ${text.length} characters`,
-      'This recording is larger than the 25 MB limit.',
-    );
-  }
+/** Unlike an import, a file from the watch has no size limit. */
+export function parseWatchJson(text: string): Recording {
   let input: unknown;
   try {
     input = JSON.parse(text);
   } catch (error) {
     throw createDamagedRecordingError(`recording is not valid JSON: ${String(error)}`);
   }
-  return parseRecording(input, source);
+  return parseRecording(input, 'watch');
 }

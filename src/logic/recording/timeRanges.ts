@@ -39,6 +39,18 @@ export function subtractRanges(bounds: TimeRange, ranges: readonly TimeRange[]):
   return remainder;
 }
 
+/** Returns those of `ranges` that start inside `bounds`, whole. */
+export function selectRangesStartingIn<Range extends TimeRange>(
+  ranges: readonly Range[],
+  bounds: TimeRange,
+): Range[] {
+  return ranges.filter(({ startT }) => startT >= bounds.startT && startT < bounds.endT);
+}
+
+export function getDurationMs({ startT, endT }: TimeRange): number {
+  return endT - startT;
+}
+
 export function getTotalDurationSec(ranges: readonly TimeRange[]): number {
   return ranges.reduce((sumMs, range) => sumMs + range.endT - range.startT, 0) / 1000;
 }

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { collapseWhitespace } from '@/logic/format/collapseWhitespace';
 import { roundTo } from '@/logic/math/statistics';
 import {
   BIRTH_YEAR_RANGE,
@@ -34,7 +35,7 @@ export function createSettingFields(currentYear: number): Record<TextSettingName
   const maxYear = currentYear - AGE_YEARS_RANGE.min;
   return {
     displayName: {
-      convertText: (text) => text.replace(/\s+/g, ' ').trim(),
+      convertText: collapseWhitespace,
       schema: shape.displayName,
       errorMessage: `Enter a name of up to ${MAX_DISPLAY_NAME_LENGTH} characters.`,
     },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { collapseWhitespace } from '@/logic/format/collapseWhitespace';
 
 export const MAX_SQUAD_COUNT = 10;
 export const MAX_MEMBER_COUNT = 50;
@@ -7,7 +8,7 @@ export const MAX_SQUAD_NAME_LENGTH = 40;
 /** Outputs the name on one line, without surrounding spaces. */
 export const squadNameSchema = z
   .string()
-  .transform((name) => name.replace(/\s+/g, ' ').trim())
+  .transform(collapseWhitespace)
   .pipe(z.string().min(1).max(MAX_SQUAD_NAME_LENGTH));
 
 /** A squad as its members see it. */

@@ -10,7 +10,7 @@ const VEHICLE_MARGIN_MS = 60_000;
 
 const isOnSite = ({ x, y }: Fix) => x * x + y * y <= SITE_RADIUS_M * SITE_RADIUS_M;
 
-/** Tells a game from a run on the road, which is left as it is. */
+/** Distinguishes a game from a run on the road, which is not filtered. */
 function isRunningMostlyOnSite(fixes: readonly Fix[]): boolean {
   const runningFixes = fixes.filter(
     (fix, index) => index > 0 && isRunningSpeed(getChordSpeedMps(fixes[index - 1], fix)),

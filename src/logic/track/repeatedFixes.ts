@@ -5,7 +5,7 @@ const MIN_MOVING_SPEED_MPS = 1;
 
 /**
  * Removes each run of fixes that repeat a position while the player moves. The receiver had no new solution,
- * and the step that catches up would read as a sprint. A recording with device speed is returned unchanged.
+ * and the next step would be detected as a sprint. A recording with device speed is returned unchanged.
  */
 export function removeRepeatedFixes(fixes: Fix[]): Fix[] {
   const repeatedFixes = new Set<Fix>();

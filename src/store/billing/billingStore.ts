@@ -53,7 +53,8 @@ export function createBillingStore(account: Account): StoreApi<BillingState> {
     if (!account.syncStatusStore.getState().isOnline) return;
     const entitlement = await billing.getEntitlement();
     if (entitlement === null || isRecentlyVerified(entitlement)) return;
-    if ((await submitProof(entitlement)) === 'unconfirmed') throw new Error('setEntitlement did not answer.');
+    if ((await submitProof(entitlement)) === 'unconfirmed')
+      throw new Error('setEntitlement failed: status is unconfirmed.');
   }, account.closeSignal);
 
   async function confirmEntitlement(entitlement: Entitlement): Promise<BillingResult> {

@@ -14,7 +14,7 @@ export interface PullerCallbacks {
   onFailure(): void;
 }
 
-/** Brings the server's changes to the phone: in pages first, then through listeners. */
+/** Pulls the server's changes: in pages first, then through listeners. */
 export class Puller {
   private stopController = new AbortController();
   private latestAttempt: Promise<void> = Promise.resolve();

@@ -1,14 +1,11 @@
-import { formatDistance, formatSpeed, joinMeasurement } from '@/logic/format/measurement';
-import { formatDuration } from '@/logic/format/time';
-import type { Units } from '@/logic/profile/profile';
-import { parseRecordingJson } from '@/logic/recording/parseRecording';
+import { parseWatchJson } from '@/logic/recording/parseRecording';
 import type { Recording } from '@/logic/recording/recording';
 import { RecordingError } from '@/logic/recording/RecordingError';
-import type { Session } from '@/logic/session/session';
 import { findAccountStamp } from '@/logic/watch/accountStamp';
 import { getRecordingId } from '@/logic/watch/watchFileName';
 import type { WatchTransport } from '@/services/watch/watchTransport';
 import type { Account } from '../accountState';
+import { notifyGameReady } from './notifyGameReady';
 
 /** A received file that has not become a session. It stays on the phone and on the watch. */
 export type PendingWatchFile = { fileName: string } & (
@@ -39,7 +36,7 @@ async function inspectFile(
     const accountStamp = findAccountStamp(text);
     if (accountStamp !== null && accountStamp !== account.uid) return { fileName, reason: 'otherAccount' };
 
-    const recording = parseRecordingJson(text, 'watch');
+    const recording = parseWatchJson(text);
     const isStored = account.sessionStore.getState().sessions.some(({ id }) => id === recording.id);
     if (accountStamp !== null || isClaimed || isStored) return { fileName, recording };
     return { fileName, reason: 'unstamped', startedAt: recording.startedAt, endedAt: recording.endedAt };
@@ -52,23 +49,6 @@ async function inspectFile(
 export async function releaseWatchFile(watch: WatchTransport, fileName: string): Promise<void> {
   await watch.removeFile(fileName);
   await watch.acknowledgeRecording(getRecordingId(fileName));
-}
-
-function formatNotificationBody({ stats }: Session, units: Units): string {
-  const duration = formatDuration(stats.durationSec);
-  if (stats.distanceM === 0) return `You played for ${duration}.`;
-  const distance = joinMeasurement(formatDistance(stats.distanceM, units));
-  const topSpeed = joinMeasurement(formatSpeed(stats.peakSpeedMps, units));
-  return `${distance} in ${duration}, top speed ${topSpeed}.`;
-}
-
-function notifyGameReady(account: Account, session: Session): Promise<void> {
-  return account.services.notifications.scheduleNotification({
-    id: `game-ready-${session.id}`,
-    title: 'Your game is ready',
-    body: formatNotificationBody(session, account.profileStore.getState().profile.units),
-    path: `/game/${session.id}`,
-  });
 }
 
 async function storeFile(account: Account, { fileName, recording }: StorableFile): Promise<void> {

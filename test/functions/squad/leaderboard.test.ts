@@ -55,13 +55,16 @@ test('the leaderboard follows an upload, a trim and a delete', async () => {
   expect(await readDistanceM()).toBe(0);
 });
 
-test('a game without GPS ranks on the sessions list only, and one under 5 minutes on none', async () => {
-  const { squad, accounts } = await createSquadAccounts({}, {});
-  await accounts[0].uploadAndDeliverGames(buildRecording({ hasGps: false }));
-  await accounts[1].uploadAndDeliverGames(buildRecording({ durationSec: 299 }));
-  const readRanks = async (metric) => (await readRanking(squad, accounts[0], metric)).map(({ rank }) => rank);
-  expect(await readRanks('sessions')).toEqual([1, null]);
-  expect(await readRanks('distanceM')).toEqual([null, null]);
+test.each([
+  ['without GPS ranks on the sessions list only', { hasGps: false }, 1],
+  ['under 5 minutes ranks on no list', { durationSec: 299 }, null],
+])('a game %s', async (_, options, expectedSessionsRank) => {
+  const { squad, accounts } = await createSquadAccounts({});
+  await accounts[0].uploadAndDeliverGames(buildRecording(options));
+
+  expect((await readLeaderboard(accounts[0].uid, squad.id, '2026-09')).members).toMatchObject([
+    { ranks: { distanceM: null, peakSpeedMps: null, sessions: expectedSessionsRank } },
+  ]);
 });
 
 test('a member appears under the current name, also without a game', async () => {

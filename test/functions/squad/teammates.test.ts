@@ -76,18 +76,27 @@ describe('matching', () => {
     );
   });
 
-  test('a game played before joining matches, and a stranger at the same game does not', async () => {
+  async function createGameWithNonMember() {
     const game = await createSharedGame();
-    const newcomer = await SimulatedAccount.createAccount({ displayName: 'Player C' });
+    const nonMember = await SimulatedAccount.createAccount({ displayName: 'Player C' });
     const recording = buildRecording();
-    await newcomer.uploadAndDeliverGames(recording);
-    expect(await findTeammates(newcomer.uid, recording.id, true)).toEqual([]);
-    expect(await game.readTeammates()).toMatchObject([{ displayName: 'Player B' }]);
-    await joinSquad(newcomer.uid, game.squad.inviteCode);
-    expect(await game.readTeammates()).toMatchObject([
-      { displayName: 'Player B' },
-      { displayName: 'Player C' },
-    ]);
+    await nonMember.uploadAndDeliverGames(recording);
+    return { ...game, uid: nonMember.uid, sessionId: recording.id };
+  }
+
+  test('a player outside the squad does not match', async () => {
+    const { uid, sessionId, readTeammates } = await createGameWithNonMember();
+
+    expect(await findTeammates(uid, sessionId, true)).toEqual([]);
+    expect(await readTeammates()).toMatchObject([{ displayName: 'Player B' }]);
+  });
+
+  test('a game played before joining matches', async () => {
+    const { uid, squad, readTeammates } = await createGameWithNonMember();
+
+    await joinSquad(uid, squad.inviteCode);
+
+    expect(await readTeammates()).toMatchObject([{ displayName: 'Player B' }, { displayName: 'Player C' }]);
   });
 
   test('a teammate with two games and two shared squads is listed once, with the longer overlap', async () => {

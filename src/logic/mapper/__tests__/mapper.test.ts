@@ -33,10 +33,13 @@ describe('createMappedPitch', () => {
   });
 });
 
-test('findCoincidentPitch finds the same ground in any corner order, and not the next pitch', () => {
+test('findCoincidentPitch finds the same ground in any corner order', () => {
   const pitch = buildPitch();
   expect(findCoincidentPitch([pitch], offsetCorners(corners, 'all', [3, -4]).reverse())).toBe(pitch);
-  expect(findCoincidentPitch([pitch], offsetCorners(corners, 'all', [0, 66]))).toBeUndefined();
+});
+
+test('findCoincidentPitch does not find the adjacent pitch', () => {
+  expect(findCoincidentPitch([buildPitch()], offsetCorners(corners, 'all', [0, 66]))).toBeUndefined();
 });
 
 describe('describeRejection', () => {

@@ -61,11 +61,14 @@ describe('moveBoundary', () => {
   });
 });
 
-test('createDefaultBreak is five minutes in a full game, and null in a very short one', () => {
+test('createDefaultBreak is five minutes in a full game', () => {
   expect(createDefaultBreak({ startT: 60_000, endT: 5_760_000 })).toEqual({
     startT: 2_760_000,
     endT: 3_060_000,
   });
+});
+
+test('createDefaultBreak is null in a very short game', () => {
   expect(createDefaultBreak({ startT: 0, endT: 100_000 })).toBeNull();
 });
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { parseRecordingJson } from '@/logic/recording/parseRecording';
+import { parseWatchJson } from '@/logic/recording/parseRecording';
 import { findAccountStamp } from '../accountStamp';
 
 // The watch's XCTest suite asserts that the recorder writes this file.
@@ -13,7 +13,7 @@ describe('the golden watch payload', () => {
       lon: expect.closeTo(location.lon, 5),
     }));
 
-    expect(parseRecordingJson(goldenText, 'watch')).toEqual({
+    expect(parseWatchJson(goldenText)).toEqual({
       ...expectedFields,
       locations: expectedLocations,
     });
