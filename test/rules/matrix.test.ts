@@ -11,7 +11,7 @@ beforeAll(async () => {
   project = await openRulesProject(readFileSync('firestore.rules', 'utf8'));
 });
 
-afterAll(() => project.close());
+afterAll(() => project.closeProject());
 
 test('the session that the cases write has the shape of sessionClientFieldsSchema', () => {
   expect(sessionClientFieldsSchema.parse(SESSION_FIELDS)).toEqual(SESSION_FIELDS);

@@ -37,7 +37,7 @@ async function countSurvivingMutants(): Promise<number> {
     console.log(`${mutant.description}\n    ${failedCase ? `fails: denies ${failedCase.name}` : 'SURVIVED'}`);
   }
   console.log(`${mutants.length - survivorCount} of ${mutants.length} mutants fail a case.`);
-  await project.close();
+  await project.closeProject();
   return survivorCount;
 }
 
