@@ -5,9 +5,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PillGroup } from '@/components/ui/Pill';
 import type { BackendAddress } from '@dev/backend/addresses';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
-import { HealthPanel } from '@dev/fakes/HealthPanel';
 import { WatchPanel } from '@dev/watch/WatchPanel';
 import { BillingPanel } from './BillingPanel';
+import { HealthPanel } from './HealthPanel';
 import { InboxPanel } from './InboxPanel';
 
 const NETWORK_OPTIONS = [

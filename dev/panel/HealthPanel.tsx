@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { formatCount } from '@/logic/format/measurement';
 import type { HealthWorkoutData } from '@/services/health/healthSource';
+import type { FakeHealthSource } from '@dev/fakes/FakeHealthSource';
 import { generateMatch } from '@dev/generator/generateMatch';
-import type { FakeHealthSource } from './FakeHealthSource';
 
 /** Longer than a match, so that the workouts do not overlap. */
 const WORKOUT_SPACING_HOURS = 3;
@@ -23,7 +23,7 @@ export function HealthPanel({ health }: { health: FakeHealthSource }) {
   return (
     <Card title="Health">
       <AppText variant="caption" color="textSecondary">
-        {formatCount(workoutCount, 'workout')} saved. Open Add games, or leave this browser tab and return.
+        {formatCount(workoutCount, 'workout')} saved. Tap + on Home, or leave this browser tab and return.
       </AppText>
       <Button label="Save a workout" variant="secondary" onPress={() => addWorkout('available')} />
       <Button label="Save one without a route" variant="secondary" onPress={() => addWorkout('missing')} />
