@@ -1,16 +1,13 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { clamp } from '@/logic/math/statistics';
-import { createStylesHook } from '@/theme/theme';
-import { radius } from '@/theme/tokens';
+import { ChartTooltip } from './ChartTooltip';
 import { HorizontalTouchArea } from './HorizontalTouchArea';
 
 const SELECTION_TIMEOUT_MS = 5000;
-const TOOLTIP_HEIGHT = 26;
-const MAX_TOOLTIP_FONT_SCALE = 1.25;
 /** The tooltip sits above the plot, in this padding and the gap that a `Card` leaves between its children. */
-const TOP_PADDING = 16;
+const TOP_PADDING = 18;
 const MIDDLE_LABEL_WIDTH = 120;
 /** Keeps the middle label clear of the labels at the ends. */
 const MIDDLE_FRACTION_RANGE = { min: 0.3, max: 0.7 };
@@ -54,7 +51,6 @@ export function getPointFraction(index: number, pointCount: number): number {
 }
 
 function AxisLabels({ start, middle, end }: ChartAxis) {
-  const styles = useStyles();
   const middleFraction = clamp(middle?.fraction ?? 0, MIDDLE_FRACTION_RANGE.min, MIDDLE_FRACTION_RANGE.max);
   const textProps = { variant: 'caption', color: 'textSecondary' } as const;
   return (
@@ -74,34 +70,8 @@ function AxisLabels({ start, middle, end }: ChartAxis) {
   );
 }
 
-/** The spacers share the free width, so the tooltip follows `fraction` and never leaves the chart. */
-function Tooltip({ point, fraction }: { point: ChartPoint; fraction: number }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.tooltipRow}>
-      <View style={{ flex: fraction }} />
-      <View testID="chart-tooltip" style={styles.tooltip}>
-        <AppText variant="labelStrong" maxFontSizeMultiplier={MAX_TOOLTIP_FONT_SCALE}>
-          {point.valueText}
-        </AppText>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TOOLTIP_FONT_SCALE}
-          style={styles.tooltipLabel}
-        >
-          {point.label}
-        </AppText>
-      </View>
-      <View style={{ flex: 1 - fraction }} />
-    </View>
-  );
-}
-
 /** The parts that all charts share: the spoken label, the value on touch and the axis labels. */
 export function ChartFrame({ label, points, axis, height, children }: ChartFrameProps) {
-  const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const selectedIndex = touchedIndex !== null && points[touchedIndex] ? touchedIndex : null;
@@ -128,7 +98,10 @@ export function ChartFrame({ label, points, axis, height, children }: ChartFrame
           {width > 0 && children({ width, selectedIndex })}
         </View>
         {selectedIndex !== null && (
-          <Tooltip point={points[selectedIndex]} fraction={getPointFraction(selectedIndex, points.length)} />
+          <ChartTooltip
+            {...points[selectedIndex]}
+            fraction={getPointFraction(selectedIndex, points.length)}
+          />
         )}
       </HorizontalTouchArea>
       {axis && <AxisLabels {...axis} />}
@@ -136,31 +109,9 @@ export function ChartFrame({ label, points, axis, height, children }: ChartFrame
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   chart: { gap: 6, paddingTop: TOP_PADDING },
   plot: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
   middleLabel: { position: 'absolute', width: MIDDLE_LABEL_WIDTH, marginLeft: -MIDDLE_LABEL_WIDTH / 2 },
-  tooltipRow: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: '100%',
-    marginBottom: 2,
-    flexDirection: 'row',
-    pointerEvents: 'none',
-  },
-  tooltip: {
-    height: TOOLTIP_HEIGHT,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
-    borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colors.accentMuted,
-    backgroundColor: colors.surfaceRaised,
-  },
-  tooltipLabel: { flexShrink: 1 },
-}));
+});
