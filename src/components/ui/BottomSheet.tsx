@@ -24,6 +24,8 @@ export interface BottomSheetProps {
   title: string;
   /** Called for the Close button, a tap outside, a downward swipe, Android back and the accessibility escape. */
   onClose(): void;
+  /** The main actions, which stay visible below the scrolling `children`. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -42,12 +44,12 @@ export function BottomSheet(props: BottomSheetProps) {
   );
 }
 
-function SheetView({ title, onClose, children }: BottomSheetProps) {
+function SheetView({ title, onClose, footer, children }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const keyboardOverlap = useKeyboardOverlap();
-  const bottomInset = keyboardOverlap > 0 ? 0 : insets.bottom;
+  const endPadding = { paddingBottom: spacing.md + (keyboardOverlap > 0 ? 0 : insets.bottom) };
   const maxTitleScale = useMaxFontScale('headline');
   const offsetY = useSharedValue(height / 2);
 
@@ -94,10 +96,11 @@ function SheetView({ title, onClose, children }: BottomSheetProps) {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.md }]}
+          contentContainerStyle={[styles.content, !footer && endPadding]}
         >
           {children}
         </ScrollView>
+        {Boolean(footer) && <View style={[styles.footer, endPadding]}>{footer}</View>}
       </Animated.View>
     </View>
   );
@@ -129,5 +132,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.md },
   title: { flex: 1 },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: 12 },
   content: { gap: 12, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 }));

@@ -70,6 +70,7 @@ export function TextEntrySheet({
       hasChanges={text !== initialText && !submit.isPending}
       discardMessage="What you typed will be lost."
       onClose={handleCancel}
+      footer={<Button label={submitLabel} isLoading={submit.isPending} onPress={submit.runAction} />}
     >
       <SheetTextField
         autoFocus
@@ -81,7 +82,6 @@ export function TextEntrySheet({
         onChangeText={handleChangeText}
         onSubmitEditing={() => submit.runAction()}
       />
-      <Button label={submitLabel} isLoading={submit.isPending} onPress={submit.runAction} />
     </FormSheet>
   );
 }

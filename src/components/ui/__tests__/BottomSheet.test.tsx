@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, Text } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { hideKeyboard, KEYBOARD_OVERLAP, SAFE_AREA_INSETS, showKeyboard } from '@test/support/keyboard';
 import { renderInSafeArea } from '@test/support/renderInSafeArea';
@@ -9,9 +10,9 @@ jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-function renderSheet() {
+function renderSheet(footer?: ReactNode) {
   renderInSafeArea(
-    <BottomSheet title="Sheet" onClose={jest.fn()}>
+    <BottomSheet title="Sheet" onClose={jest.fn()} footer={footer}>
       {null}
     </BottomSheet>,
   );
@@ -36,6 +37,12 @@ test('an open keyboard replaces the bottom inset', () => {
   renderSheet();
   showKeyboard();
   expect(getBottomSpace()).toBe(KEYBOARD_OVERLAP + spacing.md);
+});
+
+test('the footer is outside the scrolling content', () => {
+  renderSheet(<Text>Save</Text>);
+  expect(screen.getByText('Save')).toBeOnTheScreen();
+  expect(within(screen.UNSAFE_getByType(ScrollView)).queryByText('Save')).toBeNull();
 });
 
 test('opening dismisses the keyboard', () => {
