@@ -16,7 +16,7 @@ import { RecoveryCard } from './RecoveryCard';
 export function CardioTab({ session, analysisState }: GameTabProps) {
   const hasAccess = useHasSessionAccess(session);
   const { hrZoneSec, maxHrSetting } = useCardioStats(session);
-  const { avgHr, maxHr } = session.stats;
+  const { avgHr, maxHr, durationSec } = session.stats;
   if (hrZoneSec === null) {
     return (
       <EmptyState
@@ -45,12 +45,12 @@ export function CardioTab({ session, analysisState }: GameTabProps) {
   const analysis = analysisState.status === 'ready' ? analysisState.analysis : null;
   return (
     <>
-      <Card style={styles.chartCard}>
+      <Card>
         {figures}
         {analysis && <HeartRateChart analysis={analysis} maxHrSetting={maxHrSetting} />}
         <AnalysisFallback state={analysisState} skeletonHeights={[HEART_RATE_CHART_HEIGHT]} />
       </Card>
-      <HeartRateZonesCard hrZoneSec={hrZoneSec} maxHrSetting={maxHrSetting} />
+      <HeartRateZonesCard hrZoneSec={hrZoneSec} durationSec={durationSec} maxHrSetting={maxHrSetting} />
       {analysis && <RecoveryCard analysis={analysis} />}
     </>
   );
@@ -58,6 +58,4 @@ export function CardioTab({ session, analysisState }: GameTabProps) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
-  // The gap holds the chart's tooltip, which would otherwise cover the labels of the figures.
-  chartCard: { gap: spacing.xl },
 });

@@ -8,7 +8,9 @@ import { useTheme } from '@/theme/theme';
 import { intensityColors } from '@/theme/tokens';
 import { createGameAxis, formatGameClock } from '../gameClock';
 
-export const HEART_RATE_CHART_HEIGHT = 150;
+const PLOT_HEIGHT = 150;
+/** The plot, the tooltip's row above it and the axis labels below it. */
+export const HEART_RATE_CHART_HEIGHT = PLOT_HEIGHT + 39;
 const MIN_SPAN_BPM = 40;
 /** A thin line in the zone colours is too faint on a light card. */
 const DARKENING_RATIOS = { dark: 0, light: 0.3 };
@@ -39,7 +41,7 @@ export function HeartRateChart({ analysis, maxHrSetting }: { analysis: GameAnaly
       }))}
       minValueSpan={MIN_SPAN_BPM}
       axis={createGameAxis(analysis)}
-      height={HEART_RATE_CHART_HEIGHT}
+      height={PLOT_HEIGHT}
     />
   );
 }

@@ -3,10 +3,11 @@ import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { Figure } from '@/components/ui/Stat';
 import { useTheme } from '@/theme/theme';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 const SIZE = 102;
 /** The ring shrinks to this width before the figures beside it wrap. */
-const MIN_WIDTH = 88;
+const MIN_WIDTH = 80;
 const STROKE_WIDTH = 9;
 const CENTER = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
@@ -15,7 +16,8 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** `score` is from 0 to 100, or null without heart rate. */
 export function EffortRing({ score }: { score: number | null }) {
   const { colors } = useTheme();
-  const ring = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
+  const maxFontScale = useMaxFontScale('label');
+  const circleProps = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
   return (
     <View
       accessible
@@ -24,10 +26,10 @@ export function EffortRing({ score }: { score: number | null }) {
       style={styles.ring}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
-        <Circle {...ring} stroke={colors.surfaceRaised} />
+        <Circle {...circleProps} stroke={colors.surfaceRaised} />
         {score !== null && score > 0 && (
           <Circle
-            {...ring}
+            {...circleProps}
             stroke={colors.accent}
             strokeLinecap="round"
             strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
@@ -36,7 +38,12 @@ export function EffortRing({ score }: { score: number | null }) {
         )}
       </Svg>
       <Figure value={score?.toString() ?? null} size="large" />
-      <AppText variant="caption" color="textSecondary" style={styles.label}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         Effort
       </AppText>
     </View>

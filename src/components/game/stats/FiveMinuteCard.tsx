@@ -5,6 +5,7 @@ import { useUnits } from '@/hooks/useAccount';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import { formatLength, joinMeasurement } from '@/logic/format/measurement';
 import { computeFiveMinuteBlocks, type HalfComparison } from '@/logic/movement/movement';
+import type { TimeRange } from '@/logic/recording/timeRange';
 import { createGameAxis, getGameMinute } from '../gameClock';
 
 function PaceChange({ ratio }: { ratio: number }) {
@@ -20,16 +21,26 @@ function PaceChange({ ratio }: { ratio: number }) {
   );
 }
 
+interface FiveMinuteCardProps {
+  analysis: GameAnalysis;
+  halves: HalfComparison;
+  /** The rolling five minutes with the greatest distance. The block that contains its midpoint is highlighted. */
+  peakWindow: TimeRange | null;
+}
+
 /** Renders nothing for a game of one block. */
-export function FiveMinuteCard({ analysis, halves }: { analysis: GameAnalysis; halves: HalfComparison }) {
+export function FiveMinuteCard({ analysis, halves, peakWindow }: FiveMinuteCardProps) {
   const units = useUnits();
-  const points = computeFiveMinuteBlocks(analysis).map(({ startT, endT, distanceM }) => ({
+  const blocks = computeFiveMinuteBlocks(analysis);
+  const points = blocks.map(({ startT, endT, distanceM }) => ({
     value: distanceM,
     valueText: joinMeasurement(formatLength(distanceM, units)),
     label: `${getGameMinute(analysis, startT)}–${getGameMinute(analysis, endT)}'`,
   }));
   if (points.length < 2) return null;
-  const distancesM = points.map(({ value }) => value);
+  const peakIndex = peakWindow
+    ? blocks.findIndex(({ endT }) => endT > (peakWindow.startT + peakWindow.endT) / 2)
+    : undefined;
   return (
     <Card
       title="Every five minutes"
@@ -38,7 +49,7 @@ export function FiveMinuteCard({ analysis, halves }: { analysis: GameAnalysis; h
       <BarChart
         label={`Distance in each five minutes: ${points.map(({ valueText }) => valueText).join(', ')}.`}
         points={points}
-        highlightedIndex={distancesM.indexOf(Math.max(...distancesM))}
+        highlightedIndex={peakIndex}
         axis={createGameAxis(analysis)}
       />
     </Card>

@@ -7,7 +7,10 @@ import { useUnits } from '@/hooks/useAccount';
 import { formatDistance, formatLength, formatSpeed } from '@/logic/format/measurement';
 import type { HalfComparison, RangeSummary } from '@/logic/movement/movement';
 import type { Units } from '@/logic/profile/profile';
+import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { Note } from '../Note';
+import { HALF_NAMES } from '../periodNames';
 
 interface Metric {
   label: string;
@@ -21,13 +24,14 @@ const METRICS: Metric[] = [
   { label: 'Sprints', formatValue: (half) => ({ value: String(half.sprints.length) }) },
   { label: 'Heart rate', formatValue: (half) => ({ value: half.avgHr?.toString() ?? null, unit: 'bpm' }) },
 ];
-const HALF_NAMES = ['1st half', '2nd half'];
 
 function MetricRow({ metric, halves }: { metric: Metric; halves: HalfComparison }) {
   const units = useUnits();
+  const maxFontScale = useMaxFontScale('label');
   const figures = [halves.first, halves.second].map((half) => metric.formatValue(half, units));
   if (figures.every(({ value }) => value === null)) return null;
-  const spokenValues = figures.map(({ value, unit }, index) =>
+  const [{ unit }] = figures;
+  const spokenValues = figures.map(({ value }, index) =>
     [HALF_NAMES[index], value ?? 'not recorded', value && unit].filter(Boolean).join(' '),
   );
   return (
@@ -37,12 +41,19 @@ function MetricRow({ metric, halves }: { metric: Metric; halves: HalfComparison 
       aria-label={`${metric.label}: ${spokenValues.join(', ')}`}
       style={styles.row}
     >
-      <AppText variant="label" style={styles.label}>
-        {metric.label}
-      </AppText>
-      {figures.map((figure, index) => (
+      <View style={styles.label}>
+        <AppText variant="label" maxFontSizeMultiplier={maxFontScale}>
+          {metric.label}
+        </AppText>
+        {unit !== undefined && (
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
+            {unit}
+          </AppText>
+        )}
+      </View>
+      {figures.map(({ value }, index) => (
         <View key={index} style={styles.cell}>
-          <Figure size="small" {...figure} />
+          <Figure size="small" value={value} />
         </View>
       ))}
     </View>
@@ -50,13 +61,14 @@ function MetricRow({ metric, halves }: { metric: Metric; halves: HalfComparison 
 }
 
 export function HalvesCard({ halves }: { halves: HalfComparison }) {
+  const maxFontScale = useMaxFontScale('label');
   return (
     <Card>
       <View style={styles.row}>
-        <SectionLabel style={styles.label}>Halves</SectionLabel>
+        <SectionLabel style={styles.title}>Halves</SectionLabel>
         {HALF_NAMES.map((name) => (
           <View key={name} aria-hidden style={styles.cell}>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
               {name}
             </AppText>
           </View>
@@ -65,13 +77,18 @@ export function HalvesCard({ halves }: { halves: HalfComparison }) {
       {METRICS.map((metric) => (
         <MetricRow key={metric.label} metric={metric} halves={halves} />
       ))}
-      {!halves.hasBreak && <Note>This game had no break, so it is split in the middle.</Note>}
+      <Note>
+        {halves.hasBreak
+          ? 'Half time counts in your totals, but in neither half.'
+          : 'This game had no break, so it is split in the middle.'}
+      </Note>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1 },
-  cell: { width: '35%', alignItems: 'flex-end' },
+  title: { flex: 1 },
+  label: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  cell: { width: '26%', alignItems: 'flex-end' },
 });

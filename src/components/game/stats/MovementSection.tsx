@@ -19,26 +19,26 @@ interface MovementSectionProps {
 
 export function MovementSection({ analysis, onShowSprint }: MovementSectionProps) {
   const units = useUnits();
-  const { halves, bandDistancesM, hardest } = useMemo(
+  const { halves, bandDistancesM, peakWindow } = useMemo(
     () => ({
       halves: compareHalves(analysis),
       bandDistancesM: computeSpeedBandDistancesM(analysis),
-      hardest: findHardestFiveMinutes(analysis),
+      peakWindow: findHardestFiveMinutes(analysis),
     }),
     [analysis],
   );
   return (
     <>
-      <FiveMinuteCard analysis={analysis} halves={halves} />
-      <PaceCard distancesM={bandDistancesM} />
-      {hardest && (
+      <FiveMinuteCard analysis={analysis} halves={halves} peakWindow={peakWindow} />
+      {peakWindow && (
         <HighlightCard
           icon={Flame}
           color="accent"
-          title={`${joinMeasurement(formatLength(hardest.distanceM, units))} in five minutes`}
-          description={`Your hardest spell, from ${formatGameClock(analysis, hardest.startT)}`}
+          title={`${joinMeasurement(formatLength(peakWindow.distanceM, units))} in five minutes`}
+          description={`Your hardest spell: ${formatGameClock(analysis, peakWindow.startT)} to ${formatGameClock(analysis, peakWindow.endT)}`}
         />
       )}
+      <PaceCard distancesM={bandDistancesM} totalM={analysis.stats.distanceM} />
       <HalvesCard halves={halves} />
       <SprintListCard analysis={analysis} onShowSprint={onShowSprint} />
     </>

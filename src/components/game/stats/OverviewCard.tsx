@@ -16,7 +16,7 @@ export function OverviewCard({ session }: { session: Session }) {
   const units = useUnits();
   const { effortScore, calories, areCaloriesEstimated } = useCardioStats(session);
   const hasGps = stats.centroid !== null;
-  const isSprintCountRough = hasGps && !stats.isSprintCountReliable;
+  const isSprintCountEstimated = hasGps && !stats.isSprintCountReliable;
   return (
     <Card>
       <View style={styles.row}>
@@ -25,9 +25,8 @@ export function OverviewCard({ session }: { session: Session }) {
           <View style={styles.column}>
             <Stat label="Distance" {...(hasGps ? formatDistance(stats.distanceM, units) : NOT_RECORDED)} />
             <Stat
-              label="Sprints"
+              label={isSprintCountEstimated ? 'Est. sprints' : 'Sprints'}
               value={hasGps ? String(stats.sprintCount) : null}
-              unit={isSprintCountRough ? 'roughly' : undefined}
             />
           </View>
           <View style={styles.column}>
@@ -39,7 +38,7 @@ export function OverviewCard({ session }: { session: Session }) {
           </View>
         </View>
       </View>
-      {isSprintCountRough && (
+      {isSprintCountEstimated && (
         <Note>The GPS in this game was too patchy or noisy to count sprints exactly.</Note>
       )}
       {!hasGps && <Note>No GPS for this session.</Note>}
@@ -56,6 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 12,
   },
-  columns: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
-  column: { flexGrow: 1, gap: spacing.sm },
+  columns: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-evenly', gap: 12 },
+  column: { gap: spacing.sm },
 });

@@ -83,5 +83,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
   },
   time: { flex: 1 },
-  speed: { width: '36%', alignItems: 'flex-end' },
+  speed: { minWidth: '36%', alignItems: 'flex-end' },
 }));

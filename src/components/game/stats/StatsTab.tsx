@@ -19,11 +19,11 @@ function GatedMovement({ session, analysisState, onShowSprint }: StatsTabProps) 
 }
 
 export function StatsTab(props: StatsTabProps) {
-  const { centroid, zoneDistanceM } = props.session.stats;
+  const { centroid, distanceM, zoneDistanceM } = props.session.stats;
   return (
     <>
       <OverviewCard session={props.session} />
-      {zoneDistanceM && <ZoneDistanceCard distancesM={zoneDistanceM} />}
+      {zoneDistanceM && <ZoneDistanceCard distancesM={zoneDistanceM} totalM={distanceM} />}
       {centroid && <GatedMovement {...props} />}
     </>
   );

@@ -3,9 +3,9 @@ import { StackedBar } from '@/components/ui/Bars';
 import { Card } from '@/components/ui/Card';
 import { Stat, StatRow } from '@/components/ui/Stat';
 import { useUnits } from '@/hooks/useAccount';
-import { formatDistance } from '@/logic/format/measurement';
 import type { SessionStats } from '@/logic/session/sessionStats';
 import { darkColors, heatRamp } from '@/theme/tokens';
+import { formatDistanceParts } from './formatDistanceParts';
 
 const ZONES = [
   { key: 'def', label: 'Defence', color: heatRamp[1] },
@@ -13,20 +13,23 @@ const ZONES = [
   { key: 'att', label: 'Attack', color: heatRamp[7] },
 ] as const;
 
-export function ZoneDistanceCard({ distancesM }: { distancesM: NonNullable<SessionStats['zoneDistanceM']> }) {
-  const units = useUnits();
+interface ZoneDistanceCardProps {
+  distancesM: NonNullable<SessionStats['zoneDistanceM']>;
+  totalM: number;
+}
+
+export function ZoneDistanceCard({ distancesM, totalM }: ZoneDistanceCardProps) {
+  const distances = formatDistanceParts(
+    ZONES.map(({ key }) => distancesM[key]),
+    totalM,
+    useUnits(),
+  );
   return (
     <Card title="Distance by zone">
       <StackedBar segments={ZONES.map(({ key, color }) => ({ value: distancesM[key], color }))} />
       <StatRow>
-        {ZONES.map(({ key, label }) => (
-          <Stat
-            key={key}
-            label={label}
-            size="small"
-            style={styles[key]}
-            {...formatDistance(distancesM[key], units)}
-          />
+        {ZONES.map(({ key, label }, index) => (
+          <Stat key={key} label={label} size="small" style={styles[key]} {...distances[index]} />
         ))}
       </StatRow>
     </Card>
