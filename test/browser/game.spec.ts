@@ -35,6 +35,7 @@ test('shows every tab of an unlocked game', async ({ page }) => {
   await expect(scrubber).toHaveAttribute('aria-valuenow', '50');
   await press(page, 'Play replay');
   await expect(scrubber).not.toHaveAttribute('aria-valuenow', '50');
+  await press(page, 'Pause replay');
   await expect(page.getByTestId('replay-marker')).toBeVisible();
   await checkScreen(page, 'game-replay');
 
@@ -103,7 +104,7 @@ test('shows a cage game without a pitch, heart rate or dense GPS', async ({ page
   await expect(page.getByRole('img', { name: /^Heatmap of where you played/ })).toBeVisible();
   await checkScreen(page, 'game-no-pitch');
   await press(page, 'Stats', 'tab');
-  await checkScreen(page, 'game-rough-stats');
+  await checkScreen(page, 'game-estimated-stats');
   await press(page, 'Cardio', 'tab');
   await checkScreen(page, 'game-no-heart-rate');
 });
@@ -115,6 +116,8 @@ test('shows a game without GPS, one whose track does not load, and a missing one
   await openSignedInApp(page, uid, noGpsPath);
   await expect(page.getByText('No GPS for this session.')).toBeVisible();
   await checkScreen(page, 'game-no-gps');
+  await press(page, 'Stats', 'tab');
+  await checkScreen(page, 'game-no-gps-stats');
 
   await page.goto('/game/unknown');
   await expect(page.getByText('Game not found')).toBeVisible();
@@ -126,9 +129,21 @@ test('shows a game without GPS, one whose track does not load, and a missing one
   await setOnline(page, false);
   await expect(page.getByText(/^The rest of this game will download/)).toBeVisible();
   await checkScreen(page, 'game-offline');
+  await press(page, 'Cardio', 'tab');
+  await checkScreen(page, 'game-offline-cardio');
 });
 
-test('shows the summary while the track loads', async ({ page }) => {
+test('offers a trim for a track that is much bigger than a pitch', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  await openSignedInApp(page, uid, await storeGame(uid, buildRecording({ radiusM: 400 })));
+  await expect(page.getByRole('img', { name: /^Satellite map/ })).toBeVisible();
+  await checkScreen(page, 'game-not-ranked');
+  await press(page, 'Trim');
+  await expect(page.getByText('Map the pitch to choose which end you attacked.')).toBeVisible();
+  await checkScreen(page, 'timeline-no-pitch');
+});
+
+test('shows each screen that needs the track while it loads', async ({ page }) => {
   await openSignedInApp(page, await createAccount());
   await sendFromWatch(page, generateMatch({ seed: 3, halfDurationSec: 900 }).recording);
   await expect(page.getByTestId('game-card')).toHaveAccessibleName(/Hackney Marshes/);
@@ -139,6 +154,22 @@ test('shows the summary while the track loads', async ({ page }) => {
   await expect(page.getByRole('progressbar', { name: 'Loading game details' })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Avg heart rate: \d+ bpm/ })).toBeVisible();
   await checkScreen(page, 'game-loading');
+
+  for (const name of ['Stats', 'Cardio']) {
+    await press(page, name, 'tab');
+    await checkScreen(page, `game-loading-${name.toLowerCase()}`);
+  }
+
+  await press(page, 'Game options');
+  await press(page, 'Trim and halves');
+  await expect(page.getByRole('dialog').getByRole('progressbar')).toBeVisible();
+  await checkScreen(page, 'timeline-loading');
+  await press(page, 'Close');
+
+  await press(page, 'Game options');
+  await press(page, 'Map pitch');
+  await expect(page.getByRole('heading', { name: 'Map pitch' })).toBeVisible();
+  await checkScreen(page, 'mapper-loading');
 });
 
 test('shows a game that another phone deleted, and one that has not been downloaded', async ({ page }) => {
@@ -158,7 +189,8 @@ test('shows a game that another phone deleted, and one that has not been downloa
   });
   await page.route(/Listen\/channel/, () => undefined);
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading game' })).toBeVisible();
+  await checkScreen(page, 'game-first-pull');
   await setOnline(page, false);
   await expect(page.getByText("This game isn't on your phone yet")).toBeVisible();
   await checkScreen(page, 'game-not-downloaded');

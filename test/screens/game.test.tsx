@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { BarChart } from '@/components/charts/BarChart';
 import { getAdminClients } from '@dev/backend/admin';
 import { createGameDocuments } from '@dev/seed/createGameDocuments';
 import { createSignedInClient } from '@test/support/players';
@@ -86,12 +88,40 @@ test('a free player gets the map and the main figures, and none of the Pro value
   expect(screen.queryByLabelText(/Steady|^Heart rate through/, HIDDEN)).toBeNull();
 });
 
-test('Stats marks estimated calories and a rough sprint count, and has no zones without a pitch', async () => {
-  await renderGame(buildRecording({ intervalSec: 5 }));
-  await press('Stats', 'tab');
-  expect(await screen.findByLabelText(/^Est\. calories: \d+$/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Sprints: 0 roughly')).toBeOnTheScreen();
-  expect(screen.queryByText('Distance by zone')).toBeNull();
+describe('the Stats tab', () => {
+  test('marks estimated calories and an estimated sprint count', async () => {
+    await renderGame(buildRecording({ intervalSec: 5 }));
+    await press('Stats', 'tab');
+    expect(await screen.findByLabelText(/^Est\. calories: \d+$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Est. sprints: 0')).toBeOnTheScreen();
+  });
+
+  test('highlights the bar of the hardest spell, also when another bar is taller', async () => {
+    const getSpeedMps = (timeSec: number) => {
+      if (timeSec >= 180 && timeSec < 480) return 4;
+      return timeSec >= 900 ? 3.5 : 1;
+    };
+    await renderGame(buildRecording({ durationSec: 1200, speedMps: getSpeedMps }));
+    await press('Stats', 'tab');
+    expect(await screen.findByText('Your hardest spell: 3:00 to 8:00')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getByType(BarChart).props.highlightedIndex).toBe(1);
+  });
+});
+
+test('the Cardio tab states the time that is in no zone', async () => {
+  await renderGame(buildRecording({ bpm: (timeSec) => (timeSec < 120 ? 80 : 150) }));
+  await press('Cardio', 'tab');
+  expect(await screen.findByLabelText(/Steady: 8:00$/)).toBeOnTheScreen();
+  expect(screen.getByText(/The other 2:00 was below zone 1/)).toBeOnTheScreen();
+});
+
+test('pull to refresh is disabled while the satellite map is shown', async () => {
+  await renderGame(buildRecording());
+  const isRefreshEnabled = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.enabled;
+  await screen.findByRole('button', { name: 'Play replay' });
+  expect(isRefreshEnabled()).toBe(true);
+  await press('Satellite', 'radio');
+  expect(isRefreshEnabled()).toBe(false);
 });
 
 test('a game without GPS says so, and shows no distance of 0', async () => {

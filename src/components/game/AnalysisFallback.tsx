@@ -9,7 +9,7 @@ interface AnalysisFallbackProps {
   skeletonHeights?: number[];
 }
 
-/** Stands in for content that needs the track. It renders nothing once `state` is ready. */
+/** The loading, offline or error state of content that needs the track. It renders nothing once `state` is ready. */
 export function AnalysisFallback({ state, skeletonHeights = [240] }: AnalysisFallbackProps) {
   if (state.status === 'ready') return null;
   if (state.status === 'loading')

@@ -28,6 +28,9 @@ export function GameDetailScreen({ session }: { session: Session }) {
   const mapOptions = useMapOptions(session);
   const syncNow = useSyncStatusStore((state) => state.syncNow);
   const tabProps = { session, analysisState };
+  // Android's refresh control intercepts a downward drag even when the map has claimed it.
+  const isRefreshEnabled =
+    tab !== 'map' || mapOptions.mode !== 'satellite' || session.stats.centroid === null;
 
   function showSprint(sprint: Sprint): void {
     mapOptions.updateOptions({
@@ -43,7 +46,10 @@ export function GameDetailScreen({ session }: { session: Session }) {
     <Screen>
       <GameHeader session={session} />
       <SectionTabs label="Game sections" options={TABS} value={tab} onChange={setTab} />
-      <ScreenScroll key={tab} refreshControl={<PullToRefresh onRefresh={syncNow} />}>
+      <ScreenScroll
+        key={tab}
+        refreshControl={<PullToRefresh enabled={isRefreshEnabled} onRefresh={syncNow} />}
+      >
         {tab === 'map' && isContentShown && <MapTab {...tabProps} options={mapOptions} />}
         {tab === 'stats' && <StatsTab {...tabProps} onShowSprint={showSprint} />}
         {tab === 'cardio' && <CardioTab {...tabProps} />}

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Scan from 'lucide-react-native/icons/scan';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { TimelineSheet } from '@/components/timeline/TimelineSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MenuItem } from '@/components/ui/MenuSheet';
@@ -22,7 +22,7 @@ import { GameMenu } from './GameMenu';
 const NO_BREAK_SPACE = '\u00A0';
 
 /** The title row of Game Detail, with its ⋯ menu and the sheets that the menu opens. */
-export function GameHeader({ session }: { session: Session }) {
+export const GameHeader = memo(function GameHeader({ session }: { session: Session }) {
   const { id, startedAt, stats } = session;
   const title = useSessionTitle(session);
   const placeName = usePlaceName(session);
@@ -32,10 +32,11 @@ export function GameHeader({ session }: { session: Session }) {
   const closeSheet = () => setOpenSheet(null);
   const openShare = () => router.push(`/game/${id}/share`);
 
+  // The place name is last, as it is the only part that can be long enough to be truncated.
   const subtitle = [
     formatGameDate(startedAt),
-    placeName !== title && placeName,
     formatDuration(stats.durationSec).replaceAll(' ', NO_BREAK_SPACE),
+    placeName !== title && placeName,
   ]
     .filter(Boolean)
     .join(`${NO_BREAK_SPACE}· `);
@@ -82,4 +83,4 @@ export function GameHeader({ session }: { session: Session }) {
       {openSheet === 'venue' && <RenameVenueSheet session={session} onClose={closeSheet} />}
     </>
   );
-}
+});

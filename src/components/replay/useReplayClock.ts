@@ -3,11 +3,11 @@ import { useCallback, useEffect, useMemo } from 'react';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { createReplayClock, type ReplayClock } from './replayClock';
 
-/** A longer interval between frames, as after a return from the background, counts as this much. */
+/** A longer interval between frames, as after a return from the background, is clamped to this value. */
 const MAX_FRAME_INTERVAL_MS = 100;
 
-/** Advances `clock` on each animation frame while it plays. Returns the function that stops doing so. */
-function driveClock(clock: ReplayClock): () => void {
+/** Advances `clock` on each animation frame while it plays. Returns the function that stops the loop. */
+function startFrameLoop(clock: ReplayClock): () => void {
   let frameId: number | null = null;
   function requestFrame(previousTimeMs?: number): void {
     frameId = requestAnimationFrame((timeMs) => {
@@ -33,7 +33,7 @@ function driveClock(clock: ReplayClock): () => void {
 export function useReplayClock(ranges: readonly TimeRange[]): ReplayClock {
   const rangesJson = JSON.stringify(ranges);
   const clock = useMemo(() => createReplayClock(JSON.parse(rangesJson)), [rangesJson]);
-  useEffect(() => driveClock(clock), [clock]);
+  useEffect(() => startFrameLoop(clock), [clock]);
   useFocusEffect(useCallback(() => clock.getState().pause, [clock]));
   return clock;
 }

@@ -24,7 +24,7 @@ export function useGameAnalysis(session: Session): GameAnalysisState {
   const pitches = usePitchStore((state) => state.pitches);
   const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(0);
-  const [outcome, setOutcome] = useState<{ sessionId: string; game: AnalyzedGame | null } | null>(null);
+  const [loadResult, setLoadResult] = useState<{ sessionId: string; game: AnalyzedGame | null } | null>(null);
   const { id: sessionId, trim, periods } = session;
   const inputKey = getAnalysisInputKey(session, pitches);
 
@@ -33,19 +33,19 @@ export function useGameAnalysis(session: Session): GameAnalysisState {
     let isCurrent = true;
     void loadGame()
       .catch(() => null)
-      .then((game) => isCurrent && startTransition(() => setOutcome({ sessionId, game })));
+      .then((game) => isCurrent && startTransition(() => setLoadResult({ sessionId, game })));
     return () => {
       isCurrent = false;
     };
   }, [sessionId, inputKey, isOnline, attemptCount]);
 
   function retry(): void {
-    setOutcome(null);
+    setLoadResult(null);
     setAttemptCount(attemptCount + 1);
   }
 
   const game =
-    cache.getGame(sessionId, inputKey) ?? (outcome?.sessionId === sessionId ? outcome.game : undefined);
+    cache.getGame(sessionId, inputKey) ?? (loadResult?.sessionId === sessionId ? loadResult.game : undefined);
   if (game === undefined) return { status: 'loading' };
   return game === null ? { status: 'failed', isOffline: !isOnline, retry } : { status: 'ready', ...game };
 }

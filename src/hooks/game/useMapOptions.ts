@@ -17,18 +17,18 @@ export interface MapOptions extends MapOptionValues {
   updateOptions(changes: Partial<MapOptionValues>): void;
 }
 
-/** The Map tab's choices. Until the player picks a mode, it is the Pitch view where that is unlocked. */
+/** The Map tab's state. Until the player selects a mode, it is the Pitch view where that is unlocked. */
 export function useMapOptions(session: Session): MapOptions {
   const hasAccess = useHasSessionAccess(session);
-  const [choices, setChoices] = useState<Partial<MapOptionValues>>({});
+  const [overrides, setOverrides] = useState<Partial<MapOptionValues>>({});
   const { pitchId, isPitchSized, periods } = session.stats;
   return {
     mode: hasAccess && (pitchId !== null || isPitchSized) ? 'pitch' : 'satellite',
     showsSprints: true,
     sprintStartT: null,
-    ...choices,
+    ...overrides,
     // A trim can remove the break while a half is selected.
-    periodIndex: periods.length > 1 ? (choices.periodIndex ?? null) : null,
-    updateOptions: (changes) => setChoices((current) => ({ ...current, ...changes })),
+    periodIndex: periods.length > 1 ? (overrides.periodIndex ?? null) : null,
+    updateOptions: (changes) => setOverrides((current) => ({ ...current, ...changes })),
   };
 }

@@ -2,28 +2,25 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { heatRamp, radius, spacing, turfColors } from '@/theme/tokens';
+import { heatRamp, radius, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 const [firstColor, secondColor, ...otherColors] = heatRamp;
 
-interface HeatLegendProps {
-  showsAveragePosition?: boolean;
-  children?: ReactNode;
-}
-
 function LegendText({ children }: { children: string }) {
+  const maxFontScale = useMaxFontScale('label');
   return (
-    <AppText variant="caption" color="textSecondary">
+    <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
       {children}
     </AppText>
   );
 }
 
-/** Its entries are hidden from screen readers, for which the heatmap has a description of its own. */
-export function HeatLegend({ showsAveragePosition, children }: HeatLegendProps) {
+/** The colour scale, followed by `children`. Screen readers skip the scale, as the heatmap has its own description. */
+export function HeatLegend({ children }: { children?: ReactNode }) {
   return (
     <View style={styles.legend}>
-      <View aria-hidden style={styles.entry}>
+      <View aria-hidden style={styles.scale}>
         <LegendText>Less</LegendText>
         <LinearGradient
           colors={[firstColor, secondColor, ...otherColors]}
@@ -33,35 +30,13 @@ export function HeatLegend({ showsAveragePosition, children }: HeatLegendProps) 
         />
         <LegendText>More</LegendText>
       </View>
-      {showsAveragePosition && (
-        <View aria-hidden style={styles.entry}>
-          <View style={styles.markerRing}>
-            <View style={styles.markerDot} />
-          </View>
-          <LegendText>Average</LegendText>
-        </View>
-      )}
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    marginTop: -spacing.xs,
-  },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  ramp: { width: 48, height: 6, borderRadius: radius.pill },
-  markerRing: {
-    padding: 2.5,
-    borderRadius: radius.pill,
-    borderWidth: 1.5,
-    borderColor: turfColors.line,
-    backgroundColor: turfColors.turf,
-  },
-  markerDot: { width: 5, height: 5, borderRadius: radius.pill, backgroundColor: turfColors.player },
+  legend: { flexDirection: 'row', gap: spacing.md, marginTop: -spacing.xs },
+  scale: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  ramp: { flex: 1, maxWidth: 72, height: 6, borderRadius: radius.pill },
 });

@@ -15,10 +15,11 @@ import { LockedPitchView } from '../LockedSections';
 import { MapPitchPrompt } from './MapPitchPrompt';
 import { PitchView } from './PitchView';
 import { RankingBanner } from './RankingBanner';
-import { SATELLITE_HEIGHT, SatelliteView } from './SatelliteView';
+import { SatelliteView, useSatelliteHeight } from './SatelliteView';
 import { SummaryCard } from './SummaryCard';
 
 const PITCH_CONTROLS_SKELETON_HEIGHTS = [49, 122];
+const LEGEND_SKELETON_HEIGHT = 13;
 
 interface MapTabProps extends GameTabProps {
   options: MapOptions;
@@ -59,6 +60,7 @@ function MapToolbar({
 }
 
 function MapContent({ session, analysisState, options, hasAccess }: MapTabProps & { hasAccess: boolean }) {
+  const satelliteHeight = useSatelliteHeight();
   const isPitchMode = options.mode === 'pitch';
   if (isPitchMode && !hasAccess) return <LockedPitchView />;
   if (isPitchMode && analysisState.status === 'ready') {
@@ -74,7 +76,9 @@ function MapContent({ session, analysisState, options, hasAccess }: MapTabProps 
       )}
       <AnalysisFallback
         state={analysisState}
-        skeletonHeights={isPitchMode ? PITCH_CONTROLS_SKELETON_HEIGHTS : [SATELLITE_HEIGHT, 13]}
+        skeletonHeights={
+          isPitchMode ? PITCH_CONTROLS_SKELETON_HEIGHTS : [satelliteHeight, LEGEND_SKELETON_HEIGHT]
+        }
       />
       <SummaryCard summary={session.stats} />
     </>
@@ -113,7 +117,6 @@ export function MapTab(props: MapTabProps) {
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,

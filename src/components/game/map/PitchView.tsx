@@ -7,6 +7,7 @@ import type { MapOptions } from '@/hooks/game/useMapOptions';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import type { Session } from '@/logic/session/session';
 import { spacing } from '@/theme/tokens';
+import { FULL_GAME_NAME, HALF_NAMES } from '../periodNames';
 import { HeatLegend } from './HeatLegend';
 import { getPitchLayers, type SprintPath } from './layers';
 import { PitchCanvas } from './PitchCanvas';
@@ -15,9 +16,8 @@ import { SummaryCard } from './SummaryCard';
 import { SwapEndsButton } from './SwapEndsButton';
 
 const PERIOD_OPTIONS = [
-  { value: null, label: 'Full game' },
-  { value: 0, label: '1st half' },
-  { value: 1, label: '2nd half' },
+  { value: null, label: FULL_GAME_NAME },
+  ...HALF_NAMES.map((label, value) => ({ value, label })),
 ];
 
 interface PitchViewProps {
@@ -47,7 +47,7 @@ export function PitchView({ session, analysis, options }: PitchViewProps) {
         clock={clock}
         onTapSprint={selectSprint}
       />
-      <HeatLegend showsAveragePosition>
+      <HeatLegend>
         {analysis.pitch && <SwapEndsButton session={session} periodIndex={periodIndex} />}
       </HeatLegend>
       {analysis.periods.length > 1 && (

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '@/hooks/useApp';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import { formatCount } from '@/logic/format/measurement';
@@ -6,10 +6,16 @@ import { radius } from '@/theme/tokens';
 import { HeatLegend } from './HeatLegend';
 import { getSatelliteLayers } from './layers';
 
-export const SATELLITE_HEIGHT = 320;
+const WINDOW_HEIGHT_RATIO = 0.38;
+
+/** The map takes the drags that start on it, so it must leave part of the screen to scroll by. */
+export function useSatelliteHeight(): number {
+  return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+}
 
 export function SatelliteView({ analysis, showsSprints }: { analysis: GameAnalysis; showsSprints: boolean }) {
   const { MapView } = useServices();
+  const height = useSatelliteHeight();
   const { initialCoordinates, polygons, sprintOverlays } = getSatelliteLayers(analysis);
   const sprintText = showsSprints ? ` with ${formatCount(analysis.stats.sprintCount, 'sprint')}` : '';
   return (
@@ -21,11 +27,11 @@ export function SatelliteView({ analysis, showsSprints }: { analysis: GameAnalys
         initialCoordinates={initialCoordinates}
         polygons={polygons}
         {...(showsSprints && sprintOverlays)}
-        style={styles.map}
+        style={[styles.map, { height }]}
       />
       <HeatLegend />
     </>
   );
 }
 
-const styles = StyleSheet.create({ map: { height: SATELLITE_HEIGHT, borderRadius: radius.picture } });
+const styles = StyleSheet.create({ map: { borderRadius: radius.picture } });

@@ -10,6 +10,7 @@ import { useToast } from '@/hooks/useToast';
 import { swapPeriodEnds } from '@/logic/periods/editPeriods';
 import type { Session } from '@/logic/session/session';
 import { useTheme } from '@/theme/theme';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 interface SwapEndsButtonProps {
   session: Session;
@@ -17,9 +18,10 @@ interface SwapEndsButtonProps {
   periodIndex: number | null;
 }
 
-/** The legend's direction of attack. A forward starts at the far end, so the detected ends can be the wrong way round. */
+/** The legend's direction of attack. A forward starts at the far end, so the detected ends can be reversed. */
 export function SwapEndsButton({ session, periodIndex }: SwapEndsButtonProps) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   const editSession = useSessionStore((state) => state.editSession);
   const showToast = useToast();
   const swapEnds = useAsyncAction(async () => {
@@ -38,11 +40,11 @@ export function SwapEndsButton({ session, periodIndex }: SwapEndsButtonProps) {
       onPress={() => swapEnds.runAction()}
       style={styles.button}
     >
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
         Attacking
       </AppText>
       <ArrowRight size={14} color={colors.textSecondary} />
-      <AppText variant="labelStrong" color="accent">
+      <AppText variant="labelStrong" color="accent" maxFontSizeMultiplier={maxFontScale}>
         Swap
       </AppText>
     </Touchable>
@@ -50,6 +52,6 @@ export function SwapEndsButton({ session, periodIndex }: SwapEndsButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  // The target reaches into the gaps around the legend.
+  // The target extends into the gaps around the legend.
   button: { flexDirection: 'row', alignItems: 'center', gap: 5, marginVertical: -8 },
 });

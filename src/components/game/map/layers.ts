@@ -13,7 +13,7 @@ import { turfColors } from '@/theme/tokens';
 const MAP_HEAT_OPACITY = 0.5;
 /** A sample of the overlays' vertices is enough to fit the camera, which adds a margin. */
 const FRAMING_VERTEX_STEP = 4;
-/** Only this many of the longest sprints are drawn at full weight, so that the heatmap shows through 40. */
+/** Only this many of the longest sprints are drawn at full weight, so that the heatmap stays visible under 40 sprints. */
 const PROMINENT_SPRINT_COUNT = 10;
 /** `width` is in points, and `dotRadiusRatio` is a share of the frame's width. */
 const MAP_SPRINT_STYLES = {

@@ -24,10 +24,13 @@ test('playback skips the gap between ranges', () => {
   expect(clock.getState().t).toBe(50_000);
 });
 
-test('playback stops at the end, and play starts it again', () => {
+test('playback stops at the end', () => {
   const clock = createPlayingClock(59_900);
   clock.getState().advanceTime(100);
   expect(clock.getState()).toMatchObject({ t: 60_000, isPlaying: false });
-  clock.getState().play();
+});
+
+test('play at the end restarts from the start', () => {
+  const clock = createPlayingClock(60_000);
   expect(clock.getState()).toMatchObject({ t: 1000, isPlaying: true });
 });
