@@ -3,12 +3,14 @@ import { parseRecording } from '@/logic/recording/parseRecording';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { createAccount } from '@test/support/accounts';
 import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
-import { checkScreen } from '@test/support/browser/checkScreen';
+import { checkScreen, SMALL_SIZE, STANDARD_SIZE } from '@test/support/browser/checkScreen';
 import { buildPitchCorners, buildRecording } from '@test/support/recordings';
 import { storeGame } from '@test/support/storeGame';
 
-const getGrip = (page: Page, number: number) => page.getByTestId(`corner-${number}-grip`);
-const getRing = (page: Page, number: number) => page.getByTestId(`corner-${number}-ring`);
+const LONGEST_VENUE_NAME = 'The far pitch behind the allotments at Mabley Green, Hackney';
+
+const getGrip = (page: Page, cornerNumber: number) => page.getByTestId(`corner-${cornerNumber}-grip`);
+const getRing = (page: Page, cornerNumber: number) => page.getByTestId(`corner-${cornerNumber}-ring`);
 const getStat = (page: Page, name: string) => page.getByRole('group', { name });
 
 async function getCenter(locator: Locator) {
@@ -28,6 +30,12 @@ async function getRingError(page: Page): Promise<number> {
   const outline = (await page.getByTestId('map-polyline').nth(1).boundingBox())!;
   const ring = await getCenter(getRing(page, 1));
   return Math.hypot(ring.x - outline.x, ring.y - outline.y);
+}
+
+/** Returns how many points of the map's height `locator` covers, from the bottom edge. */
+async function getMapOverlap(page: Page, locator: Locator): Promise<number> {
+  const map = (await page.getByRole('img', { name: /^Satellite map of your track/ }).boundingBox())!;
+  return Math.max(0, map.y + map.height - (await locator.boundingBox())!.y);
 }
 
 test('drags the handles, also after the map has moved', async ({ page }) => {
@@ -77,11 +85,11 @@ test('suggests a pitch, refuses a small one and asks before leaving', async ({ p
   await checkScreen(page, 'mapper-suggested');
 
   const map = await getCenter(page.getByRole('img', { name: /^Satellite map of your track/ }));
-  for (const number of [1, 2, 3, 4]) {
-    const ring = await getCenter(getRing(page, number));
+  for (const cornerNumber of [1, 2, 3, 4]) {
+    const ring = await getCenter(getRing(page, cornerNumber));
     await startDrag(
       page,
-      await getCenter(getGrip(page, number)),
+      await getCenter(getGrip(page, cornerNumber)),
       (map.x - ring.x) * 0.7,
       (map.y - ring.y) * 0.7,
     );
@@ -90,6 +98,9 @@ test('suggests a pitch, refuses a small one and asks before leaving', async ({ p
   await press(page, 'Save');
   await expect(page.getByText("Corners don't look like a pitch.")).toBeVisible();
   await checkScreen(page, 'mapper-invalid');
+  await page.setViewportSize(SMALL_SIZE);
+  await expect.poll(() => getMapOverlap(page, page.getByTestId('rejection-notice'))).toBe(0);
+  await page.setViewportSize(STANDARD_SIZE);
 
   await press(page, 'Back');
   await checkScreen(page, 'mapper-discard');
@@ -97,6 +108,10 @@ test('suggests a pitch, refuses a small one and asks before leaving', async ({ p
   await press(page, 'Undo changes');
   await setOnline(page, false);
   await checkScreen(page, 'mapper-offline');
+  await page.setViewportSize(SMALL_SIZE);
+  for (const cornerNumber of [1, 2, 3, 4])
+    await expect(getGrip(page, cornerNumber)).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(STANDARD_SIZE);
   await press(page, 'Move corner 4 north');
   await press(page, 'Save');
 
@@ -106,7 +121,7 @@ test('suggests a pitch, refuses a small one and asks before leaving', async ({ p
   await checkScreen(page, 'timeline-locked');
 });
 
-test('trims a game by dragging, and names its venue', async ({ page }) => {
+test('trims a game by dragging', async ({ page }) => {
   const uid = await createAccount({ isPro: true });
   const { recording, corners } = generateMatch({ seed: 4 });
   await openSignedInApp(page, uid, await storeGame(uid, parseRecording(recording, 'watch'), { corners }));
@@ -120,14 +135,49 @@ test('trims a game by dragging, and names its venue', async ({ page }) => {
   await page.mouse.up();
   await press(page, 'Remove break');
   await checkScreen(page, 'timeline-trimmed');
-  await page.mouse.click(195, 5);
+  await press(page, 'Close');
+  await checkScreen(page, 'timeline-discard');
+  await press(page, 'Keep editing');
   await press(page, 'Save');
   await expect(page.getByRole('dialog')).toBeHidden();
+});
 
+test('shows the venue sheet, the longest venue name, and a venue that has not been downloaded', async ({
+  page,
+}) => {
+  const uid = await createAccount({ isPro: true });
+  const { recording } = generateMatch({ seed: 4, halfDurationSec: 450 });
+  await openSignedInApp(
+    page,
+    uid,
+    await storeGame(uid, parseRecording(recording, 'watch'), { title: 'Cup tie' }),
+  );
+  await expect(
+    page
+      .getByText(/Hackney Marshes$/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
   await press(page, 'Game options');
   await press(page, 'Rename venue');
   await expect(page.getByLabel('Venue name')).toBeVisible();
   await checkScreen(page, 'venue-rename');
+  await page.getByLabel('Venue name').fill(LONGEST_VENUE_NAME);
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await checkScreen(page, 'venue-longest-name');
+
+  await page.route(/Listen\/channel/, () => undefined);
+  await setOnline(page, false);
+  await page.evaluate(async () => {
+    const { storage } = turfprintDev.services;
+    await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.includes('/venues/')));
+  });
+  await page.reload();
+  await press(page, 'Game options');
+  await press(page, 'Rename venue');
+  await expect(page.getByText(/^This venue hasn't reached your phone yet/)).toBeVisible();
+  await checkScreen(page, 'venue-not-downloaded');
 });
 
 test('shows the mapper and the timeline without GPS, and without a track', async ({ page }) => {
@@ -148,4 +198,13 @@ test('shows the mapper and the timeline without GPS, and without a track', async
   await page.goto(`${damagedPath}/pitch`);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await checkScreen(page, 'mapper-failed');
+  await setOnline(page, false);
+  await expect(page.getByText(/^You can map the pitch once/)).toBeVisible();
+  await checkScreen(page, 'mapper-no-track-offline');
+
+  await press(page, 'Back to the game');
+  await press(page, 'Game options');
+  await press(page, 'Trim and halves');
+  await expect(page.getByRole('dialog').getByText(/^The rest of this game will download/)).toBeVisible();
+  await checkScreen(page, 'timeline-offline');
 });

@@ -125,6 +125,19 @@ test('going back with moved corners asks first, and keeps them', async () => {
   expect(await screen.findByLabelText('Length: 101 m')).toBeOnTheScreen();
 });
 
+test('dismissing a refused save restores the controls', async () => {
+  await renderGame(buildRecording(), { corners });
+  await pressGameMenuItem('Edit pitch');
+  await dragCornerTo(2, await getCornerPoint(4));
+  await press('Save');
+  await screen.findByText("Corners don't look like a pitch.");
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+
+  await press('Dismiss');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
 test("the map shows the player's position only once location is granted", async () => {
   const { phone } = await renderGame(buildRecording());
   const findMap = async () => {

@@ -30,7 +30,7 @@ test("a trim changes the stats and the server's monthly stat, and a reset restor
   await waitForMonthlyDistance(uid, 1800);
 });
 
-test('swapping ends turns the preview, and is saved with the moved break', async () => {
+test('swapping ends rotates the preview, and is saved with the moved break', async () => {
   const { uid } = await renderGame(buildTwoHalves([-30, 20], [30, -20]), { corners: buildPitchCorners() });
   await pressGameMenuItem('Trim and halves');
   await screen.findByLabelText('2nd half: you played mostly in your own half.');

@@ -13,6 +13,7 @@ import { type DraftStore, selectVisibleCorners } from './draftStore';
 const GRIP_OFFSET = 42;
 const TARGET_WIDTH = 48;
 const GRIP_SIZE = 32;
+const MAX_GRIP_FONT_SCALE = 1.3;
 const RING_SIZE = 18;
 const ACTIVATION_DISTANCE = 2;
 
@@ -23,7 +24,7 @@ interface CornerHandleProps {
   mapSize: { width: number; height: number };
 }
 
-/** The drag keeps the grip inside the map, where it can be picked up again. */
+/** The drag keeps the grip inside the map, where it can be dragged again. */
 function createDragGesture({ index, draftStore, projection, mapSize }: CornerHandleProps) {
   const { selectCorner, dragCorner, endDrag } = draftStore.getState();
   return Gesture.Pan()
@@ -49,24 +50,28 @@ export function CornerHandle({ index, draftStore, projection, mapSize }: CornerH
     [index, draftStore, projection, mapSize],
   );
 
-  const number = index + 1;
+  const cornerNumber = index + 1;
   const color = isSelected ? darkColors.accent : darkColors.textPrimary;
   const transform = [{ translateX: point.x }, { translateY: point.y }];
   return (
     <GestureDetector gesture={dragGesture}>
-      <View testID={`corner-${number}-handle`} collapsable={false} style={[styles.anchor, { transform }]}>
+      <View
+        testID={`corner-${cornerNumber}-handle`}
+        collapsable={false}
+        style={[styles.anchor, { transform }]}
+      >
         <Touchable
           role="radio"
-          label={`Corner ${number}`}
+          label={`Corner ${cornerNumber}`}
           aria-checked={isSelected}
           onPress={() => draftStore.getState().selectCorner(index)}
           style={styles.target}
         >
-          <View testID={`corner-${number}-ring`} style={[styles.ring, { borderColor: color }]} />
+          <View testID={`corner-${cornerNumber}-ring`} style={[styles.ring, { borderColor: color }]} />
           <View style={[styles.stem, { backgroundColor: color }]} />
-          <View testID={`corner-${number}-grip`} style={[styles.grip, { backgroundColor: color }]}>
-            <AppText variant="figureSmall" style={styles.number}>
-              {number}
+          <View testID={`corner-${cornerNumber}-grip`} style={[styles.grip, { backgroundColor: color }]}>
+            <AppText variant="figureSmall" maxFontSizeMultiplier={MAX_GRIP_FONT_SCALE} style={styles.number}>
+              {cornerNumber}
             </AppText>
           </View>
         </Touchable>

@@ -33,7 +33,7 @@ function DraggedMarkings({ draftStore, projection }: { draftStore: DraftStore; p
 }
 
 /**
- * At rest the map draws the markings, so they stay on the ground while it pans. During a drag an SVG above
+ * Between drags the map draws the markings, so they move with it while it pans. During a drag an SVG above
  * the map draws them, so that no frame sends coordinates to the native map.
  */
 export function MapperMap({ analysis, draftStore }: { analysis: GameAnalysis; draftStore: DraftStore }) {

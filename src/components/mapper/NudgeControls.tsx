@@ -13,6 +13,7 @@ import type { Point } from '@/logic/geo/projection';
 import type { CornerSelection } from '@/logic/mapper/pitchDraft';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import type { DraftStore } from './draftStore';
 
 const SELECTIONS: CornerSelection[] = [0, 1, 2, 3, 'all'];
@@ -27,6 +28,7 @@ const NUDGES: { direction: string; icon: LucideIcon; offsetM: Point }[] = [
 export function NudgeControls({ draftStore }: { draftStore: DraftStore }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   const selection = useStore(draftStore, (state) => state.selection);
   const { selectCorner, nudgeSelection } = draftStore.getState();
   const selectionName = selection === 'all' ? 'All four' : `Corner ${selection + 1}`;
@@ -38,7 +40,7 @@ export function NudgeControls({ draftStore }: { draftStore: DraftStore }) {
         onPress={() => selectCorner(nextSelection)}
         style={styles.selector}
       >
-        <AppText variant="labelStrong" color="accent" align="center" style={styles.selectorLabel}>
+        <AppText variant="labelStrong" color="accent" maxFontSizeMultiplier={maxFontScale}>
           {selectionName}
         </AppText>
         <ChevronsUpDown size={14} color={colors.accent} />
@@ -59,7 +61,7 @@ export function NudgeControls({ draftStore }: { draftStore: DraftStore }) {
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: spacing.xs },
   selector: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -69,6 +71,5 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  selectorLabel: { flexShrink: 1 },
-  arrow: { flexGrow: 0.12, borderRadius: radius.button, backgroundColor: colors.surfaceRaised },
+  arrow: { flexGrow: 0.4, borderRadius: radius.button, backgroundColor: colors.surfaceRaised },
 }));

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scan from 'lucide-react-native/icons/scan';
@@ -5,8 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { OfflineBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Note } from '@/components/game/Note';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
 import { playCommitHaptic } from '@/components/ui/haptics';
@@ -14,31 +14,29 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { navigateBack } from '@/components/ui/navigateBack';
-import { ScreenFooter } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useLeaveGuard } from '@/hooks/mapper/useLeaveGuard';
-import { usePitchStore, useSessionStore } from '@/hooks/useAccount';
-import { useServices } from '@/hooks/useApp';
+import { type PitchSaveTarget, useSavePitch } from '@/hooks/mapper/useSavePitch';
+import { useIsOnline, usePitchStore, useSessionStore } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToast } from '@/hooks/useToast';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import { formatCount } from '@/logic/format/measurement';
-import { createMappedPitch, findCoincidentPitch, removeMappedSession } from '@/logic/mapper/pitchDraft';
+import { findCoincidentPitch } from '@/logic/mapper/pitchDraft';
 import { suggestPitchCorners } from '@/logic/pitch/fitFrame';
-import type { Pitch } from '@/logic/pitch/pitch';
 import { measurePitch } from '@/logic/pitch/pitchCorners';
 import type { Session } from '@/logic/session/session';
 import { radius, spacing, turfColors } from '@/theme/tokens';
 import { createDraftStore, selectHasChanges } from './draftStore';
+import { MapperFooter } from './MapperFooter';
 import { MapperMap } from './MapperMap';
-import { NudgeControls } from './NudgeControls';
-import { PitchSize, RejectionNotice } from './PitchSize';
 
 export function PitchEditor({ session, analysis }: { session: Session; analysis: GameAnalysis }) {
-  const { createId } = useServices();
+  const isOnline = useIsOnline();
   const showToast = useToast();
-  const { pitches, savePitch, removePitch } = usePitchStore((state) => state);
-  const savedPitch = pitches.find(({ id }) => id === analysis.pitch?.id);
+  const savedPitch = usePitchStore((state) => state.pitches.find(({ id }) => id === analysis.pitch?.id));
+  const savePitch = useSavePitch(session, savedPitch);
+  const removePitch = usePitchStore((state) => state.removePitch);
   const gameCount = useSessionStore(
     (state) => state.sessions.filter(({ stats }) => stats.pitchId === savedPitch?.id).length,
   );
@@ -59,15 +57,9 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
     navigateBack();
   }
 
-  /** `changedPitch` gets the corners. Without it they are a pitch of their own, which replaces `savedPitch` for this game. */
-  const save = useAsyncAction(async (changedPitch: Pitch | undefined) => {
-    const { corners } = draftStore.getState();
-    const existingPitch = changedPitch ?? findCoincidentPitch(pitches, corners);
+  const save = useAsyncAction(async (target: PitchSaveTarget) => {
     try {
-      await savePitch(createMappedPitch(measurePitch(corners), session, existingPitch, createId));
-      if (!changedPitch && savedPitch?.mappedSessionIds.includes(session.id)) {
-        await savePitch(removeMappedSession(savedPitch, session.id));
-      }
+      await savePitch(draftStore.getState().corners, target);
     } catch {
       return showToast(SAVE_FAILED_MESSAGE, 'error');
     }
@@ -80,7 +72,7 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
     if (!measurePitch(corners).isValid) rejectCorners();
     else if (savedPitch && sharedGamesText && !findCoincidentPitch([savedPitch], corners))
       setOpenSheet('scope');
-    else void save.runAction(savedPitch);
+    else void save.runAction('current');
   }
 
   return (
@@ -103,28 +95,21 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
         }
       />
       <View style={styles.content}>
-        <OfflineBanner message="The satellite picture may not load offline. You can still save." />
+        {!isOnline && <Note icon={CloudOff}>Offline: the map may be blank.</Note>}
         <View style={styles.map}>
           <MapperMap analysis={analysis} draftStore={draftStore} />
-          <RejectionNotice draftStore={draftStore} />
         </View>
       </View>
-      <ScreenFooter>
-        <NudgeControls draftStore={draftStore} />
-        <View style={styles.saveRow}>
-          <PitchSize draftStore={draftStore} />
-          <Button label="Save" isLoading={save.isPending} onPress={handleSave} style={styles.saveButton} />
-        </View>
-      </ScreenFooter>
+      <MapperFooter draftStore={draftStore} isSaving={save.isPending} onSave={handleSave} />
       {openSheet === 'scope' && (
         <MenuSheet
           title="Is this a different pitch?"
           items={[
-            { label: 'Save as a different pitch', icon: CopyPlus, onPress: () => save.runAction(undefined) },
+            { label: 'Save as a different pitch', icon: CopyPlus, onPress: () => save.runAction('separate') },
             {
               label: `Change it for ${sharedGamesText}`,
               icon: Scan,
-              onPress: () => save.runAction(savedPitch),
+              onPress: () => save.runAction('current'),
             },
           ]}
           onClose={() => setOpenSheet(null)}
@@ -154,6 +139,4 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   map: { flex: 1, overflow: 'hidden', borderRadius: radius.picture, backgroundColor: turfColors.turf },
-  saveRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
-  saveButton: { flex: 1 },
 });

@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { AnalysisFallback } from '@/components/game/AnalysisFallback';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { type GameAnalysisState, useGameAnalysis } from '@/hooks/game/useGameAnalysis';
@@ -14,7 +15,7 @@ import { PitchEditor } from './PitchEditor';
 const SKELETON_HEIGHTS = [420, 44, 50];
 
 /** Fills the screen while the track is loading or unavailable. */
-function TrackFallback({ state }: { state: GameAnalysisState }) {
+function TrackFallback({ state, backButton }: { state: GameAnalysisState; backButton: ReactNode }) {
   if (state.status === 'ready' || state.status === 'loading') {
     return <AnalysisFallback state={state} skeletonHeights={SKELETON_HEIGHTS} />;
   }
@@ -24,7 +25,9 @@ function TrackFallback({ state }: { state: GameAnalysisState }) {
         icon={CloudOff}
         title="You're offline"
         message="You can map the pitch once the rest of this game has downloaded."
-      />
+      >
+        {backButton}
+      </EmptyState>
     );
   }
   return (
@@ -47,6 +50,13 @@ export function PitchMapperScreen({ session }: { session: Session }) {
       </Screen>
     );
   }
+  const backButton = (
+    <Button
+      label="Back to the game"
+      variant="secondary"
+      onPress={() => router.dismissTo(`/game/${session.id}`)}
+    />
+  );
   return (
     <Screen>
       <ScreenHeader title={session.stats.pitchId === null ? 'Map pitch' : 'Edit pitch'} />
@@ -57,10 +67,10 @@ export function PitchMapperScreen({ session }: { session: Session }) {
             title="No GPS for this session."
             message="Map the pitch from another game that you played there."
           >
-            <Button label="Back to the game" variant="secondary" onPress={navigateBack} />
+            {backButton}
           </EmptyState>
         ) : (
-          <TrackFallback state={analysisState} />
+          <TrackFallback state={analysisState} backButton={backButton} />
         )}
       </ScreenScroll>
     </Screen>

@@ -9,7 +9,7 @@ export interface DraftState {
   /** The corners during a drag. Only the handles and the size subscribe to it, not the map or the screen. */
   draggedCorners: LatLon[] | null;
   selection: CornerSelection;
-  /** True from a refused save until the next change. */
+  /** True from a refused save until the next change or `dismissRejection`. */
   isRejected: boolean;
   selectCorner(selection: CornerSelection): void;
   dragCorner(index: number, coordinate: LatLon): void;
@@ -21,6 +21,7 @@ export interface DraftState {
   /** Also replaces `corners`, unless the player has moved one. */
   setInitialCorners(corners: LatLon[]): void;
   rejectCorners(): void;
+  dismissRejection(): void;
 }
 
 export type DraftStore = StoreApi<DraftState>;
@@ -65,5 +66,6 @@ export function createDraftStore(initialCorners: LatLon[]): DraftStore {
     setInitialCorners: (corners) =>
       set({ initialCorners: corners, ...(!selectHasChanges(get()) && { corners }) }),
     rejectCorners: () => set({ isRejected: true }),
+    dismissRejection: () => set({ isRejected: false }),
   }));
 }

@@ -12,9 +12,9 @@ import { darkColors, turfColors } from '@/theme/tokens';
 
 export const MARKING_WIDTH = 1.5;
 
-/** Margins as shares of the pitch's length. The grips hang below their corners, so the south needs more. */
+/** Margins as shares of the pitch's length. Each grip is below its corner, so the south margin is larger. */
 const SIDE_MARGIN_RATIO = 0.06;
-const SOUTH_MARGIN_RATIO = 0.25;
+const SOUTH_MARGIN_RATIO = 0.28;
 
 function interpolatePoints(from: Point, to: Point, fraction: number): Point {
   return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];

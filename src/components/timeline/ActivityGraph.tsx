@@ -7,6 +7,7 @@ import type { ActivityLevels } from '@/logic/timeline/activityLevels';
 import { type Boundary, clampToBoundary, findNearestBoundary } from '@/logic/timeline/timeline';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+import { getBoundaryColor } from './getBoundaryColor';
 
 const GRAPH_HEIGHT = 92;
 /** Keeps the outermost handles inside the touch area and away from the system's edge gestures. */
@@ -46,8 +47,9 @@ const ActivityBars = memo(function ActivityBars({ levels }: { levels: number[] }
 /** The whole recording with a handle on each boundary. A drag moves the nearest one, so targets never overlap. */
 export function ActivityGraph({ activity, recordingEndT, boundaries, onDrag, onDrop }: ActivityGraphProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const [plotWidth, setPlotWidth] = useState(1);
-  const [grabbedBoundary, setGrabbedBoundary] = useState<Boundary | null>(null);
+  const [activeBoundary, setActiveBoundary] = useState<Boundary | null>(null);
   const msPerPoint = recordingEndT / plotWidth;
   const getPercent = (t: number) => `${(100 * t) / (recordingEndT || 1)}%` as const;
   const getSpanStyle = (startT: number, endT: number): ViewStyle => ({
@@ -63,19 +65,17 @@ export function ActivityGraph({ activity, recordingEndT, boundaries, onDrag, onD
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_OFFSET, ACTIVATION_OFFSET])
     .failOffsetY([-SCROLL_OFFSET, SCROLL_OFFSET])
-    .onBegin(({ x }) => setGrabbedBoundary(findNearestBoundary(boundaries, (x - PLOT_INSET) * msPerPoint)))
-    .onUpdate(
-      ({ translationX }) => grabbedBoundary && onDrag(translateBoundary(grabbedBoundary, translationX)),
-    )
+    .onBegin(({ x }) => setActiveBoundary(findNearestBoundary(boundaries, (x - PLOT_INSET) * msPerPoint)))
+    .onUpdate(({ translationX }) => activeBoundary && onDrag(translateBoundary(activeBoundary, translationX)))
     .onEnd(({ translationX }, isCompleted) => {
-      if (grabbedBoundary && isCompleted) onDrop(translateBoundary(grabbedBoundary, translationX));
+      if (activeBoundary && isCompleted) onDrop(translateBoundary(activeBoundary, translationX));
     })
     .onFinalize(() => {
-      setGrabbedBoundary(null);
+      setActiveBoundary(null);
       onDrag(null);
     });
 
-  // Consecutive pairs of these times enclose what is not play: before the start, the break, after the end.
+  // Consecutive pairs of these times enclose the masked ranges: before the start, the break, after the end.
   const times = [0, ...boundaries.map(({ t }) => t), recordingEndT];
   return (
     <GestureDetector gesture={dragGesture}>
@@ -95,14 +95,14 @@ export function ActivityGraph({ activity, recordingEndT, boundaries, onDrag, onD
               ),
           )}
           {boundaries.map(({ name, t }) => {
-            const colorStyle = name === 'start' || name === 'end' ? styles.trimColor : styles.breakColor;
+            const colorStyle = { backgroundColor: colors[getBoundaryColor(name)] };
             return (
               <View
                 key={name}
                 testID={`timeline-${name}`}
                 style={[styles.handle, colorStyle, { left: getPercent(t) }]}
               >
-                <View style={[styles.grip, colorStyle, name === grabbedBoundary?.name && styles.activeGrip]}>
+                <View style={[styles.grip, colorStyle, name === activeBoundary?.name && styles.activeGrip]}>
                   <View style={styles.notch} />
                 </View>
               </View>
@@ -135,6 +135,4 @@ const useStyles = createStylesHook((colors) => ({
   grip: { ...GRIP_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   activeGrip: { transform: [{ scale: 1.25 }] },
   notch: { width: 2, height: 14, borderRadius: 1, backgroundColor: colors.background },
-  trimColor: { backgroundColor: colors.textPrimary },
-  breakColor: { backgroundColor: colors.comparison },
 }));

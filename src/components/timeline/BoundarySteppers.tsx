@@ -7,6 +7,7 @@ import { formatClock } from '@/logic/format/time';
 import { type Boundary, type BoundaryName, clampToBoundary } from '@/logic/timeline/timeline';
 import { createStylesHook } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+import { getBoundaryColor } from './getBoundaryColor';
 
 const STEP_MS = 60_000;
 const BOUNDARY_LABELS: Record<BoundaryName, string> = {
@@ -29,7 +30,7 @@ export function BoundarySteppers({ boundaries, onChange }: BoundarySteppersProps
       {boundaries.map((boundary) => {
         const { name, t, minT, maxT } = boundary;
         const label = BOUNDARY_LABELS[name];
-        const moveBy = (offsetMs: number) =>
+        const stepBoundary = (offsetMs: number) =>
           onChange({ ...boundary, t: clampToBoundary(boundary, t + offsetMs) });
         return (
           <View key={name} style={styles.stepper}>
@@ -38,13 +39,13 @@ export function BoundarySteppers({ boundaries, onChange }: BoundarySteppersProps
               label={`${label} a minute earlier`}
               color="accent"
               isDisabled={t <= minT}
-              onPress={() => moveBy(-STEP_MS)}
+              onPress={() => stepBoundary(-STEP_MS)}
             />
             <Stat
               label={label}
               value={formatClock(t / 1000)}
               size="small"
-              color={name === 'start' || name === 'end' ? 'textPrimary' : 'comparison'}
+              color={getBoundaryColor(name)}
               style={styles.time}
             />
             <IconButton
@@ -52,7 +53,7 @@ export function BoundarySteppers({ boundaries, onChange }: BoundarySteppersProps
               label={`${label} a minute later`}
               color="accent"
               isDisabled={t >= maxT}
-              onPress={() => moveBy(STEP_MS)}
+              onPress={() => stepBoundary(STEP_MS)}
             />
           </View>
         );
@@ -65,7 +66,7 @@ const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   stepper: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexBasis: '45%',
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: spacing.xs,
@@ -73,5 +74,6 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  time: { flex: 1, alignItems: 'center' },
+  // The text extends over the blank part of each button, so that two steppers fit in 320 pt.
+  time: { flex: 1, alignItems: 'center', marginHorizontal: -12, pointerEvents: 'none' },
 }));

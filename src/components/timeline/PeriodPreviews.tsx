@@ -1,6 +1,8 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FULL_GAME_NAME, HALF_NAMES } from '@/components/game/periodNames';
 import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import { TurfView } from '@/components/turf/TurfView';
 import { AppText } from '@/components/ui/AppText';
@@ -8,12 +10,12 @@ import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import { computeFrameContours } from '@/logic/heatmap/trackContours';
 import { computeAveragePosition } from '@/logic/pitch/paths';
 import type { TimeRange } from '@/logic/recording/timeRange';
+import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { InlineButton } from './InlineButton';
 
 const ASPECT_RATIO = 3 / 2;
-const HALF_NAMES = ['1st half', '2nd half'];
-const FULL_GAME_NAMES = ['Full game'];
+const FULL_GAME_NAMES = [FULL_GAME_NAME];
 
 interface PeriodHeatmapProps {
   analysis: GameAnalysis;
@@ -35,6 +37,21 @@ const PeriodHeatmap = memo(function PeriodHeatmap({ analysis, period, name }: Pe
   );
 });
 
+function PeriodCaption({ name }: { name: string }) {
+  const { colors } = useTheme();
+  return (
+    <View accessible role="group" aria-label={`${name}, attacking to the right`} style={styles.caption}>
+      <AppText variant="caption">{name}</AppText>
+      <View style={styles.direction}>
+        <AppText variant="caption" color="textSecondary">
+          Attacking
+        </AppText>
+        <ArrowRight size={14} color={colors.textSecondary} />
+      </View>
+    </View>
+  );
+}
+
 interface PeriodPreviewsProps {
   analysis: GameAnalysis;
   /** False in a locked game: a heatmap of one half is part of Pro, and that of the full game is free. */
@@ -53,9 +70,7 @@ export function PeriodPreviews({ analysis, previewsEachHalf, onSwapEnds }: Perio
       <View style={styles.row}>
         {(isSplit ? HALF_NAMES : FULL_GAME_NAMES).map((name, index) => (
           <View key={name} style={styles.period}>
-            <AppText variant="caption" color="textSecondary" align="center" style={styles.caption}>
-              {`${name} · attacking\u00A0→`}
-            </AppText>
+            <PeriodCaption name={name} />
             {drawnAnalysis?.periods.length === analysis.periods.length ? (
               <PeriodHeatmap
                 analysis={drawnAnalysis}
@@ -87,7 +102,15 @@ const styles = StyleSheet.create({
   previews: { marginBottom: -spacing.sm },
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   period: { flex: 1, maxWidth: '60%' },
-  caption: { flexGrow: 1, marginBottom: spacing.xs },
+  caption: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  direction: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   buttonRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

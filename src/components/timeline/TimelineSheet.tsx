@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { AnalysisFallback } from '@/components/game/AnalysisFallback';
-import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
-import { DiscardChangesSheet } from '@/components/ui/DiscardChangesSheet';
 import { FieldError } from '@/components/ui/FieldError';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { playCommitHaptic } from '@/components/ui/haptics';
 import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { useGameAnalysis } from '@/hooks/game/useGameAnalysis';
@@ -15,7 +14,7 @@ import type { Session } from '@/logic/session/session';
 import { areEditsEqual, AUTOMATIC_EDITS, type TimelineEdits } from '@/logic/timeline/timeline';
 import { TimelineEditor } from './TimelineEditor';
 
-const SKELETON_HEIGHTS = [130, 130, 130];
+const SKELETON_HEIGHTS = [38, 116, 112, 50];
 
 /** Edits the trim, the break and the ends of a game. Nothing is stored until Save. */
 export function TimelineSheet({ session, onClose }: { session: Session; onClose(): void }) {
@@ -24,7 +23,6 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
   const hasAccess = useHasSessionAccess(session);
   const showToast = useToast();
   const [draftEdits, setDraftEdits] = useState<TimelineEdits | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const edits = draftEdits ?? { trim: session.trim, periods: session.periods };
   const hasChanges = !areEditsEqual(edits, session);
 
@@ -35,17 +33,13 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
     onClose();
   });
 
-  if (isConfirmingDiscard) {
-    return (
-      <DiscardChangesSheet
-        message="Your changes to this game haven't been saved."
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirmingDiscard(false)}
-      />
-    );
-  }
   return (
-    <BottomSheet title="Trim and halves" onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}>
+    <FormSheet
+      title="Trim and halves"
+      hasChanges={hasChanges}
+      discardMessage="Your changes to this game haven't been saved."
+      onClose={onClose}
+    >
       <AnalysisFallback state={analysisState} skeletonHeights={SKELETON_HEIGHTS} />
       {analysisState.status === 'ready' && (
         <>
@@ -65,6 +59,6 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
           />
         </>
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

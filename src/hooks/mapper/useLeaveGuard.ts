@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-/** Holds back any navigation that would remove the screen while `hasUnsavedChanges` is true. */
+/** Blocks any navigation that would remove the screen while `hasUnsavedChanges` is true. */
 export function useLeaveGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -20,7 +20,7 @@ export function useLeaveGuard(hasUnsavedChanges: boolean) {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);
     },
-    /** Lets the next navigation through, as after a save. */
+    /** Stops blocking navigation, as after a save. */
     allowLeave(): void {
       isLeaveAllowedRef.current = true;
     },

@@ -6,7 +6,7 @@ import type { MapViewHandle, ViewPoint } from '@/services/map/mapView';
 /** A multiple of 8 is a whole number of pixels at common screen densities; Android truncates the rest. */
 const SAMPLE_OFFSET = 240;
 
-/** Converts between the ground and the map view synchronously, for one camera position. */
+/** Converts between coordinates and view points synchronously, for one camera position. */
 export interface MapProjection {
   getPoint(coordinate: LatLon): ViewPoint;
   getCoordinate(point: ViewPoint): LatLon;
@@ -54,7 +54,7 @@ export function useMapProjection(mapRef: RefObject<MapViewHandle | null>) {
       .then((result) => cameraRef.current.version === version && setProjection(result));
   }
 
-  /** A resize moves the ground in the view without a camera event. */
+  /** A resize changes the projection without a camera event. */
   function handleResize(): void {
     if (cameraRef.current.isSettled) handleCameraSettle();
   }
