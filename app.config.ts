@@ -33,9 +33,21 @@ const API_REASONS = {
   DiskSpace: 'E174.1',
 };
 
-function requireSetting(name: string, value: string | undefined): string {
-  if (!value) throw new Error(`The environment variable ${name} is missing. See .env.example.`);
-  return value;
+/** It includes the settings that only the bundle reads: without one, a build would succeed and crash at launch. */
+const REQUIRED_SETTING_NAMES = [
+  'EXPO_PUBLIC_FIREBASE_API_KEY',
+  'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+  'EXPO_PUBLIC_FIREBASE_APP_ID',
+  'EXPO_PUBLIC_TERMS_OF_USE_URL',
+  'EXPO_PUBLIC_PRIVACY_POLICY_URL',
+  'GOOGLE_MAPS_IOS_API_KEY',
+  'GOOGLE_MAPS_ANDROID_API_KEY',
+  'APPLE_TEAM_ID',
+];
+
+const missingSettingNames = REQUIRED_SETTING_NAMES.filter((name) => !process.env[name]);
+if (missingSettingNames.length > 0) {
+  throw new Error(`Missing environment variables: ${missingSettingNames.join(', ')}. See .env.example.`);
 }
 
 const config: ExpoConfig = {
@@ -48,9 +60,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
-    appleTeamId: requireSetting('APPLE_TEAM_ID', process.env.APPLE_TEAM_ID),
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -73,8 +86,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    // Auto Backup would copy the tracks, heart rates and sign-in token to Google Drive.
+    allowBackup: false,
     permissions: HEALTH_CONNECT_PERMISSIONS,
     blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -82,7 +98,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    // The app is in English, and a mirrored layout would displace the mapper's handles and the charts' labels.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },
@@ -92,7 +109,9 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Turfprint uses your location during a game to draw your heatmap and measure distance and sprints.',
+          'Your watch uses GPS during a game to draw your heatmap and measure distance and sprints. Your phone shows where you are while you map a pitch.',
+        // expo-location links Core Motion, so the binary needs this text although the app never prompts.
+        motionUsagePermission: "Turfprint doesn't read your phone's motion activity.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
@@ -101,11 +120,8 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        iosGoogleMapsApiKey: requireSetting('GOOGLE_MAPS_IOS_API_KEY', process.env.GOOGLE_MAPS_IOS_API_KEY),
-        androidGoogleMapsApiKey: requireSetting(
-          'GOOGLE_MAPS_ANDROID_API_KEY',
-          process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-        ),
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
       },
     ],
     [
@@ -113,13 +129,13 @@ const config: ExpoConfig = {
       {
         background: false,
         NSHealthShareUsageDescription:
-          'Turfprint reads your football workouts, with their route, heart rate and calories, to show your heatmap and stats.',
+          'Turfprint reads your football workouts, with their route, heart rate and calories, and keeps them in your account to show your heatmap and stats.',
         NSHealthUpdateUsageDescription: 'Turfprint saves the games you record on your watch as workouts.',
       },
     ],
-    'react-native-health-connect',
     '@bacons/apple-targets',
     './plugins/withAsyncStorageSize',
+    ['./plugins/withHealthConnectPrivacyPolicy', { url: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL }],
   ],
 };
 

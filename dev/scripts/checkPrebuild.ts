@@ -38,11 +38,21 @@ const EXPECTED_PATTERNS: Record<string, RegExp[]> = {
   'ios/Turfprint/Turfprint.entitlements': [HEALTHKIT_ENTITLEMENT],
   'ios/Turfprint/Info.plist': ['HealthShare', 'HealthUpdate', 'LocationWhenInUse'].map(matchUsageDescription),
   'android/app/src/main/AndroidManifest.xml': [
-    'ACCESS_FINE_LOCATION',
-    'health.READ_EXERCISE',
-    'health.READ_EXERCISE_ROUTES',
-    'health.READ_HEART_RATE',
-  ].map(matchPermission),
+    ...[
+      'ACCESS_FINE_LOCATION',
+      'health.READ_EXERCISE',
+      'health.READ_EXERCISE_ROUTES',
+      'health.READ_HEART_RATE',
+    ].map(matchPermission),
+    /SYSTEM_ALERT_WINDOW" tools:node="remove"/,
+    /android:allowBackup="false"/,
+    /<activity android:name="\.PrivacyPolicyActivity"[^>]*>\s*<intent-filter>\s*<action [^>]*ACTION_SHOW_PERMISSIONS_RATIONALE"/,
+    /<activity-alias [^>]*android:targetActivity="\.PrivacyPolicyActivity"/,
+  ],
+  'android/app/src/main/java/com/turfprint/app/PrivacyPolicyActivity.java': [
+    /POLICY_URL = "https:\/\/turfprint\.example\/privacy";/,
+  ],
+  'android/app/src/main/res/values/strings.xml': [/"ExpoLocalization_supportsRTL"[^>]*>false</],
   'android/gradle.properties': [/^android\.minSdkVersion=26$/m, /^AsyncStorage_db_size_in_MB=\d+$/m],
 };
 
