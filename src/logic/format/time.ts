@@ -1,13 +1,19 @@
 import { format, isSameDay, isSameYear, subDays } from 'date-fns';
 import { MIN_RANKED_DURATION_SEC } from '@/logic/ranking/ranking';
 
+/** Rounds down below `MIN_RANKED_DURATION_SEC`, so that a game too short to be ranked never reads as long enough. */
+export function roundToMinutes(durationSec: number): number {
+  const totalSeconds = Math.round(durationSec);
+  return totalSeconds < MIN_RANKED_DURATION_SEC
+    ? Math.floor(totalSeconds / 60)
+    : Math.round(totalSeconds / 60);
+}
+
 /** Returns, for example, "45 s", "42 min" or "1 h 37 min". */
 export function formatDuration(durationSec: number): string {
   const totalSeconds = Math.round(durationSec);
   if (totalSeconds < 60) return `${totalSeconds} s`;
-  // A game that is too short to be ranked must not read as long enough.
-  const roundMinutes = totalSeconds < MIN_RANKED_DURATION_SEC ? Math.floor : Math.round;
-  const totalMinutes = roundMinutes(totalSeconds / 60);
+  const totalMinutes = roundToMinutes(durationSec);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
