@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/Bars';
 import { Card } from '@/components/ui/Card';
+import { joinDetails, preventLineBreaks } from '@/logic/format/details';
 import { formatCount } from '@/logic/format/measurement';
 import type { FileImportState } from '@/store/imports/createFileImportStore';
 import type { ImportResult } from '@/store/imports/importResult';
@@ -36,7 +37,7 @@ export function FileImportSummary({
       </AppText>
       {isImporting && <ProgressBar fraction={processedCount / fileCount} />}
       <AppText variant="label" color="textSecondary">
-        {details.join(' · ')}
+        {joinDetails(details.map(preventLineBreaks))}
       </AppText>
     </Card>
   );

@@ -9,20 +9,25 @@ import { useFeatureStore } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { usePermissionStatus } from '@/hooks/usePermissionStatus';
+import { useToast } from '@/hooks/useToast';
 import { createHealthScanStore } from '@/store/imports/createHealthScanStore';
 import { HealthWorkoutList } from './HealthWorkoutList';
 
-export function HealthImportTab() {
+export function HealthImportTab({ onOpenFilesTab }: { onOpenFilesTab(): void }) {
   const { health, permissions } = useServices();
   const { status, requestPermission } = usePermissionStatus('health');
   const scanWorkouts = useFeatureStore(createHealthScanStore, (state) => state.scanWorkouts);
-  const openSettings = useAsyncAction(() => permissions.openSystemSettings('health'));
-  const connect = useAsyncAction(async () => {
+  const showToast = useToast();
+  const requestAccess = useAsyncAction(async () => {
     await requestPermission();
     await scanWorkouts();
   });
 
-  if (status === 'granted') return <HealthWorkoutList onOpenSettings={openSettings.runAction} />;
+  function openSettings(): void {
+    permissions.openSystemSettings('health').catch(() => showToast("Couldn't open settings.", 'error'));
+  }
+
+  if (status === 'granted') return <HealthWorkoutList onOpenSettings={openSettings} />;
   return (
     <ScreenScroll>
       {status === null && <SkeletonList label="Checking access" heights={[68, 68, 68]} />}
@@ -32,8 +37,12 @@ export function HealthImportTab() {
           title="Games that add themselves"
           message={`Record a football workout on your watch. Turfprint reads its route and heart rate from ${health.name} each time you open the app.`}
         >
-          <FieldError message={connect.error ? `Couldn't reach ${health.name}. Try again.` : null} />
-          <Button label="Allow access" isLoading={connect.isPending} onPress={connect.runAction} />
+          <FieldError message={requestAccess.error ? `Couldn't reach ${health.name}. Try again.` : null} />
+          <Button
+            label="Allow access"
+            isLoading={requestAccess.isPending}
+            onPress={requestAccess.runAction}
+          />
         </EmptyState>
       )}
       {status === 'denied' && (
@@ -42,7 +51,7 @@ export function HealthImportTab() {
           title="Access is off"
           message={`Let Turfprint read workouts, routes and heart rate in ${health.name}. You can still add games from files.`}
         >
-          <Button label="Open settings" onPress={openSettings.runAction} />
+          <Button label="Open settings" onPress={openSettings} />
         </EmptyState>
       )}
       {status === 'unavailable' && (
@@ -50,7 +59,9 @@ export function HealthImportTab() {
           icon={HeartOff}
           title={`${health.name} isn't available`}
           message="It's missing from this phone or needs an update. You can still add games from files."
-        />
+        >
+          <Button label="Add from files" variant="secondary" onPress={onOpenFilesTab} />
+        </EmptyState>
       )}
     </ScreenScroll>
   );

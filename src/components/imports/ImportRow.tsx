@@ -10,6 +10,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSessionStore, useUnits } from '@/hooks/useAccount';
+import { joinDetails, preventLineBreaks } from '@/logic/format/details';
 import { formatDistance, joinMeasurement } from '@/logic/format/measurement';
 import { formatDuration, formatGameDate } from '@/logic/format/time';
 import type { Units } from '@/logic/profile/profile';
@@ -17,8 +18,7 @@ import type { Session } from '@/logic/session/session';
 import type { ImportResult } from '@/store/imports/importResult';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing, type ColorName } from '@/theme/tokens';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 interface RowStatus {
   icon: LucideIcon;
@@ -40,9 +40,10 @@ interface ImportRowProps {
 
 function describeSession({ stats, startedAt }: Session, units: Units, showsGameDate: boolean): string {
   const summary = stats.centroid
-    ? joinMeasurement(formatDistance(stats.distanceM, units)).replace(' ', NO_BREAK_SPACE)
+    ? joinMeasurement(formatDistance(stats.distanceM, units))
     : `${formatDuration(stats.durationSec)}, no GPS`;
-  return showsGameDate ? `${formatGameDate(startedAt)} · ${summary}` : summary;
+  const details = showsGameDate ? [formatGameDate(startedAt), summary] : [summary];
+  return joinDetails(details.map(preventLineBreaks));
 }
 
 function getResultStatus(result: ImportResult, sessionDescription: string | undefined): RowStatus {
@@ -53,8 +54,8 @@ function getResultStatus(result: ImportResult, sessionDescription: string | unde
   if (!sessionDescription)
     return { icon: CircleMinus, color: 'textSecondary', description: 'You deleted this game' };
   return result.status === 'added'
-    ? { icon: CircleCheck, color: 'positive', description: `Added · ${sessionDescription}` }
-    : { icon: CopyCheck, color: 'accent', description: `Already here · ${sessionDescription}` };
+    ? { icon: CircleCheck, color: 'positive', description: joinDetails(['Added', sessionDescription]) }
+    : { icon: CopyCheck, color: 'accent', description: joinDetails(['Already here', sessionDescription]) };
 }
 
 /** One file or workout with its result. It opens the game when there is one. */
@@ -69,6 +70,7 @@ export function ImportRow({
   const styles = useStyles();
   const { colors } = useTheme();
   const units = useUnits();
+  const maxFontScale = useMaxFontScale('label');
   const sessionId = result && 'sessionId' in result ? result.sessionId : null;
   const session = useSessionStore((state) =>
     sessionId ? state.sessions.find(({ id }) => id === sessionId) : undefined,
@@ -91,10 +93,14 @@ export function ImportRow({
         )}
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={maxFontScale}>
           {title}
         </AppText>
-        <AppText variant="caption" color={color === 'negative' ? color : 'textSecondary'}>
+        <AppText
+          variant="caption"
+          color={color === 'negative' ? color : 'textSecondary'}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {description}
         </AppText>
       </View>

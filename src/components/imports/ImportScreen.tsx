@@ -21,9 +21,9 @@ export function ImportScreen({ initialTab }: { initialTab: ImportTab }) {
   ];
   return (
     <Screen>
-      <ScreenHeader title="Add games" subtitle="From any watch that records GPS" />
+      <ScreenHeader title="Import games" subtitle="From any watch that records GPS" />
       <SectionTabs label="Import source" options={options} value={tab} onChange={setTab} />
-      {tab === 'files' ? <FileImportTab /> : <HealthImportTab />}
+      {tab === 'files' ? <FileImportTab /> : <HealthImportTab onOpenFilesTab={() => setTab('files')} />}
     </Screen>
   );
 }

@@ -76,7 +76,8 @@ function UnlockedRead({ session }: { session: Session }) {
   if (status === 'ready') return text !== null && <ReadText text={text} />;
 
   const notice = NOTICES[status];
-  const canRetry = status === 'error' || status === 'rateLimit';
+  const canRetry = status !== 'offline';
+  const hasRequestFailed = status === 'error' || status === 'rateLimit';
   if (text === null) {
     return (
       <Card style={styles.notice}>
@@ -88,7 +89,7 @@ function UnlockedRead({ session }: { session: Session }) {
     <>
       <Banner
         icon={notice.icon}
-        message={`This read is from before your latest changes. ${canRetry ? 'Updating it failed.' : notice.message}`}
+        message={`This read is from before your latest changes. ${hasRequestFailed ? 'Updating it failed.' : notice.message}`}
         action={canRetry ? { label: 'Retry', onPress: retry } : undefined}
       />
       <ReadText text={text} />

@@ -2,6 +2,7 @@ import Target from 'lucide-react-native/icons/target';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { preventLineBreaks } from '@/logic/format/details';
 import { splitReadText } from '@/logic/read/gameRead';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
@@ -18,7 +19,7 @@ function Paragraph({ text }: { text: string }) {
           part
         ) : (
           <AppText key={index} variant="bodyStrong" color="accent" style={styles.paragraph}>
-            {part.replace(' ', '\u00A0')}
+            {preventLineBreaks(part)}
           </AppText>
         ),
       )}
@@ -36,7 +37,7 @@ export function ReadText({ text }: { text: string }) {
         <AppText role="heading" variant="title" testID="read-headline">
           {headline}
         </AppText>
-        <View style={styles.rule} />
+        <View style={styles.divider} />
         {paragraphs.map((paragraph, index) => (
           <Paragraph key={index} text={paragraph} />
         ))}
@@ -54,7 +55,7 @@ export function ReadText({ text }: { text: string }) {
 
 const useStyles = createStylesHook((colors) => ({
   article: { gap: spacing.md, paddingVertical: 20 },
-  rule: { width: 40, height: 2, borderRadius: radius.pill, backgroundColor: colors.accent },
+  divider: { width: 40, height: 2, borderRadius: radius.pill, backgroundColor: colors.accent },
   paragraph: { lineHeight: 24 },
   suggestion: { gap: spacing.sm, borderColor: colors.accentMuted, backgroundColor: colors.surfaceRaised },
 }));

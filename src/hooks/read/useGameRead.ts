@@ -3,7 +3,13 @@ import { hashReadFacts } from '@/logic/read/readFacts';
 import { selectReadFacts } from '@/logic/read/selectReadFacts';
 import type { Session } from '@/logic/session/session';
 import { createReadStore, type ReadFailure } from '@/store/read/readStore';
-import { useFeatureStore, useIsOnline, useProfileStore, useSessionStore } from '../useAccount';
+import {
+  useFeatureStore,
+  useIsOnline,
+  useProfileStore,
+  useSessionStore,
+  useSyncStatusStore,
+} from '../useAccount';
 
 export type ReadStatus = 'loading' | 'ready' | 'generating' | 'offline' | 'awaitingUpload' | ReadFailure;
 
@@ -22,6 +28,7 @@ export function useGameRead(session: Session) {
   const isQueued = useFeatureStore(createReadStore, (state) => state.queuedIds.includes(id));
   const openRead = useFeatureStore(createReadStore, (state) => state.openRead);
   const retryRead = useFeatureStore(createReadStore, (state) => state.retryRead);
+  const syncNow = useSyncStatusStore((state) => state.syncNow);
 
   useEffect(() => {
     if (factsHash !== null) void openRead(id, factsHash);
@@ -35,6 +42,12 @@ export function useGameRead(session: Session) {
     return session.syncState === 'failed' ? 'awaitingUpload' : 'generating';
   }
 
-  /** With a status other than 'ready', `text` is a read of earlier facts. */
-  return { status: getStatus(), text: read?.text ?? null, retry: () => retryRead(id) };
+  const status = getStatus();
+  return {
+    status,
+    /** With a status other than 'ready', this is a read of earlier facts. */
+    text: read?.text ?? null,
+    /** Repeats the step that failed: the upload or the request. */
+    retry: () => (status === 'awaitingUpload' ? syncNow() : retryRead(id)),
+  };
 }
