@@ -6,6 +6,7 @@ import { createRandom } from '@dev/generator/random';
 import { createAccount } from '@test/support/accounts';
 import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
+import { failStorageWrites, writeStorageEntries } from '@test/support/browser/phoneStorage';
 import { buildSession, createSessionEntries } from '@test/support/careerSessions';
 
 const PLACE_NAMES = [
@@ -22,10 +23,10 @@ function generateCareer(gameCount: number) {
   const random = createRandom(7);
   const { thumbnail } = analyzeRecording(generateMatch({ seed: 1 }).recording).stats;
   return Array.from({ length: gameCount }, (_, index) => {
-    const paceM = 108 - index * 0.04 + random.getNormal() * 7;
+    const distancePerMinuteM = 108 - index * 0.04 + random.getNormal() * 7;
     const placeName = PLACE_NAMES[index % PLACE_NAMES.length];
     return buildSession(subHours(new Date(), index * 100 + (index && random.getUniform(-40, 40))), {
-      pacesM: [paceM, paceM * random.getUniform(0.86, 1.02)],
+      pacesM: [distancePerMinuteM, distancePerMinuteM * random.getUniform(0.86, 1.02)],
       peakSpeedMps: index === 1 ? 9.2 : 8 - index * 0.002 + random.getNormal() * 0.3,
       bpm: Math.round(random.getUniform(135, 165)),
       stats: { thumbnail },
@@ -36,15 +37,11 @@ function generateCareer(gameCount: number) {
 
 async function openInsights(page: Page, sessions, isPro = true) {
   const uid = await createAccount({ isPro, freeSessionUsed: true });
-  await page.goto('/');
-  await page.evaluate(
-    (entries) => Promise.all(entries.map(([key, text]) => turfprintDev.services.storage.setItem(key, text))),
-    createSessionEntries(uid, sessions),
-  );
+  await writeStorageEntries(page, createSessionEntries(uid, sessions));
   await openSignedInApp(page, uid, '/insights');
 }
 
-test('Insights of 500 games shows values on touch and links to the bests', async ({ page }) => {
+test('Insights of 500 games shows chart values on touch', async ({ page }) => {
   await openInsights(page, generateCareer(500));
   await page.getByText(/^500 games since/).waitFor();
   await checkScreen(page, 'insights-career');
@@ -56,10 +53,6 @@ test('Insights of 500 games shows values on touch and links to the bests', async
   await page.getByRole('img', { name: /^Top speed from/ }).click();
   await expect(page.getByTestId('chart-tooltip').last()).toContainText('km/h');
   await checkScreen(page, 'insights-all-time');
-
-  await press(page, 'Home', 'tab');
-  await expect(page.getByTestId('game-card').nth(1)).toContainText('Best speed');
-  await checkScreen(page, 'insights-home-badge');
 });
 
 test('Insights of one game, offline', async ({ page }) => {
@@ -88,11 +81,29 @@ test('Insights without Pro', async ({ page }) => {
   await checkScreen(page, 'insights-locked');
 });
 
-test('Insights while loading, and without games', async ({ page }) => {
+test('Insights without Pro, of a game without GPS', async ({ page }) => {
+  const options = { hasGps: false, stats: { thumbnail: null }, fields: { placeName: PLACE_NAMES[3] } };
+  await openInsights(page, [buildSession(new Date(), options)], false);
+  await page.getByText('Avg heart rate').waitFor();
+  await checkScreen(page, 'insights-locked-no-gps');
+});
+
+test('Insights after a failed first pull', async ({ page }) => {
+  await failStorageWrites(page, 'hasCompletedFirstPull');
+  await openInsights(page, []);
+  await page.getByText("Couldn't download your games").waitFor();
+  await checkScreen(page, 'insights-download-failed');
+});
+
+test('Insights without games', async ({ page }) => {
   await openInsights(page, []);
   await page.getByText('It starts with one game').waitFor();
   await checkScreen(page, 'insights-empty');
+});
 
+test('Insights while loading', async ({ page }) => {
+  await openInsights(page, []);
+  await page.getByText('It starts with one game').waitFor();
   await page.evaluate(async () => {
     const { storage } = turfprintDev.services;
     await storage.multiRemove((await storage.getAllKeys()).filter((key) => key.endsWith('FirstPull')));

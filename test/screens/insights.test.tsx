@@ -18,10 +18,14 @@ const CAREER = buildCareer([
   { pacesM: [120, 120], fields: { title: 'Derby' } },
 ]);
 
-test('Pro totals leave out a drive, and a personal best opens its game', async () => {
+test('career totals exclude a recording that is larger than a pitch', async () => {
   await renderCareer(CAREER, { isPro: true });
   await screen.findByLabelText('Career: 28.8 km');
   expect(screen.getByText(/^1 recording left out/)).toBeOnTheScreen();
+});
+
+test('a personal best opens its game', async () => {
+  await renderCareer(CAREER, { isPro: true });
   await press(/^Best speed: 32\.4 km\/h/);
   expect(await screen.findByRole('heading', { name: 'Cup tie' })).toBeOnTheScreen();
 });

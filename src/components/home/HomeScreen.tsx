@@ -1,8 +1,7 @@
 import { format, isSameMonth, isSameYear, startOfDay } from 'date-fns';
-import { router, useScrollToTop } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { PendingWorkoutsBanner } from '@/components/imports/PendingWorkoutsBanner';
 import { RecapAnnouncement } from '@/components/recap/RecapAnnouncement';
@@ -13,10 +12,12 @@ import { TabHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { WatchInboxNotices } from '@/components/watch/WatchInboxNotices';
+import { useScrollToTopRef } from '@/hooks/home/useScrollToTopRef';
 import { useIsFirstPullRunning, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import type { Session } from '@/logic/session/session';
 import { spacing } from '@/theme/tokens';
+import { FirstPullBoundary } from './FirstPullBoundary';
 import { GameCard } from './GameCard';
 import { HomeEmptyState } from './HomeEmptyState';
 import { SyncBanners } from './SyncBanners';
@@ -34,8 +35,7 @@ export function HomeScreen() {
   const syncNow = useSyncStatusStore((state) => state.syncNow);
   const now = useNow();
   const contentStyle = useScreenContentStyle();
-  const list = useRef<FlatList<Session>>(null);
-  useScrollToTop(list);
+  const listRef = useScrollToTopRef<Session>();
 
   function renderGame({ item: session, index }: ListRenderItemInfo<Session>) {
     const monthLabel = getMonthLabel(sessions, index, now);
@@ -61,7 +61,7 @@ export function HomeScreen() {
         }
       />
       <FlatList
-        ref={list}
+        ref={listRef}
         data={sessions}
         renderItem={renderGame}
         initialNumToRender={5}
@@ -75,6 +75,7 @@ export function HomeScreen() {
             <WatchInboxNotices />
             <PendingWorkoutsBanner />
             <RecapAnnouncement now={now} />
+            {/* The gap then follows the last notice, and is absent without one. */}
             <View />
           </View>
         }
@@ -82,7 +83,9 @@ export function HomeScreen() {
           isFirstPullRunning ? (
             <SkeletonList label="Loading your games" heights={[340, 96, 96]} />
           ) : (
-            <HomeEmptyState />
+            <FirstPullBoundary>
+              <HomeEmptyState />
+            </FirstPullBoundary>
           )
         }
       />

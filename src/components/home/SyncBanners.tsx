@@ -9,16 +9,19 @@ export function SyncBanners() {
   const isOnline = useIsOnline();
   const hasFailedWrites = useSyncStatusStore((state) => state.failedWriteCount > 0);
   const hasFirstPullFailed = useSyncStatusStore((state) => state.hasFirstPullFailed);
+  const hasSessions = useSessionStore((state) => state.sessions.length > 0);
+  // Without sessions, `FirstPullBoundary` reports the failure.
+  const isPullIncomplete = hasFirstPullFailed && hasSessions;
   const unreadableRecordCount = useSessionStore((state) => state.unreadableRecordCount);
   const retry = useAsyncAction(useSyncStatusStore((state) => state.syncNow));
   return (
     <>
       <OfflineBanner message="You're offline. Games will sync later." />
-      {isOnline && (hasFailedWrites || hasFirstPullFailed) && (
+      {isOnline && (hasFailedWrites || isPullIncomplete) && (
         <Banner
           icon={CloudAlert}
           tone="negative"
-          message={`Couldn't ${hasFirstPullFailed ? 'download your games' : 'upload'}. We'll try again.`}
+          message={`Couldn't ${isPullIncomplete ? 'download all your games' : 'upload'}. We'll try again.`}
           action={{ label: 'Retry', onPress: retry.runAction }}
         />
       )}

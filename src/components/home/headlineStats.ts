@@ -1,8 +1,9 @@
 import { formatDistance, formatSpeed } from '@/logic/format/measurement';
+import { roundToMinutes } from '@/logic/format/time';
 import type { Units } from '@/logic/profile/profile';
 import type { SessionStats } from '@/logic/session/sessionStats';
 
-interface HeadlineStat {
+export interface HeadlineStat {
   label: string;
   value: string;
   unit?: string;
@@ -17,7 +18,7 @@ export function getHeadlineStats(stats: SessionStats, units: Units): HeadlineSta
       { label: 'Sprints', value: String(stats.sprintCount) },
     ];
   }
-  const timePlayed = { label: 'Played', value: String(Math.round(stats.durationSec / 60)), unit: 'min' };
+  const timePlayed = { label: 'Played', value: String(roundToMinutes(stats.durationSec)), unit: 'min' };
   if (stats.avgHr === null) return [timePlayed];
   return [
     timePlayed,

@@ -4,7 +4,7 @@ import { useProfileStore } from '@/hooks/useAccount';
 import { formatDistance, formatInteger, formatSpeed } from '@/logic/format/measurement';
 import { computeCareerTotals } from '@/logic/insights/careerTotals';
 import type { Session } from '@/logic/session/session';
-import { formatNullable, formatTimePlayed } from './insightFormats';
+import { formatNullable, formatTimePlayed, getCaloriesStat } from './insightFormats';
 import { StatGrid } from './StatGrid';
 
 export function CareerTotalsCard({ games }: { games: Session[] }) {
@@ -23,10 +23,7 @@ export function CareerTotalsCard({ games }: { games: Session[] }) {
           { label: 'Played', ...formatTimePlayed(totals.durationSec) },
           { label: totals.gameCount === 1 ? 'Game' : 'Games', value: formatInteger(totals.gameCount) },
           { label: 'Sprints', ...formatNullable(totals.sprintCount) },
-          {
-            label: totals.areCaloriesEstimated ? 'Est. kcal' : 'Calories',
-            ...formatNullable(totals.calories),
-          },
+          getCaloriesStat(totals.calories, totals.areCaloriesEstimated),
         ]}
       />
     </Card>

@@ -21,7 +21,7 @@ function VenueRow({ latestGame, gameCount, maxGameCount }: FavouriteVenue & { ma
       style={styles.venue}
     >
       <View style={styles.titleRow}>
-        <AppText variant="label" numberOfLines={1} style={styles.name}>
+        <AppText variant="label" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
         <Figure size="small" value={formatInteger(gameCount)} unit={gameCount === 1 ? 'game' : 'games'} />
@@ -53,5 +53,5 @@ export function FavouriteVenuesCard({ games }: { games: Session[] }) {
 const styles = StyleSheet.create({
   venue: { gap: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -1,10 +1,7 @@
 import { format, isSameYear } from 'date-fns';
-import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { PitchIllustration } from '@/components/turf/PitchIllustration';
-import { OfflineBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { FirstPullBoundary } from '@/components/home/FirstPullBoundary';
+import { SyncBanners } from '@/components/home/SyncBanners';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
@@ -15,6 +12,7 @@ import { formatCount } from '@/logic/format/measurement';
 import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
 import type { Session } from '@/logic/session/session';
 import { CareerInsights } from './CareerInsights';
+import { InsightsEmptyState } from './InsightsEmptyState';
 import { LatestGameCard } from './LatestGameCard';
 import { LockedInsights } from './LockedInsights';
 
@@ -24,22 +22,6 @@ function describeCareer(games: Session[]): string {
   const { startedAt } = games[games.length - 1];
   const monthText = format(startedAt, isSameYear(startedAt, new Date()) ? 'MMMM' : 'MMMM yyyy');
   return `${formatCount(games.length, 'game')} since ${monthText}`;
-}
-
-function InsightsEmptyState({ hasSessions }: { hasSessions: boolean }) {
-  return (
-    <EmptyState
-      illustration={<PitchIllustration />}
-      title={hasSessions ? 'No full games yet' : 'It starts with one game'}
-      message={
-        hasSessions
-          ? 'Insights count games of five minutes or more on a pitch. Play one and it shows up here.'
-          : 'Play with your watch on, or bring in old games, to see your totals, trends and personal bests.'
-      }
-    >
-      <Button label="Import games" variant="secondary" onPress={() => router.push('/import')} />
-    </EmptyState>
-  );
 }
 
 export function InsightsScreen() {
@@ -55,7 +37,14 @@ export function InsightsScreen() {
   function renderContent() {
     if (isLoading) return <SkeletonList label="Loading your insights" heights={[136, 170, 260, 140]} />;
     if (hasCareer) return <CareerInsights sessions={sessions} games={games} />;
-    if (isPro || sessions.length === 0) return <InsightsEmptyState hasSessions={sessions.length > 0} />;
+    if (sessions.length === 0) {
+      return (
+        <FirstPullBoundary>
+          <InsightsEmptyState hasSessions={false} />
+        </FirstPullBoundary>
+      );
+    }
+    if (isPro) return <InsightsEmptyState hasSessions />;
     return (
       <>
         <LatestGameCard session={games[0] ?? sessions[0]} />
@@ -68,7 +57,7 @@ export function InsightsScreen() {
     <Screen>
       <TabHeader eyebrow={hasCareer ? describeCareer(games) : DEFAULT_EYEBROW} title="Insights" />
       <ScreenScroll refreshControl={<PullToRefresh onRefresh={syncNow} />}>
-        <OfflineBanner message="You're offline. Games will sync later." />
+        <SyncBanners />
         {renderContent()}
       </ScreenScroll>
     </Screen>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { getHeadlineStats } from '@/components/home/headlineStats';
 import { HeatmapThumbnail } from '@/components/turf/HeatmapThumbnail';
@@ -12,20 +13,24 @@ import { formatLength } from '@/logic/format/measurement';
 import { formatGameDate } from '@/logic/format/time';
 import { computeDistancePerMinuteM } from '@/logic/history/gameMetrics';
 import type { Session } from '@/logic/session/session';
-import { formatNullable } from './insightFormats';
+import { useTheme } from '@/theme/theme';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
+import { formatNullable, getCaloriesStat } from './insightFormats';
 import { StatGrid } from './StatGrid';
 
 export function LatestGameCard({ session }: { session: Session }) {
+  const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   const units = useUnits();
   const title = useSessionTitle(session);
   const { effortScore, calories, areCaloriesEstimated } = useCardioStats(session);
   const date = formatGameDate(session.startedAt);
-  const paceM = computeDistancePerMinuteM(session.stats);
+  const distancePerMinuteM = computeDistancePerMinuteM(session.stats);
   const stats = [
     ...getHeadlineStats(session.stats, units),
-    { label: 'Per minute', ...formatNullable(paceM, (value) => formatLength(value, units)) },
+    { label: 'Per minute', ...formatNullable(distancePerMinuteM, (value) => formatLength(value, units)) },
     { label: 'Effort', ...formatNullable(effortScore) },
-    { label: areCaloriesEstimated ? 'Est. calories' : 'Calories', ...formatNullable(calories) },
+    getCaloriesStat(calories, areCaloriesEstimated),
   ].filter(({ value }) => value !== null);
   return (
     <Card title="Latest game">
@@ -36,13 +41,14 @@ export function LatestGameCard({ session }: { session: Session }) {
       >
         <HeatmapThumbnail thumbnail={session.stats.thumbnail} size="small" style={styles.thumbnail} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={maxFontScale}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
             {date}
           </AppText>
         </View>
+        <ChevronRight size={18} color={colors.textSecondary} />
       </Touchable>
       <StatGrid stats={stats} />
     </Card>

@@ -16,7 +16,12 @@ export function LockedInsights() {
       message="Pro shows your career totals, trends, personal bests, favourite venues and patterns."
       placeholder={
         <>
-          <BarChart label="Example chart" points={SAMPLE_POINTS} highlightedIndex={11} height={80} />
+          <BarChart
+            label="Example chart"
+            points={SAMPLE_POINTS}
+            highlightedIndex={SAMPLE_POINTS.length - 1}
+            height={80}
+          />
           <LineChart variant="area" label="Example chart" points={SAMPLE_POINTS} height={100} />
         </>
       }

@@ -8,6 +8,7 @@ import { Figure } from '@/components/ui/Stat';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUnits } from '@/hooks/useAccount';
 import { useSessionTitle } from '@/hooks/useSession';
+import { joinDetails } from '@/logic/format/details';
 import { formatGameDate } from '@/logic/format/time';
 import { findPersonalBests, type PersonalBest } from '@/logic/insights/personalBests';
 import type { Session } from '@/logic/session/session';
@@ -35,7 +36,7 @@ function PersonalBestRow({ metric, value, game }: PersonalBest) {
           <Figure size="small" {...figure} />
         </View>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {`${date} · ${title}`}
+          {joinDetails([date, title])}
         </AppText>
       </View>
       <ChevronRight size={18} color={colors.textSecondary} />

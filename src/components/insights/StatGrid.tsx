@@ -1,32 +1,21 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Stat } from '@/components/ui/Stat';
-import { spacing } from '@/theme/tokens';
+import { Stat, StatRow } from '@/components/ui/Stat';
 
-export type StatItem = ComponentProps<typeof Stat>;
+const COLUMN_COUNT = 3;
 
-/** Shows `stats` in two rows. Each column holds a pair, and wraps as one when the text is large. */
-export function StatGrid({ stats }: { stats: StatItem[] }) {
-  const columnCount = Math.ceil(stats.length / 2);
+/** Shows up to six `stats` in aligned columns: the first three large, and the rest small beneath them. */
+export function StatGrid({ stats }: { stats: ComponentProps<typeof Stat>[] }) {
   return (
-    <View style={styles.grid}>
-      {stats.slice(0, columnCount).map((stat, index) => (
+    <StatRow>
+      {stats.slice(0, COLUMN_COUNT).map((stat, index) => (
         <View key={stat.label} style={styles.column}>
           <Stat {...stat} />
-          {index + columnCount < stats.length && <Stat size="small" {...stats[index + columnCount]} />}
+          {index + COLUMN_COUNT < stats.length && <Stat size="small" {...stats[index + COLUMN_COUNT]} />}
         </View>
       ))}
-    </View>
+    </StatRow>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: 12,
-  },
-  column: { gap: 12 },
-});
+const styles = StyleSheet.create({ column: { gap: 12 } });

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { type Option, PillGroup } from '@/components/ui/Pill';
@@ -42,7 +42,11 @@ export function TrendCard({ games }: { games: Session[] }) {
       title="Trends"
       accessory={
         hasOlderGames && (
-          <Touchable label={rangeLabel} onPress={() => setIsMonthlySelected(!isMonthly)} style={styles.range}>
+          <Touchable
+            label={rangeLabel}
+            onPress={() => setIsMonthlySelected(!isMonthly)}
+            style={styles.rangeButton}
+          >
             <AppText variant="labelStrong" color="accent">
               {rangeLabel}
             </AppText>
@@ -50,16 +54,13 @@ export function TrendCard({ games }: { games: Session[] }) {
         )
       }
     >
-      <View style={styles.metrics}>
-        <PillGroup label="Trend" options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
-      </View>
+      <PillGroup label="Trend" options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
       <TrendChart key={`${metric}-${isMonthly}`} metric={metric} points={points} isMonthly={isMonthly} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // Extends into the card's padding, so that the three pills fit in one row at a width of 320 pt.
-  metrics: { marginRight: -12 },
-  range: { justifyContent: 'center', marginVertical: -12 },
+  // The negative margin keeps the 44 pt target from increasing the height of the title row.
+  rangeButton: { justifyContent: 'center', marginVertical: -12 },
 });

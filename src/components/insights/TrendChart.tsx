@@ -48,15 +48,15 @@ function TrendSummary({ metric, points, isMonthly }: TrendChartProps) {
       </AppText>
     );
   }
-  const size = METRICS[metric].formatValue(Math.abs(change), units);
-  const isSteady = Number(size.value) === 0;
+  const magnitude = METRICS[metric].formatValue(Math.abs(change), units);
+  const isSteady = Number(magnitude.value) === 0;
   // A higher effort is neither better nor worse.
   const isNeutral = isSteady || metric === 'effort';
   const directionColor = change > 0 ? 'positive' : 'negative';
   return (
     <AppText variant="label" color="textSecondary">
       <AppText variant="label" color={isNeutral ? 'textPrimary' : directionColor}>
-        {isSteady ? 'Steady' : `${change > 0 ? 'Up' : 'Down'} ${joinMeasurement(size)}`}
+        {isSteady ? 'Steady' : `${change > 0 ? 'Up' : 'Down'} ${joinMeasurement(magnitude)}`}
       </AppText>
       {isMonthly ? ` over your ${points.length} months of play` : ` over your last ${points.length} games`}
     </AppText>

@@ -21,9 +21,3 @@ export const BEST_DISPLAYS: Record<BestMetric, BestDisplay> = {
     formatValue: (count) => ({ value: formatInteger(count) }),
   },
 };
-
-/** Returns the text of a game's badge, or null when it holds no best. */
-export function getBestBadgeLabel(metrics: BestMetric[]): string | null {
-  if (metrics.length === 0) return null;
-  return metrics.length === 1 ? BEST_DISPLAYS[metrics[0]].label : `${metrics.length} personal bests`;
-}

@@ -2,9 +2,12 @@ import { formatDistance, formatInteger, formatLength, type Measurement } from '@
 import type { WeeklyActivity } from '@/logic/insights/weeklyActivity';
 import type { Units } from '@/logic/profile/profile';
 
-const MAX_MINUTE_COUNT = 180;
+/** A longer time is shown in hours. */
+const MAX_DISPLAYED_MINUTES = 180;
+/** Six digits do not fit in the third column of a `StatGrid` at 320 pt. */
+const MIN_ABBREVIATED_CALORIES = 100_000;
 
-export interface FigureText {
+interface FigureText {
   value: string | null;
   unit?: string;
 }
@@ -17,9 +20,18 @@ export function formatNullable(
   return value === null ? { value } : formatValue(value);
 }
 
+function formatCalories(calories: number): FigureText {
+  const isAbbreviated = calories >= MIN_ABBREVIATED_CALORIES;
+  return { value: isAbbreviated ? `${formatInteger(calories / 1000)}k` : formatInteger(calories) };
+}
+
+export function getCaloriesStat(calories: number | null, isEstimated: boolean) {
+  return { label: isEstimated ? 'Est. kcal' : 'Calories', ...formatNullable(calories, formatCalories) };
+}
+
 export function formatTimePlayed(durationSec: number): Measurement {
   const minuteCount = durationSec / 60;
-  return minuteCount < MAX_MINUTE_COUNT
+  return minuteCount < MAX_DISPLAYED_MINUTES
     ? { value: formatInteger(minuteCount), unit: 'min' }
     : { value: formatInteger(minuteCount / 60), unit: 'h' };
 }

@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '@/logic/format/details';
 import { joinMeasurement, type Measurement } from '@/logic/format/measurement';
 import { formatGameDate } from '@/logic/format/time';
 import type { Pattern } from '@/logic/insights/patterns';
@@ -20,10 +21,11 @@ export interface PatternText {
 
 export function describeDistancePerMinute({ game, value, usualValue }: Pattern, units: Units): PatternText {
   const text = { title: 'Distance per minute', figure: formatDistancePerMinute(value, units) };
-  const dateText = `On ${formatGameDate(game.startedAt)}.`;
+  const dateText = `On ${formatGameDate(game.startedAt)}${game.stats.periods.length > 1 ? ', without half-time' : ''}.`;
   if (!usualValue) {
     return { ...text, badge: null, description: `${dateText} A few more games and we'll know your usual.` };
   }
+  const usualText = preventLineBreaks(joinMeasurement(formatDistancePerMinute(usualValue, units)));
   const { direction, changePercent } = describeChange(
     value / usualValue - 1,
     LEVEL_DEVIATIONS * PACE_DEVIATION_RATIO,
@@ -34,7 +36,7 @@ export function describeDistancePerMinute({ game, value, usualValue }: Pattern, 
       label: direction === 'level' ? 'As usual' : `${SIGNS[direction]}${changePercent}% on usual`,
       color: CHANGE_COLORS[direction],
     },
-    description: `${dateText} Your usual is ${joinMeasurement(formatDistancePerMinute(usualValue, units))}.`,
+    description: `${dateText} Your usual is ${usualText}.`,
   };
 }
 
@@ -62,6 +64,12 @@ export function describeSecondHalf({ game, value, usualValue }: Pattern): Patter
   };
 }
 
+/** Subtracts the rounded values, so that the difference agrees with the two figures on screen. */
+function subtractMeasurements(minuend: Measurement, subtrahend: Measurement): number {
+  const parseValue = ({ value }: Measurement) => Number(value.replaceAll(',', ''));
+  return Number((parseValue(minuend) - parseValue(subtrahend)).toFixed(1));
+}
+
 /** The week is not over, so a value below the usual is stated as what is left and not as a loss. */
 export function describeCurrentWeek(activity: WeeklyActivity, units: Units): PatternText {
   const { weeks, usualValue } = activity;
@@ -71,12 +79,13 @@ export function describeCurrentWeek(activity: WeeklyActivity, units: Units): Pat
   if (usualValue === null) {
     return { ...text, badge: null, description: "A few more weeks of games and we'll know your usual week." };
   }
-  const description = `Your usual week is ${joinMeasurement(formatValue(usualValue))}.`;
-  const difference = formatValue(Math.abs(value - usualValue));
-  if (Number(difference.value) === 0) {
+  const usualFigure = formatValue(usualValue);
+  const description = `Your usual week is ${joinMeasurement(usualFigure)}.`;
+  const difference = subtractMeasurements(text.figure, usualFigure);
+  if (difference === 0) {
     return { ...text, description, badge: { label: 'As usual', color: 'textSecondary' } };
   }
-  const isAhead = value > usualValue;
-  const label = `${joinMeasurement(difference)} ${isAhead ? 'ahead' : 'to go'}`;
+  const isAhead = difference > 0;
+  const label = `${Math.abs(difference)} ${usualFigure.unit} ${isAhead ? 'ahead' : 'to go'}`;
   return { ...text, description, badge: { label, color: isAhead ? 'positive' : 'textSecondary' } };
 }
