@@ -20,12 +20,22 @@ function configureBilling(page: Page, settings: object) {
   return page.evaluate((values) => turfprintDev.services.billing.configure(values), settings);
 }
 
-/** Holds each call of `functionName` until the returned function is called. */
-async function holdCalls(page: Page, functionName: string) {
-  let releaseCalls: () => void;
-  const released = new Promise<void>((resolve) => (releaseCalls = resolve));
-  await page.route(`**/${functionName}`, (route) => released.then(() => route.continue()));
-  return releaseCalls;
+/** Suspends each call of `functionName` until the returned function is called. */
+async function suspendCalls(page: Page, functionName: string) {
+  let resumeCalls: () => void;
+  const resumed = new Promise<void>((resolve) => (resumeCalls = resolve));
+  await page.route(`**/${functionName}`, (route) => resumed.then(() => route.continue()));
+  return resumeCalls;
+}
+
+function rejectCalls(page: Page, functionName: string, httpStatus: number, errorStatus: string) {
+  return page.route(`**/${functionName}`, (route) =>
+    route.fulfill({
+      status: httpStatus,
+      json: { error: { status: errorStatus } },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
 }
 
 function storeMatch(uid: string, day: number, fitness: number) {
@@ -64,13 +74,31 @@ test('shows every state of the Paywall, from a locked read', async ({ page }) =>
   }
 
   await configureBilling(page, { outcome: 'grant' });
-  const releaseCalls = await holdCalls(page, 'setEntitlement');
+  const resumeCalls = await suspendCalls(page, 'setEntitlement');
   await press(page, PURCHASE_LABEL);
   await checkScreenWithText(page, 'Waiting for the store', 'paywall-pending');
-  releaseCalls();
+  resumeCalls();
   await checkScreenWithText(page, /^All of this is unlocked/, 'paywall-success');
   await press(page, 'Continue');
   await expect(page.getByTestId('read-headline')).toBeVisible();
+});
+
+test('the Paywall waits for the price', async ({ page }) => {
+  await openSignedInApp(page, await createAccount({ freeSessionUsed: true }));
+  await configureBilling(page, { responseDelayMs: 600_000 });
+  await sendFromWatch(page, buildRecording());
+  await press(page, 'Insights', 'tab');
+  await press(page, 'Upgrade');
+  await expect(page.getByRole('button', { name: 'Get Pro', exact: true })).toBeDisabled();
+  await checkScreen(page, 'paywall-loading');
+});
+
+test('the Paywall explains a purchase that belongs to another account', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/paywall');
+  await page.evaluate(() => turfprintDev.services.billing.purchaseOnOtherPhone());
+  await rejectCalls(page, 'setEntitlement', 409, 'ALREADY_EXISTS');
+  await press(page, 'Restore purchase');
+  await checkScreenWithText(page, /belongs to another Turfprint account/, 'paywall-other-account');
 });
 
 test('shows every state of an unlocked read', async ({ page }) => {
@@ -87,30 +115,28 @@ test('shows every state of an unlocked read', async ({ page }) => {
   await checkScreenWithText(page, 'Read failed', 'read-failed');
 
   await getFakeOutcomeReference(uid).delete();
-  const releaseCalls = await holdCalls(page, 'generateRead');
+  const resumeCalls = await suspendCalls(page, 'generateRead');
   await press(page, 'Retry');
   await checkScreenWithText(page, 'Reading your game…', 'read-pending');
-  releaseCalls();
+  resumeCalls();
   await checkScreenWithText(page, 'Try next time', 'read-ready');
 
   await getFakeOutcomeReference(uid).set({ outcome: 'error' });
   await getUserReference(uid).update({ units: 'mi' });
   await checkScreenWithText(page, /Updating it failed/, 'read-outdated');
+
+  await setOnline(page, false);
+  await press(page, 'Retry');
+  await checkScreenWithText(page, /latest changes. Read will be generated/, 'read-outdated-offline');
 });
 
-test('shows a read that waits for an upload, then meets the rate limit', async ({ page }) => {
+test('shows a read that waits for an upload, then exceeds the rate limit', async ({ page }) => {
   const uid = await createAccount({ isPro: true });
   const recording = buildRecording();
   // The rules refuse the upload while its points document exists.
   const blockingPoints = getAdminClients().firestore.doc(`users/${uid}/points/${recording.id}`);
   await blockingPoints.set({});
-  await page.route('**/generateRead', (route) =>
-    route.fulfill({
-      status: 429,
-      json: { error: { status: 'RESOURCE_EXHAUSTED' } },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  );
+  await rejectCalls(page, 'generateRead', 429, 'RESOURCE_EXHAUSTED');
   await openSignedInApp(page, uid);
   await sendFromWatch(page, recording);
   await press(page, /^Unnamed pitch/);
@@ -118,7 +144,6 @@ test('shows a read that waits for an upload, then meets the rate limit', async (
   await checkScreenWithText(page, /once this game has uploaded/, 'read-awaiting-upload');
 
   await blockingPoints.delete();
-  await setOnline(page, false);
-  await setOnline(page, true);
+  await press(page, 'Retry');
   await checkScreenWithText(page, /a lot of reads/, 'read-rate-limit');
 });

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { createAccount } from '@test/support/accounts';
-import { openSignedInApp, press, test } from '@test/support/browser/app';
+import { openSignedInApp, press, sendFromWatch, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
+import { failStorageWrites } from '@test/support/browser/phoneStorage';
 import { buildRecording } from '@test/support/recordings';
 
 async function openHome(page: Page) {
@@ -34,6 +35,19 @@ test('Home explains each watch file that it has not stored', async ({ page }) =>
   await press(page, 'Delete game');
   await expect(page.getByText('Is this your game?')).toBeHidden();
   await expect(page.getByText('Delete this game?')).toBeHidden();
+});
+
+test('Home reports watch files that it cannot store or list', async ({ page }) => {
+  await failStorageWrites(page, '/sessions/');
+  await openHome(page);
+  await sendFromWatch(page, buildRecording());
+  await expect(page.getByText(/^Couldn't save 1 game from your watch/)).toBeVisible();
+  await page.evaluate(() => {
+    turfprintDev.services.watch.listFiles = () => Promise.reject(new Error('listFiles failed.'));
+  });
+  await press(page, 'Retry');
+  await expect(page.getByText("Couldn't check for games from your watch.")).toBeVisible();
+  await checkScreen(page, 'watch-errors');
 });
 
 test.describe('the simulated watch', () => {

@@ -28,20 +28,21 @@ test("a purchase at the store's price unlocks Pro", async () => {
   expect(await readIsPro()).toBe(true);
 });
 
-test('a purchase that is cancelled, refused or fails shows its message and leaves Pro locked', async () => {
-  const { phone, readIsPro } = await openPaywall();
-  await screen.findByRole('button', { name: PURCHASE_LABEL });
-  for (const [outcome, expectedMessage] of [
-    ['cancel', /^Purchase cancelled/],
-    ['deny', 'The store declined the payment.'],
-    ['error', /^Couldn't reach the store/],
-  ] as const) {
+test.each([
+  ['cancel', /^Purchase cancelled/],
+  ['deny', 'The store declined the payment.'],
+  ['error', /^Couldn't reach the store/],
+] as const)(
+  "a purchase with the outcome '%s' shows its message and leaves Pro locked",
+  async (outcome, expectedMessage) => {
+    const { phone, readIsPro } = await openPaywall();
+    await screen.findByRole('button', { name: PURCHASE_LABEL });
     phone.billing.configure({ outcome });
     await press(PURCHASE_LABEL);
     await screen.findByText(expectedMessage);
-  }
-  expect(await readIsPro()).toBe(false);
-});
+    expect(await readIsPro()).toBe(false);
+  },
+);
 
 test('a deferred purchase unlocks Pro when the store approves it', async () => {
   const { phone } = await openPaywall(({ billing }) => billing.configure({ outcome: 'defer' }));
@@ -61,11 +62,14 @@ test('a purchase is confirmed later when the connection drops after the payment'
   expect(await findConfirmation()).toBeOnTheScreen();
 });
 
-test('restore reports a missing purchase, and one of another account', async () => {
-  const { phone, readIsPro } = await openPaywall();
+test('restore reports a missing purchase', async () => {
+  await openPaywall();
   await press('Restore purchase');
-  await screen.findByText(/didn't find a Pro purchase/);
+  expect(await screen.findByText(/didn't find a Pro purchase/)).toBeOnTheScreen();
+});
 
+test("restore refuses another account's purchase", async () => {
+  const { phone, readIsPro } = await openPaywall();
   const otherPlayer = await createPlayer();
   await otherPlayer.callFunction('setEntitlement', { proof: await phone.billing.purchaseOnOtherPhone() });
   await press('Restore purchase');

@@ -1,9 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { failStorageWrites } from '@test/support/failStorageWrites';
 import { buildRecording } from '@test/support/recordings';
 import { press, renderHome } from '@test/support/renderApp';
 
 const buildShortGame = () => buildRecording({ durationSec: 60 });
+const buildDamagedFileText = () => JSON.stringify(buildShortGame()).slice(0, 300);
 
 async function renderHomeWithFile(text: string) {
   const { phone } = await renderHome();
@@ -11,7 +13,7 @@ async function renderHomeWithFile(text: string) {
   return phone;
 }
 
-test('an unstamped game is added only when the player says so', async () => {
+test('an unstamped game is added only after a confirmation', async () => {
   await renderHomeWithFile(JSON.stringify(buildShortGame()));
   await screen.findByText('Is this your game?');
   expect(screen.queryByTestId('game-card')).toBeNull();
@@ -22,13 +24,18 @@ test('an unstamped game is added only when the player says so', async () => {
   await waitFor(() => expect(screen.queryByText('Is this your game?')).toBeNull());
 });
 
-test('a damaged file can be exported unchanged, and deleted after a confirmation', async () => {
-  const damagedText = JSON.stringify(buildShortGame()).slice(0, 300);
+test('a damaged file is exported unchanged', async () => {
+  const damagedText = buildDamagedFileText();
   const phone = await renderHomeWithFile(damagedText);
-  await screen.findByText(/This recording is damaged/);
 
   await press('Export file');
   await waitFor(() => expect(phone.shareSheet.files).toMatchObject([{ text: damagedText }]));
+});
+
+test('a damaged file is deleted only after a confirmation', async () => {
+  const phone = await renderHomeWithFile(buildDamagedFileText());
+  await screen.findByText(/This recording is damaged/);
+
   await press('Delete');
   expect(await phone.watch.listFiles()).toHaveLength(1);
   await press('Delete game');
@@ -47,18 +54,13 @@ test("the notice of another account's game can be dismissed", async () => {
   await waitFor(() => expect(screen.queryByText(/for another account/)).toBeNull());
 });
 
-test('a game that did not fit on the phone is saved by Retry', async () => {
+test('Retry stores a game after a storage error', async () => {
   const { phone } = await renderHome();
-  const storeItem = phone.storage.setItem.bind(phone.storage);
-  const setItem = jest
-    .spyOn(phone.storage, 'setItem')
-    .mockImplementation((key, value) =>
-      key.startsWith('simulatedWatch/') ? storeItem(key, value) : Promise.reject(new Error('disk is full')),
-    );
+  const restoreStorage = failStorageWrites(phone.storage, /^v1\//);
   await act(() => phone.watch.sendRecording(buildShortGame()));
   await screen.findByText(/Couldn't save 1 game from your watch/);
 
-  setItem.mockRestore();
+  restoreStorage();
   await press('Retry');
 
   expect(await screen.findByTestId('game-card')).toBeOnTheScreen();

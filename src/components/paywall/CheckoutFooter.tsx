@@ -13,6 +13,7 @@ import { type OfferState, useOffer } from '@/hooks/billing/useOffer';
 import { useIsOnline } from '@/hooks/useAccount';
 import type { BillingResult } from '@/store/billing/billingStore';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 function ResultBanner({ result }: { result: BillingResult }) {
   const message = getBillingMessage(result);
@@ -38,6 +39,7 @@ function getPurchaseLabel(offerState: OfferState, isPurchasing: boolean): string
 export function CheckoutFooter({ checkout: { runAction, pendingAction, result } }: { checkout: Checkout }) {
   const isOnline = useIsOnline();
   const { offerState, reloadOffer } = useOffer();
+  const maxFontScale = useMaxFontScale('label');
   const isPurchasing = pendingAction === 'purchasePro';
   const isAwaitingConfirmation = result?.status === 'unconfirmed';
   const isBlocked = !isOnline || pendingAction !== undefined;
@@ -48,7 +50,7 @@ export function CheckoutFooter({ checkout: { runAction, pendingAction, result } 
     if (offerState.status === 'notOnSale') return <Banner icon={Info} message="Pro isn't on sale yet." />;
     if (offerState.status === 'loaded') {
       return (
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={maxFontScale}>
           {`Renews every ${offerState.offer.period}. Cancel any time.`}
         </AppText>
       );

@@ -13,6 +13,7 @@ import { useCheckout } from '@/hooks/billing/useCheckout';
 import { useIsPro } from '@/hooks/useAccess';
 import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { CheckoutFooter } from './CheckoutFooter';
 import { LegalLinks } from './LegalLinks';
 import { ProBenefits } from './ProBenefits';
@@ -27,11 +28,12 @@ function Introduction({
   message: string;
 }) {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale('headline');
   return (
     <View aria-live="polite" style={styles.introduction}>
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={maxFontScale}>
         {`${title} `}
-        <AppText variant="title" color="accent">
+        <AppText variant="title" color="accent" maxFontSizeMultiplier={maxFontScale}>
           {accentTitle}
         </AppText>
       </AppText>
@@ -60,7 +62,7 @@ export function PaywallScreen() {
           </View>
         }
       />
-      {/* The key scrolls back to the top, where the confirmation is. */}
+      {/* A new key resets the scroll offset, so that the confirmation is visible. */}
       <ScreenScroll key={String(isPro)} style={styles.scroll} contentContainerStyle={styles.content}>
         {isPro ? (
           <Introduction title="You're" accentTitle="Pro" message="All of this is unlocked, for every game." />
@@ -75,7 +77,8 @@ export function PaywallScreen() {
         <View>
           <AppText variant="caption" color="textSecondary" align="center">
             {!isPro && 'Your first game keeps all of its detail for free. '}
-            Your app store takes the payment, and you can cancel there before the next renewal.
+            Pro renews automatically. Your app store takes the payment, and you can cancel there before the
+            next renewal.
           </AppText>
           <LegalLinks />
         </View>

@@ -6,7 +6,7 @@ import { darkColors, intensityColors, radius, turfColors } from '@/theme/tokens'
 import { computeIllustrationContours, ILLUSTRATION_FRAME } from '../turf/illustration';
 import { TurfView } from '../turf/TurfView';
 
-// Every drawing is made up. The small ones are dark in both themes, as turf is.
+// The previews draw constant sample data. They use the dark colours in both themes, as turf does.
 
 const PREVIEW_SIZE = { width: 84, height: 60 };
 const { accent, accentMuted, textPrimary } = darkColors;
