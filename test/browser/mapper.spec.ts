@@ -129,6 +129,9 @@ test('trims a game by dragging', async ({ page }) => {
   await press(page, 'Trim and halves');
   await expect(page.getByRole('img', { name: /^2nd half: you played/ })).toBeVisible();
   await checkScreen(page, 'timeline');
+  await page.setViewportSize(SMALL_SIZE);
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(STANDARD_SIZE);
 
   await startDrag(page, await getCenter(page.getByTestId('timeline-start')), 40, 0);
   await expect(page.getByRole('group', { name: /^Kick-off: 1\d:\d\d$/ }), 'before the release').toBeVisible();

@@ -33,11 +33,18 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
     onClose();
   });
 
+  const footer = analysisState.status === 'ready' && (
+    <>
+      <FieldError message={save.error ? SAVE_FAILED_MESSAGE : null} />
+      <Button label="Save" isDisabled={!hasChanges} isLoading={save.isPending} onPress={save.runAction} />
+    </>
+  );
   return (
     <FormSheet
       title="Trim and halves"
       hasChanges={hasChanges}
       discardMessage="Your changes to this game haven't been saved."
+      footer={footer}
       onClose={onClose}
     >
       <AnalysisFallback state={analysisState} skeletonHeights={SKELETON_HEIGHTS} />
@@ -49,8 +56,6 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
             previewsEachHalf={hasAccess}
             onChange={(changes) => setDraftEdits({ ...edits, ...changes })}
           />
-          <FieldError message={save.error ? SAVE_FAILED_MESSAGE : null} />
-          <Button label="Save" isDisabled={!hasChanges} isLoading={save.isPending} onPress={save.runAction} />
           <Button
             label="Reset to automatic"
             variant="plain"
