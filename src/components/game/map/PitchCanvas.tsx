@@ -45,7 +45,7 @@ function describePitch(
 /** The heatmap on the pitch or on unmarked turf, with the sprints, the average position and the replay. */
 export function PitchCanvas({ analysis, layers, selectedPath, clock, onTapSprint }: PitchCanvasProps) {
   const isPlaying = useStore(clock, (state) => state.isPlaying);
-  const hasReplayStarted = useStore(clock, ({ t, startT }) => t > startT);
+  const isReplayInProgress = useStore(clock, ({ t, startT, endT }) => t > startT && t < endT);
   const area = { frame: getTurfFrame(analysis), aspectRatio: ASPECT_RATIO };
   const unitM = area.frame.width / 100;
   const averagePosition = isPlaying || selectedPath ? null : layers.averagePosition;
@@ -56,7 +56,7 @@ export function PitchCanvas({ analysis, layers, selectedPath, clock, onTapSprint
       onTap={(point, touchRadiusM) => onTapSprint(findNearestPath(layers.sprintPaths, point, touchRadiusM))}
     >
       <TurfView {...area} label={describePitch(analysis, layers)} contours={layers.contours} />
-      {(isPlaying || selectedPath) && <View style={styles.scrim} />}
+      {(isReplayInProgress || selectedPath) && <View style={styles.scrim} />}
       {averagePosition && <AveragePositionLegend position={averagePosition} frame={area.frame} />}
       {!isPlaying && (
         <TurfOverlay {...area}>
@@ -65,7 +65,7 @@ export function PitchCanvas({ analysis, layers, selectedPath, clock, onTapSprint
         </TurfOverlay>
       )}
       {selectedPath && !isPlaying && <SprintCallout analysis={analysis} path={selectedPath} />}
-      {hasReplayStarted && (
+      {isReplayInProgress && (
         <ReplayMarkers
           {...area}
           clock={clock}
