@@ -15,11 +15,10 @@ import { RenameVenueSheet } from '@/components/venue/RenameVenueSheet';
 import { useExportGame } from '@/hooks/imports/useExportGame';
 import { usePlaceName, useSessionTitle } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
+import { joinDetails, preventLineBreaks } from '@/logic/format/details';
 import { formatDuration, formatGameDate } from '@/logic/format/time';
 import type { Session } from '@/logic/session/session';
 import { GameMenu } from './GameMenu';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** The title row of Game Detail, with its ⋯ menu and the sheets that the menu opens. */
 export const GameHeader = memo(function GameHeader({ session }: { session: Session }) {
@@ -33,13 +32,11 @@ export const GameHeader = memo(function GameHeader({ session }: { session: Sessi
   const openShare = () => router.push(`/game/${id}/share`);
 
   // The place name is last, as it is the only part that can be long enough to be truncated.
-  const subtitle = [
+  const subtitle = joinDetails([
     formatGameDate(startedAt),
-    formatDuration(stats.durationSec).replaceAll(' ', NO_BREAK_SPACE),
+    preventLineBreaks(formatDuration(stats.durationSec)),
     placeName !== title && placeName,
-  ]
-    .filter(Boolean)
-    .join(`${NO_BREAK_SPACE}· `);
+  ]);
   const hasGps = stats.centroid !== null;
   const menuItems: (MenuItem | false)[] = [
     hasGps && {
