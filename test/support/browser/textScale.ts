@@ -29,9 +29,10 @@ export async function applyTextScale(page: Page, scale: number): Promise<void> {
           collectMaxScales(fiber, maxScale);
         }
       }
-      const [, container] = Object.entries(document.getElementById('root')!).find(([key]) =>
-        key.startsWith('__reactContainer'),
-      )!;
+      const root = document.getElementById('root');
+      // The invite page is plain HTML, whose text the phone's browser scales.
+      if (!root) return;
+      const [, container] = Object.entries(root).find(([key]) => key.startsWith('__reactContainer'))!;
       collectMaxScales(container.stateNode.current, Infinity);
 
       const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')];
