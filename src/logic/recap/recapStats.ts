@@ -48,9 +48,13 @@ export function getRecapStats({ gameCount, durationSec, movement }: MonthSummary
   ];
 }
 
+/** Uses the formatted values, so that the percentage agrees with the two figures on the screen. */
 function computeChangePercent(current: RecapStat, previous: RecapStat): number | null {
-  if (current.value === previous.value) return 0;
-  return previous.rawValue === 0 ? null : Math.round((current.rawValue / previous.rawValue - 1) * 100);
+  const [currentValue, previousValue] = [current, previous].map(({ value }) =>
+    Number(value.replace(/,/g, '')),
+  );
+  if (currentValue === previousValue) return 0;
+  return previousValue === 0 ? null : Math.round((currentValue / previousValue - 1) * 100);
 }
 
 /** Compares the figures that both months have. */

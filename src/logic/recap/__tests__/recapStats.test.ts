@@ -25,6 +25,12 @@ test('compareMonths gives each change as a percentage of the previous month', ()
   });
 });
 
+test('compareMonths computes a percentage from the formatted values', () => {
+  const changes = getChanges(buildSummary({ distanceM: 1_240 }, 30), buildSummary({ distanceM: 960 }, 20));
+  // 1.2 km after 1.0 km, and 1,800 min after 1,200 min.
+  expect(changes).toMatchObject({ Distance: 20, Played: 50 });
+});
+
 test('compareMonths gives no percentage for an increase from 0', () => {
   expect(getChanges(buildSummary({}), buildSummary({ sprintCount: 0 })).Sprints).toBeNull();
 });
