@@ -8,6 +8,8 @@ import { checkScreen } from '@test/support/browser/checkScreen';
 import { downloadCard, saveCard } from '@test/support/browser/downloadCard';
 import { storeGame } from '@test/support/storeGame';
 
+test.describe.configure({ mode: 'parallel' });
+
 const LONGEST_TITLE = 'Wednesday Night Walking Wounded Veterans Cup Final, Replayed';
 
 async function openShare(
@@ -70,4 +72,13 @@ test('offers only the summary of a game without GPS', async ({ page }) => {
   await press(page, 'Heatmap', 'tab');
   await expect(page.getByText('No GPS for this session.')).toBeVisible();
   await checkScreen(page, 'share-no-gps');
+  await press(page, 'See the summary');
+  await expect(page.getByRole('img', { name: /^Summary card/ })).toBeVisible();
+});
+
+test('makes a summary of a game without GPS or heart rate', async ({ page }) => {
+  await openShare(page, { hasGps: false, hasHeartRate: false });
+  await expect(page.getByRole('img', { name: 'Summary card, square: Sunday league, 98 min' })).toBeVisible();
+  await checkScreen(page, 'share-no-sensors');
+  await saveCards(page, 'no-sensors', ['Summary']);
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { formatMonthName, getMonthStart } from '@/logic/recap/month';
 import { createSeedSquad } from '@dev/seed/createSeedSquad';
 import { createAccount } from '@test/support/accounts';
@@ -19,15 +19,18 @@ async function renderWithGame(month, path = '/') {
 
 const getExportedCard = () => within(screen.getByTestId('exported-card', { includeHiddenElements: true }));
 
-test('the card on Home opens the recap, which shares the current page, and is then gone', async () => {
-  const { phone } = await renderWithGame(LAST_MONTH);
-  await press(`Your ${formatMonthName(LAST_MONTH)} recap, 1 game · 1.8 km`);
+test('Share exports the current page', async () => {
+  const { phone } = await renderWithGame(LAST_MONTH, `/recap/${LAST_MONTH}`);
   await press('Next page');
   await screen.findByRole('tab', { name: 'Top stats', selected: true });
   expect(getExportedCard().getByLabelText('Played: 10 min', { includeHiddenElements: true })).toBeTruthy();
   await press('Share');
   expect(phone.shareSheet.imageSizesPx).toEqual([{ width: 1080, height: 1920 }]);
+});
 
+test('opening the recap removes its card from Home', async () => {
+  await renderWithGame(LAST_MONTH);
+  await press(`Your ${formatMonthName(LAST_MONTH)} recap, 1 game · 1.8 km`);
   await press('Close recap');
   await screen.findByRole('heading', { name: 'Your games' });
   expect(screen.queryByRole('button', { name: 'Dismiss recap' })).toBeNull();
@@ -49,17 +52,53 @@ test('a month that the server has not ranked has no rank to share', async () => 
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
 });
 
-test('a phone whose first download is incomplete does not claim that a month had no games', async () => {
-  const { uid, phone } = await renderHome();
-  await screen.findByText('Record your first session on your watch.');
-  screen.unmount();
-  await phone.connectivity.setOnline(false);
-  await phone.storage.multiRemove([`v1/accounts/${uid}/hasCompletedFirstPull`]);
-  renderApp(phone, `/recap/${LAST_MONTH}`);
-  expect(await screen.findByText("Your games aren't on this phone yet")).toBeOnTheScreen();
+test('"Find your squad" opens the leaderboard section when the recap was opened from Recaps', async () => {
+  await renderWithGame(LAST_MONTH, '/squad');
+  await press('Recaps', 'tab');
+  await press(`Your ${formatMonthName(LAST_MONTH)} recap, 1 game · 1.8 km`);
+  await press('Squad rank', 'tab');
+  // Without a layout pass, the carousel hides every page from accessibility queries.
+  fireEvent.press(await screen.findByText('Find your squad', { includeHiddenElements: true }));
+  expect(await screen.findByText('Bring your team in')).toBeOnTheScreen();
 });
 
-test('a month without games says so', async () => {
+test('closing a recap returns to the Recaps section', async () => {
+  await renderWithGame(LAST_MONTH, '/squad');
+  await press('Recaps', 'tab');
+  await press(`Your ${formatMonthName(LAST_MONTH)} recap, 1 game · 1.8 km`);
+  await press('Close recap');
+  expect(await screen.findByRole('tab', { name: 'Recaps', selected: true })).toBeOnTheScreen();
+});
+
+test('a notification that launches the app opens the recap above Home', async () => {
+  const uid = await createAccount();
+  await storeGame(uid, buildRecording({ startedAt: getGameStart(LAST_MONTH) }));
+  const phone = await createSignedInPhone(uid);
+  // The real adapter delivers the launch notification synchronously, to the first subscriber.
+  jest.spyOn(phone.notifications, 'subscribeToTaps').mockImplementationOnce((listener) => {
+    listener(`/recap/${LAST_MONTH}`);
+    return () => undefined;
+  });
+  renderApp(phone);
+  await screen.findByRole('tab', { name: 'Best game', selected: true });
+  await press('Close recap');
+  expect(await screen.findByRole('heading', { name: 'Your games' })).toBeOnTheScreen();
+});
+
+test.each([`/recap/${LAST_MONTH}`, '/squad?section=recaps'])(
+  '%s does not report "no games" before the first pull completes',
+  async (path) => {
+    const { uid, phone } = await renderHome();
+    await screen.findByText('Record your first session on your watch.');
+    screen.unmount();
+    await phone.connectivity.setOnline(false);
+    await phone.storage.multiRemove([`v1/accounts/${uid}/hasCompletedFirstPull`]);
+    renderApp(phone, path);
+    expect(await screen.findByText("Your games aren't on this phone yet")).toBeOnTheScreen();
+  },
+);
+
+test('a month without games shows the empty state', async () => {
   await renderWithGame(getPastMonth(2), `/recap/${LAST_MONTH}`);
   expect(await screen.findByText('No games this month.')).toBeOnTheScreen();
 });

@@ -29,12 +29,17 @@ test('captures a card that is laid out at 1080 px and ignores the system text si
   ]);
 });
 
-test('leaves out what was not recorded, and offers no heatmap without GPS', async () => {
+test('without GPS, the summary omits distance and the heatmap cannot be shared', async () => {
   const { card } = await renderShare({ hasGps: false });
   expect(within(card).getByLabelText('Played: 10 min', HIDDEN)).toBeTruthy();
   expect(within(card).queryByText('Distance', HIDDEN)).toBeNull();
   await press('Heatmap', 'tab');
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+});
+
+test('a game of 4 min 50 s shows 4 minutes, as its header does', async () => {
+  const { card } = await renderShare({ durationSec: 290 });
+  expect(within(card).getByLabelText('Played: 4 min', HIDDEN)).toBeTruthy();
 });
 
 test('reports a failed capture until a retry succeeds', async () => {

@@ -9,12 +9,11 @@ import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
 import { getGameStart } from '@test/support/recapMonths';
 import { buildRecording } from '@test/support/recordings';
 import { createNewPhone, createSignedInPhone, enterText, press, renderApp } from '@test/support/renderApp';
+import { createNamedAccounts, storeMonthlyTotals } from '@test/support/squads';
 import { storeGame } from '@test/support/storeGame';
 
 async function renderSquadAsMember() {
-  const [ownerUid, uid] = await Promise.all(
-    ['Player B', 'Player A'].map((displayName) => createAccount({ displayName })),
-  );
+  const [ownerUid, uid] = await createNamedAccounts(['Player B', 'Player A']);
   const squad = await createSeedSquad('Sunday Rovers', ownerUid, [uid]);
   const phone = await createSignedInPhone(uid);
   renderApp(phone, '/squad');
@@ -22,7 +21,7 @@ async function renderSquadAsMember() {
   return { squad, phone, uid, ownerUid };
 }
 
-test('the shared invite holds the code and the link', async () => {
+test('the shared invite contains the code and the link', async () => {
   const { squad, phone } = await renderSquadAsMember();
   await press('Invite players');
   await press('Share invite link');
@@ -39,6 +38,25 @@ test("an open leaderboard follows the server's recount of the player's games", a
   expect(await screen.findByLabelText('1. You, 1.8 km')).toBeOnTheScreen();
 });
 
+test('a screen reader reads the podium in rank order', async () => {
+  const uids = await createNamedAccounts(['Player A', 'Player B', 'Player C']);
+  await createSeedSquad('Sunday Rovers', uids[0], uids.slice(1));
+  for (const [index, uid] of uids.entries()) {
+    await storeMonthlyTotals(uid, getMonth(new Date()), {
+      distanceM: 3000 - 1000 * index,
+      peakSpeedMps: 7,
+      sessions: 1,
+    });
+  }
+  renderApp(await createSignedInPhone(uids[0]), '/squad');
+  const columns = await screen.findAllByLabelText(/^\d\. /);
+  expect(columns.map(({ props }) => props['aria-label'])).toEqual([
+    '1. You, 3.0 km',
+    '2. Player B, 2.0 km',
+    '3. Player C, 1.0 km',
+  ]);
+});
+
 test('after an offline restart the squad still shows, and leaving is disabled', async () => {
   const { phone } = await renderSquadAsMember();
   screen.unmount();
@@ -50,7 +68,7 @@ test('after an offline restart the squad still shows, and leaving is disabled', 
   expect(screen.getByRole('button', { name: 'Leave squad' })).toBeDisabled();
 });
 
-test('the squad of a removed member leaves the screen and the phone', async () => {
+test('the squad of a removed member is deleted from the screen and from storage', async () => {
   const { squad, phone, uid, ownerUid } = await renderSquadAsMember();
   await act(() => removeMember(ownerUid, squad.id, uid));
   await press('Previous month');

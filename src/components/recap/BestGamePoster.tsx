@@ -14,16 +14,16 @@ export function BestGamePoster({ session }: { session: Session }) {
   const stats = getHeadlineStats(session.stats, useUnits());
   const game = useGameAnalysis(session);
   const { thumbnail } = session.stats;
-  // The recap names the year, so the date leaves it out.
+  // The recap's header shows the year, so the date omits it.
   const date = formatGameDate(session.startedAt, new Date(session.startedAt));
   return (
-    <RecapPoster title="Your best" accentTitle="game" subtitle={`${title} · ${date}`}>
+    <RecapPoster title="Your best" accentTitle="game" subtitle={`${date} · ${title}`}>
       {thumbnail ? (
         <>
           <PosterHeatmap
             thumbnail={thumbnail}
             analysis={game.status === 'ready' ? game.analysis : null}
-            isTilted
+            isRotated
           />
           <PosterStatRow stats={stats} size={32} />
         </>

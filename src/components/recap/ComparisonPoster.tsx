@@ -1,46 +1,37 @@
 import { View } from 'react-native';
 import { createPosterStylesHook } from '@/components/share/posterScale';
-import { formatSpokenValue, PosterFigure } from '@/components/share/PosterStat';
+import { PosterFigure } from '@/components/share/PosterStat';
 import { PosterStatBlock } from '@/components/share/PosterStatGrid';
+import { formatSpokenValue } from '@/components/share/posterStatValue';
 import { PosterText } from '@/components/share/PosterText';
 import { useUnits } from '@/hooks/useAccount';
-import { formatInteger } from '@/logic/format/measurement';
 import { formatMonthName, offsetMonth } from '@/logic/recap/month';
 import type { MonthSummary } from '@/logic/recap/monthSummary';
 import { compareMonths, type StatComparison } from '@/logic/recap/recapStats';
 import { darkColors, radius } from '@/theme/tokens';
+import { describeChange } from './describeChange';
 import { getMonthPosterStats } from './monthPosterStats';
 import { RecapPoster } from './RecapPoster';
 
 const MAX_ROW_COUNT = 4;
 
-function describeChange({ changePercent, previous }: StatComparison): string {
-  const previousValue = formatSpokenValue(previous);
-  if (changePercent === 0) return `Level with ${previousValue}`;
-  if (changePercent === null) return `Up from ${previousValue}`;
-  return `${changePercent > 0 ? 'Up' : 'Down'} ${formatInteger(Math.abs(changePercent))}% from ${previousValue}`;
-}
-
 function ComparisonRow({ comparison }: { comparison: StatComparison }) {
   const styles = useStyles();
-  const { current, previous, changePercent } = comparison;
+  const { current, previous } = comparison;
   const change = describeChange(comparison);
   const maxValue = Math.max(current.rawValue, previous.rawValue, 1);
   return (
     <View
       accessible
       role="group"
-      aria-label={`${current.label}: ${formatSpokenValue(current)}. ${change}`}
+      aria-label={`${current.label}: ${formatSpokenValue(current)}. ${change.text}`}
       style={styles.row}
     >
       <View style={styles.texts}>
         <View style={styles.labels}>
           <PosterText variant="labelStrong">{current.label}</PosterText>
-          <PosterText
-            variant="caption"
-            color={changePercent === null || changePercent > 0 ? 'positive' : 'textSecondary'}
-          >
-            {change}
+          <PosterText variant="caption" color={change.isIncrease ? 'positive' : 'textSecondary'}>
+            {change.text}
           </PosterText>
         </View>
         <PosterFigure value={current.value} unit={current.unit} size={28} />
@@ -77,6 +68,7 @@ export function ComparisonPoster({ summary, previousSummary }: ComparisonPosterP
     <RecapPoster
       title="Against"
       accentTitle={previousName}
+      accentColor="comparison"
       subtitle={`${formatMonthName(summary.month)} in gold, ${previousName} in blue`}
     >
       <View style={styles.rows}>

@@ -12,11 +12,13 @@ import type { MonthSummary } from '@/logic/recap/monthSummary';
 import { describeMonth } from '@/logic/recap/recapStats';
 import { ThemeContext } from '@/theme/theme';
 import { darkColors, radius, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 /** Opens the recap of one month. */
 export function RecapCard({ summary, onDismiss }: { summary: MonthSummary; onDismiss?(): void }) {
   const monthName = formatMonthName(summary.month);
   const description = describeMonth(summary, useUnits());
+  const maxFontScale = useMaxFontScale('headline');
   const { thumbnail } = summary.bestGame.stats;
   return (
     <ThemeContext value="poster">
@@ -29,9 +31,14 @@ export function RecapCard({ summary, onDismiss }: { summary: MonthSummary; onDis
         >
           {thumbnail && <HeatmapThumbnail thumbnail={thumbnail} size="small" style={styles.thumbnail} />}
           <View style={styles.texts}>
-            <AppText variant="heading" style={styles.title}>
+            <AppText variant="heading" maxFontSizeMultiplier={maxFontScale} style={styles.title}>
               {`Your ${monthName} `}
-              <AppText variant="heading" color="accent" style={styles.title}>
+              <AppText
+                variant="heading"
+                color="accent"
+                maxFontSizeMultiplier={maxFontScale}
+                style={styles.title}
+              >
                 recap
               </AppText>
             </AppText>

@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useMonthSummaries } from '@/hooks/recap/useMonthSummaries';
-import { useUnits } from '@/hooks/useAccount';
+import { useSyncStatusStore, useUnits } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import {
   formatMonthName,
@@ -18,11 +18,13 @@ import {
 } from '@/logic/recap/month';
 import { findMonthSummary } from '@/logic/recap/monthSummary';
 import { describeMonth } from '@/logic/recap/recapStats';
+import { GamesNotDownloaded } from './GamesNotDownloaded';
 import { RecapCard } from './RecapCard';
 
 /** Last month, and every earlier month that has a game. It renders inside a scroll view. */
 export function RecapList() {
   const summaries = useMonthSummaries();
+  const hasCompletedFirstPull = useSyncStatusStore((state) => state.hasCompletedFirstPull);
   const units = useUnits();
   const currentMonth = getMonth(useNow());
   if (!summaries) return <SkeletonList label="Loading your recaps" heights={[44, 96, 160]} />;
@@ -32,13 +34,14 @@ export function RecapList() {
   const lastSummary = findMonthSummary(summaries, lastMonth);
   const earlierSummaries = summaries.filter(({ month }) => month < lastMonth);
   if (!lastSummary && earlierSummaries.length === 0) {
+    if (!hasCompletedFirstPull) return <GamesNotDownloaded />;
     return (
       <EmptyState illustration={<PitchIllustration />} title="No recaps yet" message={nextRecapMessage} />
     );
   }
 
   const rows = [
-    ...(lastSummary ? [] : [{ month: lastMonth, description: 'No games' }]),
+    ...(lastSummary || !hasCompletedFirstPull ? [] : [{ month: lastMonth, description: 'No games' }]),
     ...earlierSummaries.map((summary) => ({
       month: summary.month,
       description: describeMonth(summary, units),

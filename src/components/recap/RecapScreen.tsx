@@ -2,11 +2,11 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PosterBackdrop } from '@/components/share/PosterBackdrop';
+import { PosterFrame } from '@/components/share/PosterFrame';
 import { PitchIllustration } from '@/components/turf/PitchIllustration';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -28,6 +28,7 @@ import { findMonthSummary } from '@/logic/recap/monthSummary';
 import { createRecapStore } from '@/store/recap/createRecapStore';
 import { ThemeContext } from '@/theme/theme';
 import { darkColors } from '@/theme/tokens';
+import { GamesNotDownloaded } from './GamesNotDownloaded';
 import { RecapHeader } from './RecapHeader';
 import { RecapStory } from './RecapStory';
 
@@ -40,17 +41,8 @@ function StatusPage({ title, children }: { title: string; children: ReactNode })
   );
 }
 
-function EmptyPage({
-  headerTitle,
-  ...emptyState
-}: { headerTitle: string } & ComponentProps<typeof EmptyState>) {
-  return (
-    <StatusPage title={headerTitle}>
-      <EmptyState {...emptyState}>
-        <Button label="Done" onPress={navigateBack} />
-      </EmptyState>
-    </StatusPage>
-  );
+function DoneButton() {
+  return <Button label="Done" onPress={navigateBack} />;
 }
 
 function MonthRecap({ month }: { month: string }) {
@@ -66,50 +58,43 @@ function MonthRecap({ month }: { month: string }) {
     if (isStoryShown) void markSeen(month);
   }, [isStoryShown, markSeen, month]);
 
-  if (!isMonthOver) {
+  function renderStatus() {
+    if (!isMonthOver) {
+      return (
+        <EmptyState
+          icon={CalendarClock}
+          title={`${formatMonthName(month)} isn't over yet`}
+          message={`Your recap arrives on ${formatRecapDay(month)}.`}
+        >
+          <DoneButton />
+        </EmptyState>
+      );
+    }
+    if (!summaries) return <SkeletonList label="Loading your recap" heights={[104, 240, 64]} />;
+    if (!hasCompletedFirstPull)
+      return (
+        <GamesNotDownloaded>
+          <DoneButton />
+        </GamesNotDownloaded>
+      );
     return (
-      <EmptyPage
-        headerTitle={title}
-        icon={CalendarClock}
-        title={`${formatMonthName(month)} isn't over yet`}
-        message={`Your recap arrives on ${formatRecapDay(month)}.`}
-      />
+      <EmptyState
+        illustration={
+          <PosterFrame>
+            <PitchIllustration />
+          </PosterFrame>
+        }
+        title="No games this month."
+        message="Games of 5 minutes or more count towards your recap."
+      >
+        <DoneButton />
+      </EmptyState>
     );
   }
-  if (!summaries) {
-    return (
-      <StatusPage title={title}>
-        <SkeletonList label="Loading your recap" heights={[104, 240, 64]} />
-      </StatusPage>
-    );
-  }
-  if (summary) {
-    return (
-      <RecapStory
-        title={title}
-        summary={summary}
-        previousSummary={findMonthSummary(summaries, offsetMonth(month, -1))}
-      />
-    );
-  }
-  if (!hasCompletedFirstPull) {
-    return (
-      <EmptyPage
-        headerTitle={title}
-        icon={CloudOff}
-        title="Your games aren't on this phone yet"
-        message="They'll download as soon as we can connect."
-      />
-    );
-  }
-  return (
-    <EmptyPage
-      headerTitle={title}
-      illustration={<PitchIllustration />}
-      title="No games this month."
-      message="Games of 5 minutes or more count towards your recap."
-    />
-  );
+
+  if (!isStoryShown) return <StatusPage title={title}>{renderStatus()}</StatusPage>;
+  const previousSummary = findMonthSummary(summaries ?? [], offsetMonth(month, -1));
+  return <RecapStory title={title} summary={summary} previousSummary={previousSummary} />;
 }
 
 /** The story is dark in both themes, like the cards that it exports. */
@@ -123,12 +108,11 @@ export function RecapScreen() {
         {isFocused && <StatusBar style="light" />}
         <PosterBackdrop />
         {month === undefined ? (
-          <EmptyPage
-            headerTitle="Recap"
-            icon={CalendarX}
-            title="Recap not found"
-            message="Your recaps are in the Squad tab."
-          />
+          <StatusPage title="Recap">
+            <EmptyState icon={CalendarX} title="Recap not found" message="Your recaps are in the Squad tab.">
+              <DoneButton />
+            </EmptyState>
+          </StatusPage>
         ) : (
           <MonthRecap key={month} month={month} />
         )}

@@ -3,9 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { ShareCardButton } from '@/components/share/ShareCardButton';
-import { OfflineBanner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { formatMonthWithYear } from '@/logic/recap/month';
@@ -16,18 +15,13 @@ import { ComparisonPoster } from './ComparisonPoster';
 import { RecapHeader } from './RecapHeader';
 import { StoryProgress } from './StoryProgress';
 import { TopStatsPoster } from './TopStatsPoster';
+import { useCarouselPan } from './useCarouselPan';
 import { type RecapPage, useSquadRankPage } from './useSquadRankPage';
 
-const SWIPE_THRESHOLD = 10;
-/** The carousel's data must be constant: when it changes during a turn, the carousel returns to the old page. */
+/** The carousel's data must be constant: if it changes during a transition, the carousel returns to the previous page. */
 const PAGE_NAMES = ['Best game', 'Top stats', 'Squad rank', 'Against last month'];
 
-/** Leaves vertical drags to a page that scrolls. */
-function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
-}
-
-/** It ignores the `onLayout` that the carousel adds, with which a page would keep its first height for good. */
+/** Does not forward the `onLayout` prop that the carousel injects, which would fix the page at its initial height. */
 function StoryPage({ page }: { page: RecapPage }) {
   return (
     <ScrollView contentContainerStyle={styles.page}>
@@ -46,14 +40,13 @@ interface RecapStoryProps {
 export function RecapStory({ title, summary, previousSummary }: RecapStoryProps) {
   const carousel = useRef<CarouselRef>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const panProps = useCarouselPan(PAGE_NAMES.length, setPageIndex);
   const isMotionReduced = useReducedMotion();
   const pages: RecapPage[] = [
     { poster: <BestGamePoster session={summary.bestGame} /> },
     { poster: <TopStatsPoster summary={summary} /> },
     useSquadRankPage(summary.month),
-    {
-      poster: <ComparisonPoster summary={summary} previousSummary={previousSummary} />,
-    },
+    { poster: <ComparisonPoster summary={summary} previousSummary={previousSummary} /> },
   ];
   const { poster } = pages[pageIndex];
 
@@ -66,16 +59,12 @@ export function RecapStory({ title, summary, previousSummary }: RecapStoryProps)
     <>
       <StoryProgress pageNames={PAGE_NAMES} pageIndex={pageIndex} onSelect={showPage} />
       <RecapHeader title={title} />
-      <View style={styles.banner}>
-        <OfflineBanner message="You're offline. Ranks may have changed." />
-      </View>
       <Carousel
         ref={carousel}
         data={PAGE_NAMES}
         loop={false}
         renderItem={({ index }) => <StoryPage page={pages[index]} />}
-        onConfigurePanGesture={configurePanGesture}
-        onSnapToItem={setPageIndex}
+        {...panProps}
         style={styles.carousel}
       />
       <ScreenFooter>
@@ -106,9 +95,8 @@ export function RecapStory({ title, summary, previousSummary }: RecapStoryProps)
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md },
   carousel: { flex: 1 },
-  page: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  page: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   share: { flex: 1, gap: spacing.xs },
   stepButton: {

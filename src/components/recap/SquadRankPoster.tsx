@@ -1,7 +1,7 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
 import { createPosterStylesHook, useIsInShareCard, usePosterScale } from '@/components/share/posterScale';
-import { PosterStatGrid } from '@/components/share/PosterStatGrid';
+import { PosterStatRow } from '@/components/share/PosterStat';
 import { PosterText } from '@/components/share/PosterText';
 import { createLeaderboardRows } from '@/components/squad/leaderboardRows';
 import { Podium, PODIUM_SIZE } from '@/components/squad/Podium';
@@ -13,7 +13,7 @@ import { medalColors } from '@/theme/squadColors';
 import { darkColors, radius } from '@/theme/tokens';
 import { RecapPoster } from './RecapPoster';
 
-export interface SquadRanking {
+interface SquadRankPosterProps {
   squadName: string;
   members: LeaderboardMember[];
   /** At least one. */
@@ -35,8 +35,8 @@ function RankMedal({ rank, memberCount }: { rank: number; memberCount: number })
   );
 }
 
-/** The share card leaves the squad, so it shows a medal in place of the other members' names and totals. */
-export function SquadRankPoster({ squadName, members, ownRanks }: SquadRanking) {
+/** Non-members see the share card, so it never shows the podium, which has other members' names and totals. */
+export function SquadRankPoster({ squadName, members, ownRanks }: SquadRankPosterProps) {
   const [{ metric, label, rank }] = ownRanks;
   const rows = createLeaderboardRows(members, metric, useUnits(), useAccount().uid);
   const isInShareCard = useIsInShareCard();
@@ -46,14 +46,13 @@ export function SquadRankPoster({ squadName, members, ownRanks }: SquadRanking) 
       accentTitle="rank"
       subtitle={`${formatRank(rank)} for ${label.toLowerCase()} in ${squadName}`}
     >
-      {isInShareCard ? (
+      {isInShareCard || rank > PODIUM_SIZE ? (
         <RankMedal rank={rank} memberCount={members.length} />
       ) : (
-        <Podium rows={rows.slice(0, PODIUM_SIZE).filter((row) => row.rank !== null)} />
+        <Podium rows={rows} />
       )}
-      <PosterStatGrid
+      <PosterStatRow
         stats={ownRanks.map((ownRank) => ({ label: ownRank.label, value: formatRank(ownRank.rank) }))}
-        columnCount={3}
         size={32}
       />
     </RecapPoster>

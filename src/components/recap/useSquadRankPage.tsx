@@ -1,8 +1,10 @@
-import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
+import { PosterFrame } from '@/components/share/PosterFrame';
+import { openSquadTab } from '@/components/squad/openSquadTab';
 import { ServerValueFallback } from '@/components/squad/ServerValueFallback';
 import { SquadIllustration } from '@/components/squad/SquadIllustration';
+import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLeaderboard, useSelectedSquad, useSquads } from '@/hooks/squad/useSquads';
@@ -27,11 +29,15 @@ export function useSquadRankPage(month: string): RecapPage {
   if (!squad && squads.status === 'ready') {
     const notice = (
       <EmptyState
-        illustration={<SquadIllustration />}
+        illustration={
+          <PosterFrame>
+            <SquadIllustration />
+          </PosterFrame>
+        }
         title="No squad yet"
         message="Join one to see where you rank each month."
       >
-        <Button label="Find your squad" variant="secondary" onPress={() => router.dismissTo('/squad')} />
+        <Button label="Find your squad" variant="secondary" onPress={openSquadTab} />
       </EmptyState>
     );
     return { poster: null, notice };
@@ -60,6 +66,11 @@ export function useSquadRankPage(month: string): RecapPage {
   }
   return {
     poster: <SquadRankPoster squadName={squad.name} members={members} ownRanks={ownRanks} />,
-    notice: fallback,
+    notice: (
+      <>
+        <OfflineBanner message="You're offline. Ranks may have changed." />
+        {fallback}
+      </>
+    ),
   };
 }

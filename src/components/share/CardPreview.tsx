@@ -28,7 +28,7 @@ export function CardPreview({ label, ...content }: CardContent & { label: string
 }
 
 const useStyles = createStylesHook((colors) => ({
-  area: { flex: 1, minHeight: 240, alignItems: 'center', justifyContent: 'center' },
+  area: { flex: 1, minHeight: 200, alignItems: 'center', justifyContent: 'center' },
   frame: {
     position: 'absolute',
     overflow: 'hidden',

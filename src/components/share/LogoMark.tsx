@@ -1,7 +1,7 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { darkColors, heatRamp } from '@/theme/tokens';
 
-/** The pitch of assets/icon.svg, with heavier lines and flat colours for small sizes. */
+/** The pitch of assets/icon.svg, with wider strokes and solid fills for small sizes. */
 export function LogoMark({ width }: { width: number }) {
   return (
     <Svg width={width} height={(width * 520) / 740} viewBox="142 252 740 520">

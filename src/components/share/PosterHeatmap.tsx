@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getPitchLayers } from '@/components/game/map/layers';
 import { SprintLines } from '@/components/game/map/SprintLines';
 import { getTurfFrame } from '@/components/replay/getTurfFrame';
@@ -7,13 +7,11 @@ import { TurfView } from '@/components/turf/TurfView';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
 import { computeThumbnailContours } from '@/logic/heatmap/thumbnailContours';
 import type { Thumbnail } from '@/logic/session/sessionStats';
-import { darkColors, radius } from '@/theme/tokens';
-import { createPosterStylesHook } from './posterScale';
+import { POSTER_TURF_ASPECT_RATIO, PosterFrame } from './PosterFrame';
 
-export const HEATMAP_ASPECT_RATIO = 3 / 2;
 const MAX_SPRINT_COUNT = 5;
 
-/** The heatmap is drawn from `analysis`, or from `thumbnail` while the phone does not hold the track. */
+/** The heatmap is drawn from `analysis`, or from `thumbnail` while the track is not stored on the phone. */
 export interface HeatmapSource {
   thumbnail: Thumbnail;
   analysis: GameAnalysis | null;
@@ -33,31 +31,25 @@ function createLayers({ thumbnail, analysis }: HeatmapSource) {
 }
 
 /** A game's heatmap and longest sprints, as wide as its parent. */
-export function PosterHeatmap({ thumbnail, analysis, isTilted }: HeatmapSource & { isTilted?: boolean }) {
-  const styles = useStyles();
+export function PosterHeatmap({ thumbnail, analysis, isRotated }: HeatmapSource & { isRotated?: boolean }) {
   const { frame, contours, sprintPaths } = useMemo(
     () => createLayers({ thumbnail, analysis }),
     [thumbnail, analysis],
   );
   return (
-    <View style={isTilted && styles.tilt}>
-      <View style={styles.frame}>
+    <View style={isRotated && styles.rotated}>
+      <PosterFrame>
         <TurfView
           label="Heatmap of where you played"
           frame={frame}
           contours={contours}
-          aspectRatio={HEATMAP_ASPECT_RATIO}
-          style={styles.turf}
+          aspectRatio={POSTER_TURF_ASPECT_RATIO}
         >
           <SprintLines paths={sprintPaths} unitM={frame.width / 100} />
         </TurfView>
-      </View>
+      </PosterFrame>
     </View>
   );
 }
 
-const useStyles = createPosterStylesHook({
-  frame: { overflow: 'hidden', borderRadius: radius.picture, borderWidth: 1, borderColor: darkColors.border },
-  tilt: { transform: [{ rotate: '-3deg' }] },
-  turf: { borderRadius: 0 },
-});
+const styles = StyleSheet.create({ rotated: { transform: [{ rotate: '-3deg' }] } });

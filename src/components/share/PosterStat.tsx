@@ -1,20 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme/tokens';
+import { formatSpokenValue, type PosterStatValue } from './posterStatValue';
 import { PosterText } from './PosterText';
-
-export interface PosterStatValue {
-  label: string;
-  value: string;
-  unit?: string;
-}
 
 interface PosterFigureProps extends Omit<PosterStatValue, 'label'> {
   size: number;
   color?: ColorName;
-}
-
-export function formatSpokenValue({ value, unit }: Omit<PosterStatValue, 'label'>): string {
-  return unit === undefined ? value : `${value} ${unit}`;
 }
 
 export function PosterFigure({ value, unit, size, color }: PosterFigureProps) {

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { darkColors } from '@/theme/tokens';
 import { createPosterStylesHook } from './posterScale';
-import { PosterStat, type PosterStatValue } from './PosterStat';
+import { PosterStat } from './PosterStat';
+import type { PosterStatValue } from './posterStatValue';
 
 interface PosterStatGridProps {
   stats: PosterStatValue[];
@@ -9,7 +10,7 @@ interface PosterStatGridProps {
   size: number;
 }
 
-/** Rows of figures, each under a hairline. */
+/** Rows of figures, each with a top border. */
 export function PosterStatGrid({ stats, columnCount, size }: PosterStatGridProps) {
   const styles = useStyles();
   const rows = Array.from({ length: Math.ceil(stats.length / columnCount) }, (_, rowIndex) =>

@@ -2,7 +2,7 @@ import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { typography } from '@/theme/typography';
 import { scaleStyle, useIsInShareCard, usePosterScale } from './posterScale';
 
-/** Text that is this large already needs less of the system's enlargement. */
+/** From this font size, the system's font scale is limited to `MAX_LARGE_FONT_SCALE`. */
 const LARGE_FONT_SIZE = 28;
 const MAX_LARGE_FONT_SCALE = 1.1;
 

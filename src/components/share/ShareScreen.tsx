@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AnalysisFallback } from '@/components/game/AnalysisFallback';
 import { OfflineBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Option } from '@/components/ui/Pill';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
@@ -19,9 +20,10 @@ import { CardPreview } from './CardPreview';
 import { formatCardDate } from './formatCardDate';
 import { FormatPicker } from './FormatPicker';
 import { getGameCardStats } from './gameCardStats';
-import { HeatmapPoster, SummaryPoster } from './gamePosters';
-import { formatSpokenValue } from './PosterStat';
+import { HeatmapPoster } from './HeatmapPoster';
+import { formatSpokenValue } from './posterStatValue';
 import { ShareCardButton } from './ShareCardButton';
+import { SummaryPoster } from './SummaryPoster';
 
 type CardKind = 'Summary' | 'Heatmap';
 
@@ -71,7 +73,9 @@ export function ShareScreen({ session }: { session: Session }) {
             icon={MapPinOff}
             title="No GPS for this session."
             message="You can still share its summary."
-          />
+          >
+            <Button label="See the summary" variant="secondary" onPress={() => setKind('Summary')} />
+          </EmptyState>
         )}
       </ScreenScroll>
       <ScreenFooter>

@@ -49,7 +49,7 @@ export function InviteSheet({ squad, onClose }: { squad: Squad; onClose(): void 
   );
 }
 
-// Scanners need dark modules on a light ground with a margin, in both themes.
+// Scanners need dark modules on a light background with a quiet zone, in both themes.
 const styles = StyleSheet.create({
   qrCode: {
     alignSelf: 'center',

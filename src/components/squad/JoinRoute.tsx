@@ -14,7 +14,7 @@ import { SquadIllustration } from './SquadIllustration';
 function SignInFirstScreen({ code }: { code: string }) {
   useStorePendingInvite(code);
   const startPath = useStartPath();
-  // A link that arrives during sign-in opens above the player's step, which keeps what they have typed.
+  // During sign-in this screen is pushed onto the stack, so going back preserves the current step's input.
   const resumeOnboarding = () => (router.canGoBack() ? router.back() : router.replace(startPath));
   return (
     <Screen>

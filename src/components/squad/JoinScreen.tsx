@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,25 +13,25 @@ import { useSquadStore } from '@/hooks/squad/useSquads';
 import { formatCount } from '@/logic/format/measurement';
 import type { SquadPreview } from '@/logic/squad/squad';
 import { JoinConfirmation } from './JoinConfirmation';
+import { openSquadTab } from './openSquadTab';
 import { ServerValueFallback } from './ServerValueFallback';
 import { SquadIllustration } from './SquadIllustration';
 import { getSquadErrorMessage } from './squadMessages';
 
-const REFUSAL_CODES = ['not-found', 'resource-exhausted'];
-
-const openSquadTab = () => router.dismissTo('/squad');
+/** The error codes that an immediate retry cannot resolve. */
+const NON_RETRYABLE_ERROR_CODES = ['not-found', 'resource-exhausted'];
 
 export function JoinScreen({ code }: { code: string }) {
   useClearPendingInvite();
   const previewSquad = useSquadStore((state) => state.previewSquad);
-  const [reply, setReply] = useState<SquadPreview | { refusalMessage: string } | null>(null);
+  const [reply, setReply] = useState<SquadPreview | { errorMessage: string } | null>(null);
 
   async function loadPreview(): Promise<void> {
     try {
       setReply(await previewSquad(code));
     } catch (error) {
-      if (!REFUSAL_CODES.some((errorCode) => hasCallErrorCode(error, errorCode))) throw error;
-      setReply({ refusalMessage: getSquadErrorMessage(error) });
+      if (!NON_RETRYABLE_ERROR_CODES.some((errorCode) => hasCallErrorCode(error, errorCode))) throw error;
+      setReply({ errorMessage: getSquadErrorMessage(error) });
     }
   }
 
@@ -44,15 +44,19 @@ export function JoinScreen({ code }: { code: string }) {
       <ScreenScroll>
         <OfflineBanner message="You're offline. Connect to join this squad." />
         <ServerValueFallback state={invite} subject="the invite" skeletonHeights={[280, 220, 50]} />
-        {reply && 'refusalMessage' in reply && (
-          <EmptyState icon={TicketX} title="Couldn't open this invite" message={reply.refusalMessage}>
+        {reply && 'errorMessage' in reply && (
+          <EmptyState icon={TicketX} title="Couldn't open this invite" message={reply.errorMessage}>
             <Button label="Go to Squad" variant="secondary" onPress={openSquadTab} />
           </EmptyState>
         )}
         {reply && 'name' in reply && (
           <>
             <EmptyState
-              illustration={<SquadIllustration />}
+              illustration={
+                <View style={styles.illustration}>
+                  <SquadIllustration />
+                </View>
+              }
               title={reply.name}
               message={formatCount(reply.memberCount, 'member')}
             />
@@ -63,3 +67,5 @@ export function JoinScreen({ code }: { code: string }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { width: '66%', alignSelf: 'center' } });

@@ -27,14 +27,16 @@ export function MemberList({ squad, members }: { squad: Squad; members: Leaderbo
           <View key={member.uid} style={styles.row}>
             <Avatar name={member.displayName} />
             <View style={styles.texts}>
-              <AppText numberOfLines={2}>
-                {member.uid === ownUid ? `${member.displayName} (you)` : member.displayName}
-              </AppText>
+              <View style={styles.nameRow}>
+                <AppText numberOfLines={2} style={styles.name}>
+                  {member.uid === ownUid ? `${member.displayName} (you)` : member.displayName}
+                </AppText>
+                {member.uid === squad.ownerId && <Badge label="Owner" />}
+              </View>
               <AppText variant="caption" color="textSecondary">
                 {`${member.totals.sessions > 0 ? formatCount(member.totals.sessions, 'game') : 'No games'} this month`}
               </AppText>
             </View>
-            {member.uid === squad.ownerId && <Badge label="Owner" />}
             {squad.ownerId === ownUid && member.uid !== ownUid && (
               <IconButton
                 icon={UserMinus}
@@ -65,4 +67,6 @@ export function MemberList({ squad, members }: { squad: Squad; members: Leaderbo
 const styles = StyleSheet.create({
   row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.sm },
   texts: { flex: 1 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexShrink: 1 },
 });

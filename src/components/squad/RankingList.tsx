@@ -5,11 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Stat';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import type { LeaderboardRow } from './leaderboardRows';
 
 export function RankingList({ rows }: { rows: LeaderboardRow[] }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   return (
     <Card style={styles.card}>
       {rows.map(({ uid, displayName, isOwn, rank, measurement, spokenLabel }) => (
@@ -20,14 +22,24 @@ export function RankingList({ rows }: { rows: LeaderboardRow[] }) {
           aria-label={spokenLabel}
           style={[styles.row, isOwn && styles.ownRow]}
         >
-          <AppText variant="figureSmall" color="textSecondary" style={styles.rank}>
+          <AppText
+            variant="figureSmall"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.rank}
+          >
             {rank ?? '–'}
           </AppText>
           <Avatar name={displayName} ringColor={isOwn ? colors.accent : undefined} />
-          <AppText variant={isOwn ? 'bodyStrong' : 'body'} numberOfLines={1} style={styles.name}>
+          <AppText
+            variant={isOwn ? 'bodyStrong' : 'body'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.name}
+          >
             {isOwn ? 'You' : displayName}
           </AppText>
-          <Figure value={null} {...measurement} size="small" />
+          {measurement && <Figure {...measurement} size="small" />}
         </View>
       ))}
     </Card>
@@ -36,8 +48,15 @@ export function RankingList({ rows }: { rows: LeaderboardRow[] }) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.md },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   ownRow: { backgroundColor: colors.accentSoft },
-  rank: { minWidth: 20 },
+  rank: { minWidth: 24 },
   name: { flex: 1 },
 }));

@@ -13,7 +13,7 @@ interface ServerValueFallbackProps {
   skeletonHeights: number[];
 }
 
-/** The loading, offline and error states. Beside a value, it only reports a failed update. */
+/** The loading, offline and error states. When `state` has a value, it only reports a failed update. */
 export function ServerValueFallback({ state, subject, skeletonHeights }: ServerValueFallbackProps) {
   switch (state.status) {
     case 'loading':

@@ -1,9 +1,10 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { RecapList } from '@/components/recap/RecapList';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Option } from '@/components/ui/Pill';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/ScreenHeader';
 import { SectionTabs } from '@/components/ui/SectionTabs';
 import { useSelectedSquad, useSquads, useSquadStore } from '@/hooks/squad/useSquads';
@@ -13,7 +14,6 @@ import { LeaderboardSection } from './LeaderboardSection';
 import { MembersSection } from './MembersSection';
 import { NoSquadSection } from './NoSquadSection';
 import { SquadNameSheet } from './SquadNameSheet';
-import { SquadScroll } from './SquadScroll';
 import { SquadSwitcher } from './SquadSwitcher';
 
 type Section = 'leaderboard' | 'members' | 'recaps';
@@ -28,7 +28,9 @@ export function SquadScreen() {
   const squads = useSquads();
   const squad = useSelectedSquad();
   const createSquad = useSquadStore((state) => state.createSquad);
-  const [section, setSection] = useState<Section>('leaderboard');
+  // The section is a route parameter, so that navigating to /squad resets it.
+  const params = useLocalSearchParams();
+  const section = SECTION_OPTIONS.find(({ value }) => value === params.section)?.value ?? 'leaderboard';
   const [openSheet, setOpenSheet] = useState<'create' | 'join' | 'invite' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const openInvite = () => setOpenSheet('invite');
@@ -38,9 +40,9 @@ export function SquadScreen() {
   function renderSection() {
     if (section === 'recaps')
       return (
-        <SquadScroll>
+        <ScreenScroll>
           <RecapList />
-        </SquadScroll>
+        </ScreenScroll>
       );
     if (!squad) return <NoSquadSection squads={squads} onCreate={openCreate} onJoin={openJoin} />;
     if (section === 'leaderboard') return <LeaderboardSection squad={squad} onInvite={openInvite} />;
@@ -65,7 +67,12 @@ export function SquadScreen() {
         title="Squad"
         actions={squad && <IconButton icon={UserPlus} label="Invite players" onPress={openInvite} />}
       />
-      <SectionTabs label="Squad sections" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+      <SectionTabs
+        label="Squad sections"
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={(value) => router.setParams({ section: value })}
+      />
       {renderSection()}
       {openSheet === 'invite' && squad && <InviteSheet squad={squad} onClose={closeSheet} />}
       {openSheet === 'join' && <JoinSheet onClose={closeSheet} />}

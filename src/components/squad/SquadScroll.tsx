@@ -5,7 +5,7 @@ import { ScreenScroll } from '@/components/ui/Screen';
 import { useSquadStore } from '@/hooks/squad/useSquads';
 
 interface SquadScrollProps {
-  /** Runs on pull to refresh, beside the reload of the squad list. */
+  /** Runs on pull to refresh, in parallel with the reload of the squad list. */
   onRefresh?(): Promise<void>;
   children: ReactNode;
 }

@@ -58,7 +58,7 @@ export function SquadSwitcher({ squads, selectedSquad, onCreate, onJoin }: Squad
 }
 
 const styles = StyleSheet.create({
-  // The target extends over the title below it, so that the header is as high as that of the other tabs.
+  // The target extends over the title below it, so that the header has the same height as on the other tabs.
   button: {
     zIndex: 1,
     alignSelf: 'flex-start',

@@ -3,6 +3,7 @@ import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import { PlayerDot, type ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import { TurfView } from '@/components/turf/TurfView';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import { computeAveragePosition } from '@/logic/pitch/paths';
 
@@ -12,11 +13,16 @@ const HALF_OPTIONS: Option<number | null>[] = [
 ];
 const FULL_GAME_OPTION = { value: null, label: 'Full game' };
 
-/** The last player is drawn on top. */
-export function AveragePositions({ players }: { players: readonly ReplayPlayer[] }) {
+interface AveragePositionsProps {
+  /** The last player is drawn on top. */
+  players: readonly ReplayPlayer[];
+  onMapPitch(): void;
+}
+
+export function AveragePositions({ players, onMapPitch }: AveragePositionsProps) {
   const { view: firstView } = players[0];
   const { pitch, periods } = firstView;
-  // Unmarked turf does not turn the second half, so an average of both halves would put everyone in the centre.
+  // Without a pitch the second half is not rotated, so every full-game average would be near the centre.
   const options = pitch ? [FULL_GAME_OPTION, ...HALF_OPTIONS] : HALF_OPTIONS;
   const [periodIndex, setPeriodIndex] = useState(options[0].value);
   const frame = getTurfFrame(firstView);
@@ -48,6 +54,7 @@ export function AveragePositions({ players }: { players: readonly ReplayPlayer[]
       <AppText variant="caption" color="textSecondary">
         {pitch ? 'You attack to the right.' : 'Map the pitch to see these positions on its lines.'}
       </AppText>
+      {!pitch && <Button label="Map pitch" variant="secondary" onPress={onMapPitch} />}
     </>
   );
 }

@@ -2,35 +2,26 @@ import { StyleSheet, View } from 'react-native';
 import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import type { ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import type { CardFormat } from '@/components/share/cardFormat';
-import { HEATMAP_ASPECT_RATIO } from '@/components/share/PosterHeatmap';
-import { createPosterStylesHook } from '@/components/share/posterScale';
+import { POSTER_TURF_ASPECT_RATIO, PosterFrame } from '@/components/share/PosterFrame';
+import { createPosterStylesHook, usePosterScale } from '@/components/share/posterScale';
 import { PosterText } from '@/components/share/PosterText';
 import { TurfView } from '@/components/turf/TurfView';
-import { darkColors, radius } from '@/theme/tokens';
+import { type ColorName, darkColors, radius } from '@/theme/tokens';
 import type { TotalComparison } from './compareTotals';
 import { TrackPaths } from './TrackPaths';
 
 const LAYOUTS = {
-  square: { titleSize: 26, figureSize: 16, rowCount: 2 },
-  story: { titleSize: 36, figureSize: 20, rowCount: 5 },
+  square: { titleSize: 24, avatarSize: 36, figureSize: 16, rowCount: 2 },
+  story: { titleSize: 32, avatarSize: 52, figureSize: 20, rowCount: 5 },
 };
 
-interface ComparisonLineProps extends Omit<TotalComparison, 'ownFraction'> {
-  variant: 'title' | 'figureLarge';
-  size: number;
-}
-
-function ComparisonLine({ caption, ownValue, teammateValue, variant, size }: ComparisonLineProps) {
+function PosterAvatar({ initials, size, color }: { initials: string; size: number; color: ColorName }) {
+  const styles = useStyles();
+  const diameter = size * usePosterScale();
   return (
-    <View style={lineStyles.line}>
-      <PosterText variant={variant} size={size} color="accent" style={lineStyles.value}>
-        {ownValue}
-      </PosterText>
-      <PosterText variant="caption" color="textSecondary">
-        {caption}
-      </PosterText>
-      <PosterText variant={variant} size={size} color="comparison" align="right" style={lineStyles.value}>
-        {teammateValue}
+    <View style={[styles.avatar, { width: diameter, height: diameter, borderColor: darkColors[color] }]}>
+      <PosterText variant="labelStrong" size={size / 3} color={color}>
+        {initials}
       </PosterText>
     </View>
   );
@@ -38,10 +29,26 @@ function ComparisonLine({ caption, ownValue, teammateValue, variant, size }: Com
 
 function ComparisonRow({ comparison, figureSize }: { comparison: TotalComparison; figureSize: number }) {
   const styles = useStyles();
-  const { ownFraction } = comparison;
+  const { caption, ownValue, teammateValue, ownFraction } = comparison;
   return (
     <View style={styles.comparison}>
-      <ComparisonLine {...comparison} variant="figureLarge" size={figureSize} />
+      <View style={styles.row}>
+        <PosterText variant="figureLarge" size={figureSize} color="accent" style={textStyles.value}>
+          {ownValue}
+        </PosterText>
+        <PosterText variant="caption" color="textSecondary">
+          {caption}
+        </PosterText>
+        <PosterText
+          variant="figureLarge"
+          size={figureSize}
+          color="comparison"
+          align="right"
+          style={textStyles.value}
+        >
+          {teammateValue}
+        </PosterText>
+      </View>
       <View style={styles.bar}>
         <View style={[styles.ownSegment, { flex: ownFraction }]} />
         <View style={[styles.teammateSegment, { flex: 1 - ownFraction }]} />
@@ -58,7 +65,7 @@ interface HeadToHeadPosterProps {
   comparisons: TotalComparison[];
 }
 
-/** The card leaves the squad, so it shows initials in place of names, and no title or venue. */
+/** Non-members see this card, so it shows initials instead of names, and no title or venue. */
 export function HeadToHeadPoster({
   format,
   ownInitials,
@@ -67,26 +74,22 @@ export function HeadToHeadPoster({
   comparisons,
 }: HeadToHeadPosterProps) {
   const styles = useStyles();
-  const { titleSize, figureSize, rowCount } = LAYOUTS[format];
+  const { titleSize, avatarSize, figureSize, rowCount } = LAYOUTS[format];
   return (
     <>
-      <ComparisonLine
-        caption="Head-to-head"
-        ownValue={ownInitials}
-        teammateValue={teammateInitials}
-        variant="title"
-        size={titleSize}
-      />
+      <View style={styles.row}>
+        <PosterAvatar initials={ownInitials} size={avatarSize} color="accent" />
+        <PosterText variant="title" size={titleSize}>
+          Head-to-head
+        </PosterText>
+        <PosterAvatar initials={teammateInitials} size={avatarSize} color="comparison" />
+      </View>
       <View style={styles.turfArea}>
-        <View style={[styles.turfBox, format === 'square' ? styles.fullHeight : styles.fullWidth]}>
-          <TurfView
-            frame={getTurfFrame(players[0].view)}
-            aspectRatio={HEATMAP_ASPECT_RATIO}
-            style={styles.turf}
-          >
+        <PosterFrame style={format === 'square' ? styles.fullHeight : styles.fullWidth}>
+          <TurfView frame={getTurfFrame(players[0].view)} aspectRatio={POSTER_TURF_ASPECT_RATIO}>
             <TrackPaths players={players} opacity={0.7} />
           </TurfView>
-        </View>
+        </PosterFrame>
       </View>
       <View style={styles.comparisons}>
         {comparisons.slice(0, rowCount).map((comparison) => (
@@ -99,16 +102,10 @@ export function HeadToHeadPoster({
 
 const useStyles = createPosterStylesHook({
   turfArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  turfBox: {
-    aspectRatio: HEATMAP_ASPECT_RATIO,
-    overflow: 'hidden',
-    borderRadius: radius.picture,
-    borderWidth: 1,
-    borderColor: darkColors.border,
-  },
-  fullHeight: { flex: 1 },
+  fullHeight: { flex: 1, aspectRatio: POSTER_TURF_ASPECT_RATIO },
   fullWidth: { width: '100%' },
-  turf: { borderRadius: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, borderWidth: 2 },
   comparisons: { gap: 8 },
   comparison: { gap: 2 },
   bar: { height: 5, flexDirection: 'row', gap: 2 },
@@ -116,7 +113,4 @@ const useStyles = createPosterStylesHook({
   teammateSegment: { borderRadius: 3, backgroundColor: darkColors.comparison },
 });
 
-const lineStyles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center' },
-  value: { flex: 1 },
-});
+const textStyles = StyleSheet.create({ value: { flex: 1 } });

@@ -8,10 +8,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import type { SharedGame } from '@/hooks/squad/useSharedGame';
-import { useProfileStore } from '@/hooks/useAccount';
 import type { GameTotals } from '@/logic/squad/teammates';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { PlayerHeatmap } from './PlayerHeatmap';
 import { SharedGameScreen } from './SharedGameScreen';
 import { SharedReplay } from './SharedReplay';
@@ -19,29 +19,41 @@ import { StatComparison } from './StatComparison';
 import { TrackComparison } from './TrackComparison';
 import { TrackPaths } from './TrackPaths';
 import { useHeadToHeadPlayers } from './useHeadToHeadPlayers';
+import { useOwnName } from './useOwnName';
 
-type ViewMode = 'tracks' | 'replay' | 'heatmaps';
+type ViewMode = 'tracks' | 'replay' | 'heatmaps' | 'map';
 
 const VIEW_OPTIONS: Option<ViewMode>[] = [
   { value: 'tracks', label: 'Tracks' },
   { value: 'replay', label: 'Replay' },
   { value: 'heatmaps', label: 'Heatmaps' },
 ];
+/** Offered only with a mapped pitch. Without one, 'tracks' already uses the map. */
+const MAP_OPTION: Option<ViewMode> = { value: 'map', label: 'Map' };
 
 function PlayerNames({ teammateName }: { teammateName: string }) {
   const { colors } = useTheme();
-  const ownName = useProfileStore((state) => state.profile.displayName) ?? 'You';
+  const ownName = useOwnName();
+  const maxFontScale = useMaxFontScale('label');
   return (
     <View accessible role="group" aria-label={`You against ${teammateName}`} style={styles.names}>
       <View style={styles.player}>
         <Avatar name={ownName} size={44} ringColor={colors.accent} />
-        <AppText variant="bodyStrong">You</AppText>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScale}>
+          You
+        </AppText>
       </View>
       <AppText variant="caption" color="textSecondary">
         vs
       </AppText>
       <View style={[styles.player, styles.teammate]}>
-        <AppText variant="bodyStrong" align="right" numberOfLines={2} style={styles.teammateName}>
+        <AppText
+          variant="bodyStrong"
+          align="right"
+          numberOfLines={3}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.teammateName}
+        >
           {teammateName}
         </AppText>
         <Avatar name={teammateName} size={44} ringColor={colors.comparison} />
@@ -58,9 +70,18 @@ function HeadToHead({ game, ownTotals }: { game: SharedGame; ownTotals: GameTota
   return (
     <>
       <PlayerNames teammateName={displayName} />
-      <PillGroup label="Compare" options={VIEW_OPTIONS} value={viewMode} onChange={setViewMode} />
-      {viewMode === 'tracks' && (
-        <TrackComparison label={`Your track and ${displayName}'s`} players={players} />
+      <PillGroup
+        label="Compare"
+        options={ownView.pitch ? [...VIEW_OPTIONS, MAP_OPTION] : VIEW_OPTIONS}
+        value={viewMode}
+        onChange={setViewMode}
+      />
+      {(viewMode === 'tracks' || viewMode === 'map') && (
+        <TrackComparison
+          label={`Your track and ${displayName}'s`}
+          players={players}
+          isOnMap={viewMode === 'map' || !ownView.pitch}
+        />
       )}
       {viewMode === 'replay' && (
         <SharedReplay
@@ -112,7 +133,7 @@ export function HeadToHeadScreen() {
 }
 
 const styles = StyleSheet.create({
-  names: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  names: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   player: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   teammate: { flexShrink: 1, justifyContent: 'flex-end' },
   teammateName: { flexShrink: 1 },

@@ -8,16 +8,17 @@ import { FormatPicker } from '@/components/share/FormatPicker';
 import { ShareCardButton } from '@/components/share/ShareCardButton';
 import { getInitials } from '@/components/ui/Avatar';
 import type { SharedGame } from '@/hooks/squad/useSharedGame';
-import { useProfileStore, useUnits } from '@/hooks/useAccount';
+import { useUnits } from '@/hooks/useAccount';
 import type { Session } from '@/logic/session/session';
 import { compareTotals } from './compareTotals';
 import { HeadToHeadPoster } from './HeadToHeadPoster';
 import { SharedGameScreen } from './SharedGameScreen';
 import { useHeadToHeadPlayers } from './useHeadToHeadPlayers';
+import { useOwnName } from './useOwnName';
 
 function HeadToHeadShare({ game, session }: { game: SharedGame; session: Session }) {
   const [format, setFormat] = useState<CardFormat>('square');
-  const ownName = useProfileStore((state) => state.profile.displayName) ?? 'You';
+  const ownName = useOwnName();
   const players = useHeadToHeadPlayers(game);
   const [{ displayName, totals }] = game.teammates;
   const poster = (
@@ -44,7 +45,7 @@ export function HeadToHeadShareScreen() {
   return (
     <GameRoute>
       {(session) => (
-        <SharedGameScreen title="Share the card" session={session} teammateUid={uid}>
+        <SharedGameScreen title="Share your card" session={session} teammateUid={uid}>
           {(game) => <HeadToHeadShare game={game} session={session} />}
         </SharedGameScreen>
       )}

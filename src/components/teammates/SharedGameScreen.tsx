@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useMemo } from 'react';
 import { AnalysisFallback } from '@/components/game/AnalysisFallback';
 import { ServerValueFallback } from '@/components/squad/ServerValueFallback';
 import { OfflineBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -59,7 +61,13 @@ export function SharedGameScreen({ title, session, teammateUid, actions, childre
           icon={UserX}
           title="Nobody to compare with"
           message="A teammate shows here while you share a squad and have both added this game."
-        />
+        >
+          <Button
+            label="Back to your game"
+            variant="secondary"
+            onPress={() => router.dismissTo(`/game/${session.id}`)}
+          />
+        </EmptyState>
       );
     }
     if (analysisState.status !== 'ready') {

@@ -11,15 +11,17 @@ import { type Option, PillGroup } from '@/components/ui/Pill';
 import { Figure } from '@/components/ui/Stat';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SharedGame } from '@/hooks/squad/useSharedGame';
-import { useProfileStore, useUnits } from '@/hooks/useAccount';
+import { useUnits } from '@/hooks/useAccount';
 import { formatCount, formatDistance } from '@/logic/format/measurement';
 import type { Session } from '@/logic/session/session';
 import { getTeammateColor } from '@/theme/squadColors';
 import { useTheme } from '@/theme/theme';
-import { radius, turfColors } from '@/theme/tokens';
+import { radius, spacing, turfColors } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { AveragePositions } from './AveragePositions';
 import { SharedGameScreen } from './SharedGameScreen';
 import { SharedReplay } from './SharedReplay';
+import { useOwnName } from './useOwnName';
 
 type ViewMode = 'replay' | 'averages';
 
@@ -35,6 +37,7 @@ interface ListedPlayer extends ReplayPlayer {
 }
 
 function PlayerSummary({ player }: { player: ListedPlayer }) {
+  const maxFontScale = useMaxFontScale('label');
   return (
     <>
       <View aria-hidden style={[styles.marker, { backgroundColor: player.color }]}>
@@ -42,7 +45,7 @@ function PlayerSummary({ player }: { player: ListedPlayer }) {
           {player.initials}
         </AppText>
       </View>
-      <AppText numberOfLines={1} style={styles.name}>
+      <AppText numberOfLines={2} maxFontSizeMultiplier={maxFontScale} style={styles.name}>
         {player.name}
       </AppText>
       <Figure {...formatDistance(player.distanceM, useUnits())} size="small" />
@@ -53,7 +56,7 @@ function PlayerSummary({ player }: { player: ListedPlayer }) {
 function SquadReplay({ game, session }: { game: SharedGame; session: Session }) {
   const { colors } = useTheme();
   const [viewMode, setViewMode] = useState<ViewMode>('replay');
-  const ownName = useProfileStore((state) => state.profile.displayName) ?? 'You';
+  const ownName = useOwnName();
   const ownDistanceM = session.stats.distanceM;
   const players = useMemo(
     (): ListedPlayer[] => [
@@ -88,7 +91,7 @@ function SquadReplay({ game, session }: { game: SharedGame; session: Session }) 
           teammates={teammates}
         />
       ) : (
-        <AveragePositions players={players} />
+        <AveragePositions players={players} onMapPitch={() => router.push(`/game/${session.id}/pitch`)} />
       )}
       <ListCard>
         <View accessible style={[styles.row, styles.ownRow]}>
@@ -123,7 +126,7 @@ export function SquadReplayScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.xs },
   ownRow: { paddingRight: CHEVRON_SIZE + 12 },
   marker: {
     width: 30,

@@ -6,6 +6,7 @@ import { useUnits } from '@/hooks/useAccount';
 import type { GameTotals } from '@/logic/squad/teammates';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { compareTotals } from './compareTotals';
 
 interface StatComparisonProps {
@@ -17,6 +18,7 @@ interface StatComparisonProps {
 export function StatComparison({ ownTotals, teammateTotals, teammateName }: StatComparisonProps) {
   const units = useUnits();
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   return (
     <Card>
       {compareTotals(ownTotals, teammateTotals, units).map(
@@ -29,13 +31,24 @@ export function StatComparison({ ownTotals, teammateTotals, teammateName }: Stat
             style={styles.stat}
           >
             <View style={styles.row}>
-              <AppText variant="figureSmall" color="accent" style={styles.value}>
+              <AppText
+                variant="figureSmall"
+                color="accent"
+                maxFontSizeMultiplier={maxFontScale}
+                style={styles.value}
+              >
                 {ownValue}
               </AppText>
-              <AppText variant="caption" color="textSecondary">
+              <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
                 {caption}
               </AppText>
-              <AppText variant="figureSmall" color="comparison" align="right" style={styles.value}>
+              <AppText
+                variant="figureSmall"
+                color="comparison"
+                align="right"
+                maxFontSizeMultiplier={maxFontScale}
+                style={styles.value}
+              >
                 {teammateValue}
               </AppText>
             </View>

@@ -3,6 +3,7 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { openSquadTab } from '@/components/squad/openSquadTab';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -18,8 +19,9 @@ import type { Session } from '@/logic/session/session';
 import { canHaveTeammates, type Teammate } from '@/logic/squad/teammates';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
-function Notice({ children }: { children: ReactNode }) {
+function StatusText({ children }: { children: ReactNode }) {
   return (
     <AppText variant="label" color="textSecondary">
       {children}
@@ -28,18 +30,20 @@ function Notice({ children }: { children: ReactNode }) {
 }
 
 function LoadStatus({ state }: { state: ServerValue<unknown> }) {
-  if (state.status === 'offline') return <Notice>{"Teammates will show when you're back online."}</Notice>;
+  if (state.status === 'offline')
+    return <StatusText>{"Teammates will show when you're back online."}</StatusText>;
   if (state.status !== 'failed') return <SkeletonList label="Looking for teammates" heights={[44]} />;
   return (
     <>
-      <Notice>{"Couldn't load your teammates."}</Notice>
-      <Button label="Try again" variant="secondary" onPress={state.refresh} />
+      <StatusText>{"Couldn't load your teammates."}</StatusText>
+      <Button label="Retry" variant="secondary" onPress={state.refresh} />
     </>
   );
 }
 
 function TeammateButton({ sessionId, teammate }: { sessionId: string; teammate: Teammate }) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   const distance = joinMeasurement(formatDistance(teammate.totals.distanceM, useUnits()));
   return (
     <Touchable
@@ -48,7 +52,12 @@ function TeammateButton({ sessionId, teammate }: { sessionId: string; teammate: 
       style={styles.teammate}
     >
       <Avatar name={teammate.displayName} size={48} ringColor={colors.comparison} />
-      <AppText variant="labelStrong" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="labelStrong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.name}
+      >
         {teammate.displayName}
       </AppText>
       <AppText variant="caption" color="textSecondary">
@@ -60,10 +69,11 @@ function TeammateButton({ sessionId, teammate }: { sessionId: string; teammate: 
 
 function TeammateList({ session }: { session: Session }) {
   const teammates = useTeammates(session, { includeTracks: false });
-  if (teammates.isWaitingForUpload) return <Notice>Teammates will show once this game has uploaded.</Notice>;
+  if (teammates.isWaitingForUpload)
+    return <StatusText>Teammates will show once this game has uploaded.</StatusText>;
   if (!teammates.value) return <LoadStatus state={teammates} />;
   if (teammates.value.length === 0)
-    return <Notice>Nobody else in your squad has added this game yet.</Notice>;
+    return <StatusText>Nobody else in your squad has added this game yet.</StatusText>;
   return (
     <>
       <ScrollView
@@ -92,13 +102,8 @@ function TeammatesContent({ session }: { session: Session }) {
   if (squads.value.length > 0) return <TeammateList session={session} />;
   return (
     <>
-      <Notice>Start a squad to compare this game with the people who played it.</Notice>
-      <Button
-        label="Go to Squad"
-        icon={Users}
-        variant="secondary"
-        onPress={() => router.dismissTo('/squad')}
-      />
+      <StatusText>Start a squad to compare this game with the people who played it.</StatusText>
+      <Button label="Go to Squad" icon={Users} variant="secondary" onPress={openSquadTab} />
     </>
   );
 }
@@ -116,6 +121,6 @@ export function TeammatesSection({ session }: { session: Session }) {
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.md },
   listContent: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  teammate: { width: 76, alignItems: 'center' },
+  teammate: { minWidth: 72, maxWidth: 152, paddingHorizontal: spacing.xs, alignItems: 'center' },
   name: { maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -4,7 +4,6 @@ import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import type { ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import { Stepper } from '@/components/squad/Stepper';
 import { TurfView } from '@/components/turf/TurfView';
-import { type Option, PillGroup } from '@/components/ui/Pill';
 import { useServices } from '@/hooks/useApp';
 import { getFrameCorners, isInsideFrame, projectToFrame } from '@/logic/pitch/frame';
 import { getSimplifiedMapPaths } from '@/logic/pitch/paths';
@@ -13,12 +12,6 @@ import { divideIntoTrackWindows, getSharedReplayRanges } from '@/logic/squad/rep
 import { radius } from '@/theme/tokens';
 import { TrackPaths } from './TrackPaths';
 
-type Surface = 'pitch' | 'map';
-
-const SURFACE_OPTIONS: Option<Surface>[] = [
-  { value: 'pitch', label: 'Pitch' },
-  { value: 'map', label: 'Map' },
-];
 /** The alpha of the whole game's lines on the map, in hexadecimal. */
 const MAP_BACKGROUND_ALPHA = '26';
 const PITCH_BACKGROUND_OPACITY = 0.1;
@@ -27,7 +20,7 @@ interface TracksProps {
   label: string;
   /** The last player is drawn on top. */
   players: readonly ReplayPlayer[];
-  /** Drawn in full colour over the faint lines of the whole game; undefined draws all of it in full colour. */
+  /** Drawn opaque over the translucent track of the whole game. When undefined, the whole game is opaque. */
   range?: TimeRange;
 }
 
@@ -53,7 +46,7 @@ function MapTracks({ label, players, range }: TracksProps) {
     [players, range, gamePolylines],
   );
   const { frame } = players[0].view;
-  // The camera leaves out a walk to or from the pitch.
+  // The initial camera excludes positions outside the frame, such as the walk to the pitch.
   const playCoordinates = useMemo(
     () =>
       gamePolylines
@@ -87,9 +80,12 @@ function formatWindow({ startT, endT }: TimeRange, originT: number): string {
 }
 
 /** `players` is the teammate and then the player. */
-export function TrackComparison({ label, players }: Omit<TracksProps, 'range'>) {
+export function TrackComparison({
+  label,
+  players,
+  isOnMap,
+}: Omit<TracksProps, 'range'> & { isOnMap: boolean }) {
   const [{ view: teammateView }, { view: ownView }] = players;
-  const [surface, setSurface] = useState<Surface>('pitch');
   const windows = useMemo(
     () => divideIntoTrackWindows(getSharedReplayRanges(ownView, [teammateView])),
     [ownView, teammateView],
@@ -97,7 +93,7 @@ export function TrackComparison({ label, players }: Omit<TracksProps, 'range'>) 
   const [selectedIndex, setSelectedIndex] = useState(0);
   const windowIndex = Math.min(selectedIndex, windows.length - 1);
   const range = windows.length > 1 ? windows[windowIndex] : undefined;
-  const Tracks = ownView.pitch && surface === 'pitch' ? PitchTracks : MapTracks;
+  const Tracks = isOnMap ? MapTracks : PitchTracks;
   return (
     <>
       <Tracks label={label} players={players} range={range} />
@@ -108,14 +104,6 @@ export function TrackComparison({ label, players }: Omit<TracksProps, 'range'>) 
           isFirst={windowIndex === 0}
           isLast={windowIndex === windows.length - 1}
           onStep={(stepCount) => setSelectedIndex(windowIndex + stepCount)}
-        />
-      )}
-      {ownView.pitch && (
-        <PillGroup
-          label="Show the tracks on"
-          options={SURFACE_OPTIONS}
-          value={surface}
-          onChange={setSurface}
         />
       )}
     </>

@@ -26,7 +26,7 @@ export interface TotalComparison {
   caption: string;
   ownValue: string;
   teammateValue: string;
-  /** The player's share of the sum of both values, from 0 to 1. Two zeros are a draw. */
+  /** The player's share of the sum of both values, from 0 to 1. It is 0.5 when both are 0. */
   ownFraction: number;
 }
 

@@ -4,16 +4,16 @@ import { useServices } from '@/hooks/useApp';
 
 const PENDING_CODE_KEY = 'v1/device/pendingInviteCode';
 
-/** Keeps `code` on the phone, since the app may be closed while the player fetches a login code. */
+/** Persists `code`, since the app may be closed while the player fetches a login code. */
 export function useStorePendingInvite(code: string): void {
   const { storage } = useServices();
   useEffect(() => {
-    // On a full disk the player can still enter the code, which the screen shows.
+    // If the write fails, the player can still enter the code, which the screen shows.
     storage.setItem(PENDING_CODE_KEY, code).catch(() => undefined);
   }, [storage, code]);
 }
 
-/** The join screen calls this, so that an invite opens once, by whichever link the player reached it. */
+/** The join screen calls this, so that a pending invite opens only once. */
 export function useClearPendingInvite(): void {
   const { storage } = useServices();
   useEffect(() => {

@@ -22,7 +22,7 @@ export function useSquads(): ServerValue<Squad[]> {
   return isCacheLoaded ? squads : { ...squads, status: 'loading' };
 }
 
-/** Returns the squad that the Squad tab shows. It loads nothing: use it beside `useSquads`. */
+/** Returns the squad that the Squad tab shows. It loads nothing: call `useSquads` too. */
 export function useSelectedSquad(): Squad | null {
   return useSquadStore(
     ({ squads, selectedSquadId }) => squads?.find(({ id }) => id === selectedSquadId) ?? squads?.[0] ?? null,

@@ -1,0 +1,9 @@
+export interface PosterStatValue {
+  label: string;
+  value: string;
+  unit?: string;
+}
+
+export function formatSpokenValue({ value, unit }: Omit<PosterStatValue, 'label'>): string {
+  return unit === undefined ? value : `${value} ${unit}`;
+}

@@ -1,0 +1,5 @@
+import { useProfileStore } from '@/hooks/useAccount';
+
+export function useOwnName(): string {
+  return useProfileStore((state) => state.profile.displayName) ?? 'You';
+}
