@@ -26,7 +26,7 @@ export function formatMonthWithYear(month: string): string {
   return format(getMonthStart(month), 'MMMM yyyy');
 }
 
-/** Returns the day on which the recap of `month` opens, for example "1 September". */
+/** Returns the day on which the recap of `month` opens, for example "1 September", with a no-break space. */
 export function formatRecapDay(month: string): string {
-  return `1 ${formatMonthName(offsetMonth(month, 1))}`;
+  return `1\u00A0${formatMonthName(offsetMonth(month, 1))}`;
 }

@@ -52,7 +52,7 @@ test('formatRank adds the English suffix', () => {
 
 test('months continue across the end of a year', () => {
   expect(offsetMonth('2027-01', -1)).toBe('2026-12');
-  expect(formatRecapDay('2026-12')).toBe('1 January');
+  expect(formatRecapDay('2026-12')).toBe('1\u00A0January');
 });
 
 test('getOwnRanks omits the lists on which the player has no value', () => {
