@@ -6,7 +6,7 @@ import { createSignInToken } from '../accounts';
 const HTTP_ERROR_PATTERN = /^Failed to load resource/;
 
 /** Returns a live array of the errors and warnings that the pages of `context` log. */
-export function collectConsoleProblems(context: BrowserContext): string[] {
+function collectConsoleProblems(context: BrowserContext): string[] {
   const problems: string[] = [];
   context.on('weberror', (webError) => problems.push(webError.error().message));
   context.on('console', (message) => {
