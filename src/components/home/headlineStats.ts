@@ -9,13 +9,19 @@ export interface HeadlineStat {
   unit?: string;
 }
 
+/** Returns the label of the sprint count of one game, or of the sum over several. */
+export function getSprintCountLabel(statsList: SessionStats[]): string {
+  const isEstimated = statsList.some((stats) => stats.centroid !== null && !stats.isSprintCountReliable);
+  return isEstimated ? 'Est. sprints' : 'Sprints';
+}
+
 /** Returns a card's figures in order of importance. Without GPS they are time and heart rate, never a distance of 0. */
 export function getHeadlineStats(stats: SessionStats, units: Units): HeadlineStat[] {
   if (stats.centroid !== null) {
     return [
       { label: 'Distance', ...formatDistance(stats.distanceM, units) },
       { label: 'Top speed', ...formatSpeed(stats.peakSpeedMps, units) },
-      { label: 'Sprints', value: String(stats.sprintCount) },
+      { label: getSprintCountLabel([stats]), value: String(stats.sprintCount) },
     ];
   }
   const timePlayed = { label: 'Played', value: String(roundToMinutes(stats.durationSec)), unit: 'min' };

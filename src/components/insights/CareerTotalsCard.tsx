@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { getSprintCountLabel } from '@/components/home/headlineStats';
 import { Card } from '@/components/ui/Card';
 import { useProfileStore } from '@/hooks/useAccount';
 import { formatDistance, formatInteger, formatSpeed } from '@/logic/format/measurement';
@@ -22,7 +23,10 @@ export function CareerTotalsCard({ games }: { games: Session[] }) {
           },
           { label: 'Played', ...formatTimePlayed(totals.durationSec) },
           { label: totals.gameCount === 1 ? 'Game' : 'Games', value: formatInteger(totals.gameCount) },
-          { label: 'Sprints', ...formatNullable(totals.sprintCount) },
+          {
+            label: getSprintCountLabel(games.map(({ stats }) => stats)),
+            ...formatNullable(totals.sprintCount),
+          },
           getCaloriesStat(totals.calories, totals.areCaloriesEstimated),
         ]}
       />
