@@ -33,13 +33,14 @@ const API_REASONS = {
   DiskSpace: 'E174.1',
 };
 
+const URL_SETTING_NAMES = ['EXPO_PUBLIC_TERMS_OF_USE_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'];
+
 /** It includes the settings that only the bundle reads: without one, a build would succeed and crash at launch. */
 const REQUIRED_SETTING_NAMES = [
   'EXPO_PUBLIC_FIREBASE_API_KEY',
   'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
   'EXPO_PUBLIC_FIREBASE_APP_ID',
-  'EXPO_PUBLIC_TERMS_OF_USE_URL',
-  'EXPO_PUBLIC_PRIVACY_POLICY_URL',
+  ...URL_SETTING_NAMES,
   'GOOGLE_MAPS_IOS_API_KEY',
   'GOOGLE_MAPS_ANDROID_API_KEY',
   'APPLE_TEAM_ID',
@@ -48,6 +49,10 @@ const REQUIRED_SETTING_NAMES = [
 const missingSettingNames = REQUIRED_SETTING_NAMES.filter((name) => !process.env[name]);
 if (missingSettingNames.length > 0) {
   throw new Error(`Missing environment variables: ${missingSettingNames.join(', ')}. See .env.example.`);
+}
+for (const name of URL_SETTING_NAMES) {
+  const url = process.env[name];
+  if (!url?.startsWith('https://')) throw new Error(`${name} must start with https://, received "${url}".`);
 }
 
 const config: ExpoConfig = {
