@@ -11,6 +11,7 @@ const DELETE_ACCOUNT_TIMEOUT_MS = 300_000;
 
 /** Everything that the auth store needs from Firebase. */
 export interface Backend {
+  projectId: string;
   /** The first call follows Firebase Auth's start-up, which waits for the network when a user is stored. */
   subscribeToUid(listener: (uid: string | null) => void): Unsubscribe;
   requestCode(email: string): Promise<void>;
@@ -24,7 +25,10 @@ export interface Backend {
 }
 
 export function createFirebaseBackend({ auth, firestore, functions }: FirebaseServices): Backend {
+  const { projectId } = functions.app.options;
+  if (!projectId) throw new Error('functions.app.options.projectId is missing.');
   return {
+    projectId,
     subscribeToUid: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
 
     async requestCode(email) {

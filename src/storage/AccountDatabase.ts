@@ -13,7 +13,6 @@ import { getIdOfPath, SyncedRepository } from './SyncedRepository';
 import { TrackRepository } from './TrackRepository';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-export const PROFILE_DIRECTORY = 'profile';
 export const PROFILE_ID = 'current';
 const FIRST_PAGE_SIZE = 20;
 const SLICE_SIZE = 40;
@@ -43,7 +42,7 @@ export class AccountDatabase {
       getRelativePath: (value: Value) => string,
     ) => new SyncedRepository(storage, { directory, valueSchema, getRelativePath });
 
-    this.profile = createRepository(PROFILE_DIRECTORY, profileSchema, () => PROFILE_ID);
+    this.profile = createRepository('profile', profileSchema, () => PROFILE_ID);
     // The start time in the key orders the sessions without reading them.
     this.sessions = createRepository(
       'sessions',

@@ -3,8 +3,8 @@ import { type Backend, createFirebaseBackend } from '@/firebase/backend';
 import { hasCallErrorCode } from '@/firebase/callFunction';
 import type { Services } from '@/services/services';
 import { AccountDatabase } from '@/storage/AccountDatabase';
+import { listProjectUids, writeProjectId } from '@/storage/accountProject';
 import { AccountStorage, removeAccountData } from '@/storage/AccountStorage';
-import { listStoredUids } from '@/storage/listStoredUids';
 import { SerialQueue } from '@/storage/SerialQueue';
 import { SignInStorage } from '@/storage/SignInStorage';
 import type { AuthState } from './authState';
@@ -52,7 +52,12 @@ export function createAuthStore(
       authenticated: authenticated.promise,
       onAccountStatus(isActive) {
         if (closeSignal.aborted || deletion) return;
-        (isActive ? signInStorage.clearDeletionMark(uid) : finishStartedDeletion()).catch(ignoreError);
+        if (isActive) {
+          signInStorage.clearDeletionMark(uid).catch(ignoreError);
+          writeProjectId(storage, backend.projectId).catch(ignoreError);
+        } else {
+          finishStartedDeletion().catch(ignoreError);
+        }
       },
     }).then(
       (account) => publishState({ status: 'signedIn', account }),
@@ -97,12 +102,13 @@ export function createAuthStore(
   }
 
   /**
-   * Removes the local copy of each signed-out account that another phone has deleted. Only the server can
-   * confirm that: Firebase Auth also drops a user after a revoked token or a server error.
+   * Removes the local copy of each signed-out account that another phone has deleted. Only the account's own
+   * project can confirm that: any other project lacks its user document too, and Firebase Auth also drops a user
+   * after a revoked token or a server error.
    */
   async function removeDeletedAccounts(): Promise<void> {
     await waitUntilOpened();
-    for (const uid of await listStoredUids(services.storage)) {
+    for (const uid of await listProjectUids(services.storage, backend.projectId)) {
       if (isDisposed || uid === active?.uid || !services.connectivity.isOnline()) continue;
       if (await backend.isAccountDeleted(uid)) await removeAccountData(services.storage, uid);
     }

@@ -74,12 +74,24 @@ describe('signing out', () => {
     expect(getRemoteAccount().sessions.get(game.id)).not.toBeNull();
   });
 
-  test("keeps an unsynced game of an active account whose profile differs from the phone's", async () => {
+  test('keeps an unsynced game of an active account at the next launch', async () => {
     const phone = await startPhoneWithUnsyncedGame();
     await phone.auth.signOut();
-    getRemoteAccount().setProfile({ ...getRemoteAccount().profile, createdAt: '2020-01-01T00:00:00Z' });
 
     await phone.restartApp();
+    await finishBackgroundWork();
+
+    expect(phone.storage.findKeys(game.id)).toHaveLength(2);
+  });
+
+  test('keeps an unsynced game under a build of another project, which lacks the account', async () => {
+    const phone = await startPhoneWithUnsyncedGame();
+    await phone.auth.signOut();
+    await phone.stopApp();
+    phone.projectId = 'staging';
+    getRemoteAccount().setProfile(null);
+
+    await phone.launchApp();
     await finishBackgroundWork();
 
     expect(phone.storage.findKeys(game.id)).toHaveLength(2);
@@ -141,9 +153,19 @@ describe('an account that another phone deletes', () => {
     expect(phone.storage.findKeys(game.id)).toHaveLength(2);
   });
 
-  test('is kept when its stored profile is unreadable', async () => {
+  test('is removed when its stored profile is unreadable', async () => {
     const phone = await createStoppedPhone();
     phone.storage.items.set(phone.storage.findKeys('/profile/')[0], '{');
+
+    await phone.launchApp();
+    await finishBackgroundWork();
+
+    expect(phone.storage.findKeys('')).toEqual([]);
+  });
+
+  test('is kept when its project is not recorded', async () => {
+    const phone = await createStoppedPhone();
+    phone.storage.items.delete(`v1/accounts/${UID}/projectId`);
 
     await phone.launchApp();
     await finishBackgroundWork();

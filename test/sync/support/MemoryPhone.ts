@@ -10,6 +10,8 @@ export class MemoryPhone extends Phone {
   /** The user that Firebase Auth has stored. */
   authUid: string | null = null;
   authStartDelayMs = 0;
+  /** The Firebase project of the installed build. */
+  projectId = 'production';
   /** False models a connection that the phone reports as online, but that carries nothing. */
   isServerReachable = true;
   listenerDelayMs = 15;
@@ -73,6 +75,7 @@ export class MemoryPhone extends Phone {
         throw new CallError('unreachable', error.message);
       });
     return {
+      projectId: this.projectId,
       subscribeToUid: (listener) => {
         const timer = setTimeout(() => listener(this.authUid), this.authStartDelayMs);
         return () => clearTimeout(timer);
