@@ -9,7 +9,7 @@ import { navigateBack } from './navigateBack';
 
 interface ScreenHeaderProps {
   title?: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   actions?: ReactNode;
   /** Defaults to `navigateBack`. */
   onBack?(): void;
@@ -28,7 +28,7 @@ export function ScreenHeader({ title, subtitle, actions, onBack = navigateBack }
             {title}
           </AppText>
         )}
-        {subtitle !== undefined && (
+        {typeof subtitle === 'string' ? (
           <AppText
             variant="caption"
             color="textSecondary"
@@ -37,6 +37,8 @@ export function ScreenHeader({ title, subtitle, actions, onBack = navigateBack }
           >
             {subtitle}
           </AppText>
+        ) : (
+          subtitle
         )}
       </View>
       {actions}
