@@ -33,14 +33,17 @@ const API_REASONS = {
   DiskSpace: 'E174.1',
 };
 
-const URL_SETTING_NAMES = ['EXPO_PUBLIC_TERMS_OF_USE_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'];
+const URL_SETTINGS = {
+  EXPO_PUBLIC_TERMS_OF_USE_URL: process.env.EXPO_PUBLIC_TERMS_OF_USE_URL,
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+};
 
 /** It includes the settings that only the bundle reads: without one, a build would succeed and crash at launch. */
 const REQUIRED_SETTING_NAMES = [
   'EXPO_PUBLIC_FIREBASE_API_KEY',
   'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
   'EXPO_PUBLIC_FIREBASE_APP_ID',
-  ...URL_SETTING_NAMES,
+  ...Object.keys(URL_SETTINGS),
   'GOOGLE_MAPS_IOS_API_KEY',
   'GOOGLE_MAPS_ANDROID_API_KEY',
   'APPLE_TEAM_ID',
@@ -50,8 +53,7 @@ const missingSettingNames = REQUIRED_SETTING_NAMES.filter((name) => !process.env
 if (missingSettingNames.length > 0) {
   throw new Error(`Missing environment variables: ${missingSettingNames.join(', ')}. See .env.example.`);
 }
-for (const name of URL_SETTING_NAMES) {
-  const url = process.env[name];
+for (const [name, url] of Object.entries(URL_SETTINGS)) {
   if (!url?.startsWith('https://')) throw new Error(`${name} must start with https://, received "${url}".`);
 }
 
