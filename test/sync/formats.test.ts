@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
+import firestoreV1_1 from '@test/fixtures/firestoreV1.1.json';
 import firestoreV1 from '@test/fixtures/firestoreV1.json';
 import { getUserReference } from '@test/support/accounts';
 import { waitUntil } from '@test/support/waitUntil';
@@ -10,10 +11,12 @@ import { EmulatorPhone } from './support/EmulatorPhone';
 const SESSION_ID = '00000000-0000-4000-8000-000000000001';
 const DELETED_SESSION_ID = '00000000-0000-4000-8000-000000000002';
 
-async function createAccountFromFixture(): Promise<string> {
+async function createAccountFromFixture(
+  fixture: { profile: object; collections: object } = firestoreV1,
+): Promise<string> {
   const user = getUserReference(randomUUID());
-  const batch = user.firestore.batch().set(user, firestoreV1.profile);
-  for (const [collectionName, documentsById] of Object.entries(firestoreV1.collections)) {
+  const batch = user.firestore.batch().set(user, fixture.profile);
+  for (const [collectionName, documentsById] of Object.entries(fixture.collections)) {
     for (const [id, { updatedAt, ...fields }] of Object.entries<any>(documentsById)) {
       const timestamp = updatedAt && { updatedAt: Timestamp.fromDate(new Date(updatedAt)) };
       batch.set(user.collection(collectionName).doc(id), { ...fields, ...timestamp });
@@ -41,6 +44,19 @@ test('a phone opens Firestore documents of version 1', async () => {
   expect(recording.locations).toHaveLength(67);
   const deletedRecording = { ...recording, id: DELETED_SESSION_ID };
   expect(await phone.sessionState.addRecording(deletedRecording, 'watch')).toEqual({ status: 'deleted' });
+});
+
+test('a phone opens Firestore documents of version 1.1, whose periods have no rotation', async () => {
+  const phone = await EmulatorPhone.startPhone(await createAccountFromFixture(firestoreV1_1));
+  await phone.waitUntilSynced();
+
+  expect(phone.findSession(SESSION_ID)).toMatchObject({
+    periods: [
+      { endT: 240_000, isRotated: null },
+      { startT: 360_000, isRotated: null },
+    ],
+    stats: firestoreV1_1.collections.sessions[SESSION_ID].stats,
+  });
 });
 
 test('a session in an unknown format does not stop the others, and arrives once it is readable', async () => {
