@@ -1,4 +1,5 @@
 import { formatDistance, formatSpeed } from '@/logic/format/measurement';
+import { getSprintCountLabel, hasEstimatedSprintCount } from '@/logic/format/sprintCountLabel';
 import { roundToMinutes } from '@/logic/format/time';
 import type { Units } from '@/logic/profile/profile';
 import type { SessionStats } from '@/logic/session/sessionStats';
@@ -9,19 +10,13 @@ export interface HeadlineStat {
   unit?: string;
 }
 
-/** Returns the label of the sprint count of one game, or of the sum over several. */
-export function getSprintCountLabel(statsList: SessionStats[]): string {
-  const isEstimated = statsList.some((stats) => stats.centroid !== null && !stats.isSprintCountReliable);
-  return isEstimated ? 'Est. sprints' : 'Sprints';
-}
-
 /** Returns a card's figures in order of importance. Without GPS they are time and heart rate, never a distance of 0. */
 export function getHeadlineStats(stats: SessionStats, units: Units): HeadlineStat[] {
   if (stats.centroid !== null) {
     return [
       { label: 'Distance', ...formatDistance(stats.distanceM, units) },
       { label: 'Top speed', ...formatSpeed(stats.peakSpeedMps, units) },
-      { label: getSprintCountLabel([stats]), value: String(stats.sprintCount) },
+      { label: getSprintCountLabel(hasEstimatedSprintCount({ stats })), value: String(stats.sprintCount) },
     ];
   }
   const timePlayed = { label: 'Played', value: String(roundToMinutes(stats.durationSec)), unit: 'min' };

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { getSprintCountLabel } from '@/components/home/headlineStats';
 import { Card } from '@/components/ui/Card';
 import { useProfileStore } from '@/hooks/useAccount';
 import { formatDistance, formatInteger, formatSpeed } from '@/logic/format/measurement';
+import { getSprintCountLabel, hasEstimatedSprintCount } from '@/logic/format/sprintCountLabel';
 import { computeCareerTotals } from '@/logic/insights/careerTotals';
 import type { Session } from '@/logic/session/session';
 import { formatNullable, formatTimePlayed, getCaloriesStat } from './insightFormats';
@@ -24,7 +24,7 @@ export function CareerTotalsCard({ games }: { games: Session[] }) {
           { label: 'Played', ...formatTimePlayed(totals.durationSec) },
           { label: totals.gameCount === 1 ? 'Game' : 'Games', value: formatInteger(totals.gameCount) },
           {
-            label: getSprintCountLabel(games.map(({ stats }) => stats)),
+            label: getSprintCountLabel(games.some(hasEstimatedSprintCount)),
             ...formatNullable(totals.sprintCount),
           },
           getCaloriesStat(totals.calories, totals.areCaloriesEstimated),

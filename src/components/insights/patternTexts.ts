@@ -1,5 +1,5 @@
 import { preventLineBreaks } from '@/logic/format/details';
-import { joinMeasurement, type Measurement } from '@/logic/format/measurement';
+import { joinMeasurement, type Measurement, parseFormattedNumber } from '@/logic/format/measurement';
 import { formatGameDate } from '@/logic/format/time';
 import type { Pattern } from '@/logic/insights/patterns';
 import type { WeeklyActivity } from '@/logic/insights/weeklyActivity';
@@ -66,8 +66,7 @@ export function describeSecondHalf({ game, value, usualValue }: Pattern): Patter
 
 /** Subtracts the rounded values, so that the difference agrees with the two figures on screen. */
 function subtractMeasurements(minuend: Measurement, subtrahend: Measurement): number {
-  const parseValue = ({ value }: Measurement) => Number(value.replaceAll(',', ''));
-  return Number((parseValue(minuend) - parseValue(subtrahend)).toFixed(1));
+  return Number((parseFormattedNumber(minuend.value) - parseFormattedNumber(subtrahend.value)).toFixed(1));
 }
 
 /** The week is not over, so a value below the usual is stated as what is left and not as a loss. */

@@ -22,6 +22,11 @@ export function formatInteger(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+/** Returns the number in a `Measurement.value` or in a result of `formatInteger`. */
+export function parseFormattedNumber(text: string): number {
+  return Number(text.replaceAll(',', ''));
+}
+
 export function formatDistance(distanceM: number, units: Units): Measurement {
   const distance = convertDistance(distanceM, units);
   return { value: distance < 99.95 ? distance.toFixed(1) : formatInteger(distance), unit: units };

@@ -1,3 +1,4 @@
+import { hasEstimatedSprintCount } from '@/logic/format/sprintCountLabel';
 import { selectRankedSessions } from '@/logic/ranking/selectRankedSessions';
 import type { Session } from '@/logic/session/session';
 import { getMonth } from './month';
@@ -9,7 +10,12 @@ export interface MonthSummary {
   gameCount: number;
   durationSec: number;
   /** Null when no game of the month has GPS. */
-  movement: { distanceM: number; peakSpeedMps: number; sprintCount: number } | null;
+  movement: {
+    distanceM: number;
+    peakSpeedMps: number;
+    sprintCount: number;
+    isSprintCountEstimated: boolean;
+  } | null;
 }
 
 /** Orders from the best game: the greatest distance, then the longest, then the earliest. */
@@ -28,6 +34,7 @@ function summarizeMonth(month: string, games: Session[]): MonthSummary {
     distanceM: sumStat('distanceM'),
     peakSpeedMps: Math.max(...games.map(({ stats }) => stats.peakSpeedMps)),
     sprintCount: sumStat('sprintCount'),
+    isSprintCountEstimated: games.some(hasEstimatedSprintCount),
   };
   return {
     month,

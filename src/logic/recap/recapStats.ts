@@ -4,7 +4,9 @@ import {
   formatInteger,
   formatSpeed,
   joinMeasurement,
+  parseFormattedNumber,
 } from '@/logic/format/measurement';
+import { getSprintCountLabel } from '@/logic/format/sprintCountLabel';
 import type { Units } from '@/logic/profile/profile';
 import type { MonthSummary } from './monthSummary';
 
@@ -30,7 +32,11 @@ const createCountStat = (label: string, count: number) => ({
 });
 
 /** Returns a month's figures in order of importance. Without GPS there is no distance, speed or sprint count. */
-export function getRecapStats({ gameCount, durationSec, movement }: MonthSummary, units: Units): RecapStat[] {
+export function getRecapStats(
+  { gameCount, durationSec, movement }: MonthSummary,
+  units: Units,
+  isSprintCountEstimated = movement?.isSprintCountEstimated ?? false,
+): RecapStat[] {
   const games = createCountStat('Games', gameCount);
   const timePlayed = {
     label: 'Played',
@@ -42,7 +48,7 @@ export function getRecapStats({ gameCount, durationSec, movement }: MonthSummary
   return [
     { label: 'Distance', rawValue: movement.distanceM, ...formatDistance(movement.distanceM, units) },
     { label: 'Top speed', rawValue: movement.peakSpeedMps, ...formatSpeed(movement.peakSpeedMps, units) },
-    createCountStat('Sprints', movement.sprintCount),
+    createCountStat(getSprintCountLabel(isSprintCountEstimated), movement.sprintCount),
     games,
     timePlayed,
   ];
@@ -50,9 +56,7 @@ export function getRecapStats({ gameCount, durationSec, movement }: MonthSummary
 
 /** Uses the formatted values, so that the percentage agrees with the two figures on the screen. */
 function computeChangePercent(current: RecapStat, previous: RecapStat): number | null {
-  const [currentValue, previousValue] = [current, previous].map(({ value }) =>
-    Number(value.replace(/,/g, '')),
-  );
+  const [currentValue, previousValue] = [current, previous].map(({ value }) => parseFormattedNumber(value));
   if (currentValue === previousValue) return 0;
   return previousValue === 0 ? null : Math.round((currentValue / previousValue - 1) * 100);
 }
@@ -63,8 +67,11 @@ export function compareMonths(
   previousSummary: MonthSummary,
   units: Units,
 ): StatComparison[] {
-  const previousStats = getRecapStats(previousSummary, units);
-  return getRecapStats(summary, units).flatMap((current) => {
+  const isSprintCountEstimated = [summary, previousSummary].some(
+    ({ movement }) => movement?.isSprintCountEstimated,
+  );
+  const previousStats = getRecapStats(previousSummary, units, isSprintCountEstimated);
+  return getRecapStats(summary, units, isSprintCountEstimated).flatMap((current) => {
     const previous = previousStats.find(({ label }) => label === current.label);
     return previous ? [{ current, previous, changePercent: computeChangePercent(current, previous) }] : [];
   });

@@ -4,6 +4,7 @@ import { Stat } from '@/components/ui/Stat';
 import { useCardioStats } from '@/hooks/game/useCardioStats';
 import { useUnits } from '@/hooks/useAccount';
 import { formatDistance, formatInteger, formatSpeed } from '@/logic/format/measurement';
+import { getSprintCountLabel, hasEstimatedSprintCount } from '@/logic/format/sprintCountLabel';
 import type { Session } from '@/logic/session/session';
 import { spacing } from '@/theme/tokens';
 import { Note } from '../Note';
@@ -16,7 +17,7 @@ export function OverviewCard({ session }: { session: Session }) {
   const units = useUnits();
   const { effortScore, calories, areCaloriesEstimated } = useCardioStats(session);
   const hasGps = stats.centroid !== null;
-  const isSprintCountEstimated = hasGps && !stats.isSprintCountReliable;
+  const isSprintCountEstimated = hasEstimatedSprintCount(session);
   return (
     <Card>
       <View style={styles.row}>
@@ -25,7 +26,7 @@ export function OverviewCard({ session }: { session: Session }) {
           <View style={styles.column}>
             <Stat label="Distance" {...(hasGps ? formatDistance(stats.distanceM, units) : NOT_RECORDED)} />
             <Stat
-              label={isSprintCountEstimated ? 'Est. sprints' : 'Sprints'}
+              label={getSprintCountLabel(isSprintCountEstimated)}
               value={hasGps ? String(stats.sprintCount) : null}
             />
           </View>

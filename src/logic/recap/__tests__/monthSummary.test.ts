@@ -1,6 +1,7 @@
 import { computeMonthlyStat } from '@/logic/ranking/computeMonthlyStat';
 import { createSessionDocument } from '@/logic/session/createSessionDocument';
 import { computeRankedValues } from '@functions/sessions/computeRankedValues';
+import { buildSession } from '@test/support/careerSessions';
 import { getGameStart } from '@test/support/recapMonths';
 import { buildRecording } from '@test/support/recordings';
 import { summarizeMonths } from '../monthSummary';
@@ -31,6 +32,17 @@ test("totals equal the leaderboard's, with every kind of excluded game", () => {
   expect([gameCount, expectedStat.sessions]).toEqual([3, 3]);
   expect(movement.distanceM).toBeCloseTo(expectedStat.distanceM, 6);
   expect(movement.peakSpeedMps).toBe(expectedStat.peakSpeedMps);
+});
+
+test.each([
+  [true, 'an unreliable count', true],
+  [false, 'a game without GPS', false],
+])('isSprintCountEstimated is %s with %s', (isExpected, _, hasGps) => {
+  const [{ movement }] = summarizeMonths([
+    buildSession('2026-09-06T10:00:00Z', { stats: { isSprintCountReliable: true } }),
+    buildSession('2026-09-13T10:00:00Z', { hasGps, stats: { isSprintCountReliable: false } }),
+  ]);
+  expect(movement.isSprintCountEstimated).toBe(isExpected);
 });
 
 test('the best game is the ranked game with the greatest distance', () => {

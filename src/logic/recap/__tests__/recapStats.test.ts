@@ -35,6 +35,16 @@ test('compareMonths gives no percentage for an increase from 0', () => {
   expect(getChanges(buildSummary({}), buildSummary({ sprintCount: 0 })).Sprints).toBeNull();
 });
 
+test.each([
+  ['current', [{ isSprintCountEstimated: true }, {}]],
+  ['previous', [{}, { isSprintCountEstimated: true }]],
+])(
+  "compareMonths labels the sprints as an estimate when the %s month's count is one",
+  (_, [current, previous]) => {
+    expect(getChanges(buildSummary(current), buildSummary(previous))).toMatchObject({ 'Est. sprints': 0 });
+  },
+);
+
 test('compareMonths omits the figures that a month without GPS lacks', () => {
   expect(Object.keys(getChanges(buildSummary({}), buildSummary(null)))).toEqual(['Games', 'Played']);
 });
