@@ -5,7 +5,7 @@ import { MAX_FONT_SCALE } from './typography';
 const MIN_WINDOW_WIDTH = 320;
 
 /** The largest font scale at which a row of each kind of text fits in `MIN_WINDOW_WIDTH`. */
-const SCALES_AT_MIN_WIDTH = { label: 1.15, tooltip: 1.05, headline: 1 };
+const SCALES_AT_MIN_WIDTH = { label: 1.15, tooltip: 1.05, tab: 1.05, headline: 1 };
 
 /**
  * Returns the `maxFontSizeMultiplier` for text in a row that does not wrap. It grows with the window's width.

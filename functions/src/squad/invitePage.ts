@@ -12,10 +12,10 @@ const STYLES = `
 body{margin:0;min-height:100vh;display:grid;place-items:center;background:#0d0d0b;color:#f7f1e1;font:16px/24px system-ui,sans-serif;text-align:center}
 main{max-width:360px;padding:24px 28px}
 h1{margin:8px 0 36px;font:bold 36px/40px Georgia,serif}
-p{color:#b0a489}
+p{color:#b0a489;text-wrap:balance}
 .brand{margin:0;color:#f5c84c;font-size:13px;font-weight:600;letter-spacing:2px;text-transform:uppercase}
 .code{margin:0 0 24px;padding:32px 0 32px 8px;border:1px solid #f7f1e16b;border-radius:12px;outline:12px solid #11241a;background:#11241a;color:#f5c84c;font:bold 40px/48px ui-monospace,monospace;letter-spacing:8px;user-select:all}
-a{display:block;margin-top:36px;padding:14px;border-radius:14px;background:#f5c84c;color:#14110a;font-weight:600;text-decoration:none}`;
+a{display:block;margin:36px -12px 0;padding:14px;border-radius:14px;background:#f5c84c;color:#14110a;font-weight:600;text-decoration:none}`;
 
 function createPage(title: string, bodyHtml: string): string {
   return `<!doctype html>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Crown from 'lucide-react-native/icons/crown';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +11,6 @@ import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useCheckout } from '@/hooks/billing/useCheckout';
 import { useIsPro } from '@/hooks/useAccess';
-import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { CheckoutFooter } from './CheckoutFooter';
@@ -27,7 +26,6 @@ function Introduction({
   accentTitle: string;
   message: string;
 }) {
-  const styles = useStyles();
   const maxFontScale = useMaxFontScale('headline');
   return (
     <View aria-live="polite" style={styles.introduction}>
@@ -45,7 +43,6 @@ function Introduction({
 }
 
 export function PaywallScreen() {
-  const styles = useStyles();
   const checkout = useCheckout();
   const hasJustUnlocked = checkout.result?.status === 'unlocked';
   const isPro = useIsPro() || hasJustUnlocked;
@@ -63,7 +60,7 @@ export function PaywallScreen() {
         }
       />
       {/* A new key resets the scroll offset, so that the confirmation is visible. */}
-      <ScreenScroll key={String(isPro)} style={styles.scroll} contentContainerStyle={styles.content}>
+      <ScreenScroll key={String(isPro)} hasDivider contentContainerStyle={styles.content}>
         {isPro ? (
           <Introduction title="You're" accentTitle="Pro" message="All of this is unlocked, for every game." />
         ) : (
@@ -94,9 +91,8 @@ export function PaywallScreen() {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   badge: { marginRight: 12 },
-  scroll: { borderBottomWidth: 1, borderColor: colors.border },
   content: { paddingTop: 0, paddingBottom: spacing.sm },
   introduction: { gap: 2, marginBottom: spacing.xs },
-}));
+});

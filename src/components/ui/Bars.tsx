@@ -65,7 +65,7 @@ const useStyles = createStylesHook((colors) => ({
   track: { height: 8, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.surfaceRaised },
   fill: { height: '100%', borderRadius: radius.pill },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  rowLabel: { width: '34%' },
+  rowLabel: { width: '34%', fontVariant: ['tabular-nums'] },
   rowBar: { flex: 1 },
   rowValue: { minWidth: '20%', fontSize: 14 },
   stack: { flexDirection: 'row', gap: 2 },

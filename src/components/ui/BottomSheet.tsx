@@ -83,7 +83,7 @@ function SheetView({ title, onClose, footer, children }: BottomSheetProps) {
               <AppText
                 role="heading"
                 variant="heading"
-                numberOfLines={2}
+                numberOfLines={3}
                 maxFontSizeMultiplier={maxTitleScale}
                 style={styles.title}
               >
@@ -131,7 +131,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.accentMuted,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 6 },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: 12 },
   content: { gap: 12, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 }));

@@ -12,6 +12,9 @@ const VARIANTS = {
   plain: { background: null, foreground: 'textSecondary' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
+/** A translucent accent fill looks like another colour, so a disabled primary button has colours of its own. */
+const DISABLED_PRIMARY_COLORS = { background: 'surfaceRaised', foreground: 'textSecondary' } as const;
+
 interface ButtonProps {
   label: string;
   onPress(): void;
@@ -32,14 +35,20 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANTS[variant];
+  const isDisabledPrimary = variant === 'primary' && isDisabled && !isLoading;
+  const { background, foreground } = isDisabledPrimary ? DISABLED_PRIMARY_COLORS : VARIANTS[variant];
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        background && { backgroundColor: colors[background] },
+        (isLoading || isDisabledPrimary) && styles.opaque,
+        style,
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
@@ -64,5 +73,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
+  opaque: { opacity: 1 },
   label: { flexShrink: 1 },
 });

@@ -3,12 +3,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+
+/** Below this window height the preview is shorter, which leaves room for the Upgrade button. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface LockedCardProps {
   title: string;
@@ -20,10 +23,15 @@ interface LockedCardProps {
 export function LockedCard({ title, message, placeholder }: LockedCardProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const blurTarget = useRef<View>(null);
   return (
     <Card style={styles.card}>
-      <View aria-hidden testID="locked-preview" style={styles.preview}>
+      <View
+        aria-hidden
+        testID="locked-preview"
+        style={[styles.preview, isWindowShort && styles.shortPreview]}
+      >
         <BlurTargetView ref={blurTarget} style={styles.placeholder}>
           {placeholder}
         </BlurTargetView>
@@ -50,5 +58,6 @@ export function LockedCard({ title, message, placeholder }: LockedCardProps) {
 const useStyles = createStylesHook((colors) => ({
   card: { gap: 0, padding: 0, paddingBottom: spacing.sm, overflow: 'hidden' },
   preview: { height: 230, marginBottom: -64, overflow: 'hidden', pointerEvents: 'none' },
+  shortPreview: { height: 124 },
   placeholder: { gap: 12, padding: spacing.md, backgroundColor: colors.surface },
 }));

@@ -25,14 +25,24 @@ export function useScreenContentStyle() {
   return [styles.content, { paddingBottom: bottom + spacing.lg }];
 }
 
+interface ScreenScrollProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+  /** Draws a line at the bottom edge, for cards that scroll behind a `ScreenFooter`. */
+  hasDivider?: boolean;
+}
+
 export function ScreenScroll({
+  hasDivider,
+  style,
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+}: ScreenScrollProps) {
+  const styles = useStyles();
   const contentStyle = useScreenContentStyle();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      style={[hasDivider && styles.divider, style]}
       contentContainerStyle={[contentStyle, contentContainerStyle]}
       {...scrollViewProps}
     />
@@ -50,5 +60,6 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: 12, paddingHorizontal: spacing.md, paddingTop: 12 },
+  divider: { borderBottomWidth: 1, borderColor: colors.border },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 }));

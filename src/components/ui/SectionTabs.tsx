@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 export function SectionTabs<Value>({ label, options, value, onChange }: OptionGroupProps<Value>) {
   const styles = useStyles();
-  const maxFontScale = useMaxFontScale('label');
+  const maxFontScale = useMaxFontScale('tab');
   return (
     <View role="tablist" aria-label={label} style={styles.row}>
       {options.map((option) => {

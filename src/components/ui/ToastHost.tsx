@@ -46,8 +46,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
 const useStyles = createStylesHook((colors) => ({
   toast: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.sm,
+    right: spacing.sm,
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',

@@ -76,7 +76,7 @@ export function createHealthListStore(account: Account) {
           setResult(workoutId, await addHealthActivity(account, workoutId, activity));
           await getFeatureStore(account, createHealthScanStore).getState().markWorkoutHandled(workoutId);
         } catch (error) {
-          setResult(workoutId, toFailedResult(error, "Couldn't import this workout. Try again."));
+          setResult(workoutId, toFailedResult(error, "Couldn't import this workout."));
         } finally {
           set({ importingWorkoutId: null });
         }
