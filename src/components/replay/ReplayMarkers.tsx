@@ -41,7 +41,7 @@ export function PlayerDot({ player: { color, initials }, position: [x, y], unitM
       <Circle
         cx={x}
         cy={y}
-        r={(initials ? 3.2 : 2) * unitM}
+        r={(initials ? 3.8 : 2) * unitM}
         fill={color}
         stroke={turfColors.turf}
         strokeWidth={0.5 * unitM}
