@@ -6,7 +6,8 @@ import { getAdminClients } from '@dev/backend/admin';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { createAccount } from '@test/support/accounts';
 import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/support/browser/app';
-import { checkScreen } from '@test/support/browser/checkScreen';
+import { checkScreen, SMALL_SIZE } from '@test/support/browser/checkScreen';
+import { failStorageWrites } from '@test/support/browser/phoneStorage';
 import { buildRecording } from '@test/support/recordings';
 import { storeGame } from '@test/support/storeGame';
 
@@ -59,6 +60,16 @@ test('shows every tab of an unlocked game', async ({ page }) => {
 
   await press(page, 'Game options');
   await checkScreen(page, 'game-menu');
+});
+
+test('wraps the subtitle between its details, with no separator at the start of a line', async ({ page }) => {
+  await openMatch(page, { isPro: true });
+  await page.setViewportSize(SMALL_SIZE);
+  const subtitle = page.getByRole('group', { name: /, 1 h 38 min, Hackney Marshes$/ });
+  const subtitleBox = (await subtitle.boundingBox())!;
+  const placeBox = (await subtitle.getByText('Hackney Marshes').boundingBox())!;
+  expect(placeBox.x).toBe(subtitleBox.x);
+  expect(placeBox.y).toBeGreaterThan(subtitleBox.y);
 });
 
 test('locks the Pro parts of a later game', async ({ page }) => {
@@ -194,4 +205,11 @@ test('shows a game that another phone deleted, and one that has not been downloa
   await setOnline(page, false);
   await expect(page.getByText("This game isn't on your phone yet")).toBeVisible();
   await checkScreen(page, 'game-not-downloaded');
+});
+
+test('offers a retry for a linked game when the first download fails online', async ({ page }) => {
+  await failStorageWrites(page, 'hasCompletedFirstPull');
+  await openSignedInApp(page, await createAccount(), '/game/unknown');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await checkScreen(page, 'game-download-failed');
 });

@@ -66,6 +66,28 @@ describe('the Pitch view', () => {
     expect(scrubber).toHaveAccessibilityValue({ text: '1:00 of 10:00' });
     expect(screen.getByTestId('replay-marker', HIDDEN)).toBeOnTheScreen();
   });
+
+  test('hides the average position while a replay is paused', async () => {
+    await renderGame(buildRecording());
+    await screen.findByText('Avg position', HIDDEN);
+    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    expect(screen.queryByText('Avg position', HIDDEN)).toBeNull();
+  });
+});
+
+test('both maps describe an estimated sprint count as approximate', async () => {
+  await renderGame(
+    buildRecording({ intervalSec: 5, speedMps: (timeSec) => (timeSec % 300 > 270 ? 6.5 : 3) }),
+  );
+  expect(
+    await screen.findByLabelText(/^Heatmap of where you played with about \d+ sprint/),
+  ).toBeOnTheScreen();
+  await press('Satellite', 'radio');
+  expect(
+    await screen.findByLabelText(/^Satellite map of your heatmap with about \d+ sprint/),
+  ).toBeOnTheScreen();
 });
 
 test('a free player gets the map and the main figures, and none of the Pro values', async () => {

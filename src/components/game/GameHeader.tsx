@@ -15,10 +15,10 @@ import { RenameVenueSheet } from '@/components/venue/RenameVenueSheet';
 import { useExportGame } from '@/hooks/imports/useExportGame';
 import { usePlaceName, useSessionTitle } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
-import { joinDetails, preventLineBreaks } from '@/logic/format/details';
 import { formatDuration, formatGameDate } from '@/logic/format/time';
 import type { Session } from '@/logic/session/session';
 import { GameMenu } from './GameMenu';
+import { GameSubtitle } from './GameSubtitle';
 
 /** The title row of Game Detail, with its ⋯ menu and the sheets that the menu opens. */
 export const GameHeader = memo(function GameHeader({ session }: { session: Session }) {
@@ -31,12 +31,11 @@ export const GameHeader = memo(function GameHeader({ session }: { session: Sessi
   const closeSheet = () => setOpenSheet(null);
   const openShare = () => router.push(`/game/${id}/share`);
 
-  // The place name is last, as it is the only part that can be long enough to be truncated.
-  const subtitle = joinDetails([
+  const details = [
     formatGameDate(startedAt),
-    preventLineBreaks(formatDuration(stats.durationSec)),
-    placeName !== title && placeName,
-  ]);
+    formatDuration(stats.durationSec),
+    ...(placeName === title ? [] : [placeName]),
+  ];
   const hasGps = stats.centroid !== null;
   const menuItems: (MenuItem | false)[] = [
     hasGps && {
@@ -61,7 +60,7 @@ export const GameHeader = memo(function GameHeader({ session }: { session: Sessi
     <>
       <ScreenHeader
         title={title}
-        subtitle={subtitle}
+        subtitle={<GameSubtitle details={details} />}
         actions={
           <>
             <IconButton icon={Share} label="Share game" onPress={openShare} />

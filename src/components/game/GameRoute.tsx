@@ -1,13 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Fragment, type ReactNode, useState } from 'react';
+import { FirstPullBoundary } from '@/components/home/FirstPullBoundary';
 import { PitchIllustration } from '@/components/turf/PitchIllustration';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
-import { useIsFirstPullRunning, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
+import { useIsFirstPullRunning, useIsOnline, useSessionStore, useSyncStatusStore } from '@/hooks/useAccount';
 import { useSession } from '@/hooks/useSession';
 import type { Session } from '@/logic/session/session';
 
@@ -15,6 +16,7 @@ function MissingGame({ wasDeleted }: { wasDeleted: boolean }) {
   const areSessionsLoaded = useSessionStore((state) => state.loadStatus === 'complete');
   const hasCompletedFirstPull = useSyncStatusStore((state) => state.hasCompletedFirstPull);
   const isFirstPullRunning = useIsFirstPullRunning();
+  const isOnline = useIsOnline();
   const homeButton = <Button label="See your games" onPress={() => router.dismissTo('/')} />;
 
   if (wasDeleted)
@@ -26,7 +28,7 @@ function MissingGame({ wasDeleted }: { wasDeleted: boolean }) {
   if (!areSessionsLoaded || isFirstPullRunning) {
     return <SkeletonList label="Loading game" heights={[44, 240, 80]} />;
   }
-  if (!hasCompletedFirstPull) {
+  if (!hasCompletedFirstPull && !isOnline) {
     return (
       <EmptyState
         icon={CloudOff}
@@ -38,13 +40,15 @@ function MissingGame({ wasDeleted }: { wasDeleted: boolean }) {
     );
   }
   return (
-    <EmptyState
-      illustration={<PitchIllustration />}
-      title="Game not found"
-      message="It may have been deleted."
-    >
-      {homeButton}
-    </EmptyState>
+    <FirstPullBoundary>
+      <EmptyState
+        illustration={<PitchIllustration />}
+        title="Game not found"
+        message="It may have been deleted."
+      >
+        {homeButton}
+      </EmptyState>
+    </FirstPullBoundary>
   );
 }
 

@@ -32,7 +32,7 @@ export function LockedMovement() {
   return (
     <LockedCard
       title="See how you moved"
-      message="Pro shows your pace, every five minutes, one half against the other and each sprint."
+      message="Pro breaks down your running by pace, by half and sprint by sprint."
       placeholder={
         <>
           <StackedBar segments={SAMPLE_SEGMENTS} />
@@ -47,7 +47,7 @@ export function LockedCardio() {
   return (
     <LockedCard
       title="See how hard you worked"
-      message="Pro shows your heart rate through the game, your time in each zone and your recovery."
+      message="Pro charts your heart rate, your time in each zone and how fast you recover."
       placeholder={
         <>
           <StackedBar segments={SAMPLE_SEGMENTS} />

@@ -48,8 +48,11 @@ export function CardioTab({ session, analysisState }: GameTabProps) {
       <Card>
         {figures}
         {analysis && <HeartRateChart analysis={analysis} maxHrSetting={maxHrSetting} />}
-        <AnalysisFallback state={analysisState} skeletonHeights={[HEART_RATE_CHART_HEIGHT]} />
+        {analysisState.status === 'loading' && (
+          <AnalysisFallback state={analysisState} skeletonHeights={[HEART_RATE_CHART_HEIGHT]} />
+        )}
       </Card>
+      {analysisState.status === 'failed' && <AnalysisFallback state={analysisState} />}
       <HeartRateZonesCard hrZoneSec={hrZoneSec} durationSec={durationSec} maxHrSetting={maxHrSetting} />
       {analysis && <RecoveryCard analysis={analysis} />}
     </>

@@ -38,7 +38,7 @@ export function AveragePositionLegend({ position: [x, y], frame }: { position: P
         <AveragePositionMarker position={[0, 0]} unit={1} />
       </Svg>
       <AppText variant="caption" maxFontSizeMultiplier={maxFontScale} style={styles.text}>
-        Average
+        Avg position
       </AppText>
     </View>
   );

@@ -6,8 +6,8 @@ import { ReplayMarkers } from '@/components/replay/ReplayMarkers';
 import { TurfOverlay } from '@/components/replay/TurfOverlay';
 import { TurfView } from '@/components/turf/TurfView';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
-import { formatCount } from '@/logic/format/measurement';
 import { turfColors } from '@/theme/tokens';
+import { formatSprintCount } from '../formatSprint';
 import { AveragePositionLegend, AveragePositionMarker } from './AveragePosition';
 import { findNearestPath } from './findNearestPath';
 import type { getPitchLayers, SprintPath } from './layers';
@@ -29,11 +29,10 @@ interface PitchCanvasProps {
   onTapSprint(path: SprintPath | undefined): void;
 }
 
-function describePitch(
-  { pitch, frame }: GameAnalysis,
-  { averagePosition, sprintPaths }: PitchCanvasProps['layers'],
-) {
-  const sprintText = sprintPaths.length > 0 ? ` with ${formatCount(sprintPaths.length, 'sprint')}` : '';
+function describePitch(analysis: GameAnalysis, { averagePosition, sprintPaths }: PitchCanvasProps['layers']) {
+  const { pitch, frame } = analysis;
+  const sprintText =
+    sprintPaths.length > 0 ? ` with ${formatSprintCount(analysis, sprintPaths.length).toLowerCase()}` : '';
   if (!pitch || !averagePosition) return `Heatmap of where you played${sprintText}.`;
   const selectName = (names: string[], fraction: number) =>
     names[Number(fraction >= 1 / 3) + Number(fraction >= 2 / 3)];
@@ -48,7 +47,8 @@ export function PitchCanvas({ analysis, layers, selectedPath, clock, onTapSprint
   const isReplayInProgress = useStore(clock, ({ t, startT, endT }) => t > startT && t < endT);
   const area = { frame: getTurfFrame(analysis), aspectRatio: ASPECT_RATIO };
   const unitM = area.frame.width / 100;
-  const averagePosition = isPlaying || selectedPath ? null : layers.averagePosition;
+  const isHeatmapDimmed = isReplayInProgress || selectedPath !== undefined;
+  const averagePosition = isHeatmapDimmed ? null : layers.averagePosition;
 
   return (
     <TurfTapArea
@@ -56,7 +56,7 @@ export function PitchCanvas({ analysis, layers, selectedPath, clock, onTapSprint
       onTap={(point, touchRadiusM) => onTapSprint(findNearestPath(layers.sprintPaths, point, touchRadiusM))}
     >
       <TurfView {...area} label={describePitch(analysis, layers)} contours={layers.contours} />
-      {(isReplayInProgress || selectedPath) && <View style={styles.scrim} />}
+      {isHeatmapDimmed && <View style={styles.scrim} />}
       {averagePosition && <AveragePositionLegend position={averagePosition} frame={area.frame} />}
       {!isPlaying && (
         <TurfOverlay {...area}>

@@ -2,12 +2,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { TimelineSheet } from '@/components/timeline/TimelineSheet';
 import { Banner } from '@/components/ui/Banner';
+import { preventLineBreaks } from '@/logic/format/details';
 import { getRankingExclusion, type RankingExclusion } from '@/logic/ranking/eligibility';
 import { MIN_RANKED_DURATION_SEC } from '@/logic/ranking/ranking';
 import type { Session } from '@/logic/session/session';
 
 const MESSAGES: Record<RankingExclusion, string> = {
-  tooShort: `Not on the leaderboard: this game is under ${MIN_RANKED_DURATION_SEC / 60} minutes.`,
+  tooShort: `Not on the leaderboard: this game is under ${preventLineBreaks(`${MIN_RANKED_DURATION_SEC / 60} minutes`)}.`,
   notPitchSized: 'Not on the leaderboard: this track is much bigger than a pitch.',
 };
 

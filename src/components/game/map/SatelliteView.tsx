@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '@/hooks/useApp';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
-import { formatCount } from '@/logic/format/measurement';
 import { radius } from '@/theme/tokens';
+import { formatSprintCount } from '../formatSprint';
 import { HeatLegend } from './HeatLegend';
 import { getSatelliteLayers } from './layers';
 
@@ -17,7 +17,9 @@ export function SatelliteView({ analysis, showsSprints }: { analysis: GameAnalys
   const { MapView } = useServices();
   const height = useSatelliteHeight();
   const { initialCoordinates, polygons, sprintOverlays } = getSatelliteLayers(analysis);
-  const sprintText = showsSprints ? ` with ${formatCount(analysis.stats.sprintCount, 'sprint')}` : '';
+  const sprintText = showsSprints
+    ? ` with ${formatSprintCount(analysis, analysis.stats.sprintCount).toLowerCase()}`
+    : '';
   return (
     <>
       <MapView

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useUnits } from '@/hooks/useAccount';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
+import { joinDetails } from '@/logic/format/details';
 import { darkColors, radius, spacing } from '@/theme/tokens';
 import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { formatSprint } from '../formatSprint';
@@ -20,7 +21,9 @@ export function SprintCallout({ analysis, path }: { analysis: GameAnalysis; path
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontScale}
         style={styles.text}
-      >{`${time} · ${summary}`}</AppText>
+      >
+        {joinDetails([time, summary])}
+      </AppText>
     </View>
   );
 }

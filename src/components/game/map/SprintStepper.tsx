@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useUnits } from '@/hooks/useAccount';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
-import { formatCount } from '@/logic/format/measurement';
-import { formatSprint } from '../formatSprint';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
+import { formatSprint, formatSprintCount } from '../formatSprint';
 import type { SprintPath } from './layers';
 
 interface SprintStepperProps {
@@ -20,20 +20,24 @@ interface SprintStepperProps {
 /** The selected sprint's time, length and speed. Stepping past either end clears the selection. */
 export function SprintStepper({ analysis, paths, selectedPath, onSelect }: SprintStepperProps) {
   const units = useUnits();
+  const maxFontScale = useMaxFontScale('label');
   const index = selectedPath ? paths.indexOf(selectedPath) : -1;
   const sprint = selectedPath && formatSprint(analysis, selectedPath.sprint, units);
-  const countPrefix = analysis.stats.isSprintCountReliable ? '' : 'About ';
-  const title = sprint ? sprint.summary : countPrefix + formatCount(paths.length, 'sprint');
+  const title = sprint ? sprint.summary : formatSprintCount(analysis, paths.length);
   const description = sprint
     ? `Sprint ${index + 1} of ${paths.length}, at ${sprint.time}`
     : 'Tap one for details';
   return (
     <View style={styles.row}>
       <View accessible aria-live="polite" style={styles.texts}>
-        <AppText variant="bodyStrong" color={sprint ? 'accent' : 'textPrimary'}>
+        <AppText
+          variant="bodyStrong"
+          color={sprint ? 'accent' : 'textPrimary'}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {title}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
           {description}
         </AppText>
       </View>
