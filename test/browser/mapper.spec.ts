@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { SAVE_FAILED_MESSAGE } from '@/components/ui/messages';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import { generateMatch } from '@dev/generator/generateMatch';
 import { createAccount } from '@test/support/accounts';
@@ -179,7 +180,7 @@ test('shows the venue sheet, the longest venue name, and a venue that has not be
   await page.reload();
   await press(page, 'Game options');
   await press(page, 'Rename venue');
-  await expect(page.getByText(/^This venue hasn't reached your phone yet/)).toBeVisible();
+  await expect(page.getByText(/^This venue isn't on your phone yet/)).toBeVisible();
   await checkScreen(page, 'venue-not-downloaded');
 });
 
@@ -202,7 +203,7 @@ test('shows the mapper and the timeline without GPS, and without a track', async
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await checkScreen(page, 'mapper-failed');
   await setOnline(page, false);
-  await expect(page.getByText(/^You can map the pitch once/)).toBeVisible();
+  await expect(page.getByText(/^You can map the pitch once the rest/)).toBeVisible();
   await checkScreen(page, 'mapper-no-track-offline');
 
   await press(page, 'Back to the game');
@@ -210,4 +211,53 @@ test('shows the mapper and the timeline without GPS, and without a track', async
   await press(page, 'Trim and halves');
   await expect(page.getByRole('dialog').getByText(/^The rest of this game will download/)).toBeVisible();
   await checkScreen(page, 'timeline-offline');
+});
+
+test('reports each edit of a game that the phone cannot store', async ({ page }) => {
+  const uid = await createAccount({ isPro: true });
+  const { recording, corners } = generateMatch({ seed: 4, halfDurationSec: 900 });
+  await openSignedInApp(page, uid, await storeGame(uid, parseRecording(recording, 'watch'), { corners }));
+  await expect(page.getByRole('heading', { name: 'Hackney Marshes' })).toBeVisible();
+  await press(page, 'Game options');
+  await press(page, 'Rename venue');
+  await page.getByLabel('Venue name').fill('The far pitch');
+  await expect(page.getByTestId('sprint-line').first()).toBeAttached();
+  await page.evaluate(() => {
+    turfprintDev.services.storage.setItem = (key) =>
+      Promise.reject(new Error(`setItem failed for key ${key}.`));
+  });
+
+  async function checkFailure(name: string, container: Locator): Promise<void> {
+    await expect(container.getByText(SAVE_FAILED_MESSAGE)).toBeVisible();
+    await checkScreen(page, name);
+  }
+  const [sheet, toast] = [page.getByRole('dialog'), page.getByRole('alert')];
+
+  await press(page, 'Save');
+  await checkFailure('venue-save-failed', sheet);
+  await press(page, 'Close');
+  await press(page, 'Discard');
+
+  await press(page, 'Game options');
+  await press(page, 'Trim and halves');
+  await press(page, 'Kick-off a minute later');
+  await press(page, 'Save');
+  await checkFailure('timeline-save-failed', sheet);
+  await press(page, 'Close');
+  await press(page, 'Discard');
+
+  await press(page, 'Attacking to the right. Swap ends');
+  await checkFailure('game-swap-failed', toast);
+  await expect(toast).toBeHidden();
+
+  await press(page, 'Game options');
+  await press(page, 'Edit pitch');
+  await press(page, 'Move corner 1 north');
+  await press(page, 'Save');
+  await checkFailure('mapper-save-failed', toast);
+  await expect(toast).toBeHidden();
+
+  await press(page, 'Remove pitch');
+  await press(page, 'Remove');
+  await checkFailure('mapper-remove-failed', sheet);
 });

@@ -85,7 +85,7 @@ test('a smaller pitch inside one that other games use can be saved as a differen
   await dragCornerTo(3, { ...southEastPoint, x: halfwayX });
 
   await press('Save');
-  await press('Save as a different pitch');
+  await press('Yes, save a new pitch');
 
   await waitUntil(async () => {
     const pitches = await readServerDocuments(uid, 'pitches');

@@ -64,7 +64,7 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
       return showToast(SAVE_FAILED_MESSAGE, 'error');
     }
     playCommitHaptic();
-    leaveScreen('Pitch saved for all your games on it.');
+    leaveScreen('Pitch saved.');
   });
 
   function handleSave(): void {
@@ -105,9 +105,9 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
         <MenuSheet
           title="Is this a different pitch?"
           items={[
-            { label: 'Save as a different pitch', icon: CopyPlus, onPress: () => save.runAction('separate') },
+            { label: 'Yes, save a new pitch', icon: CopyPlus, onPress: () => save.runAction('separate') },
             {
-              label: `Change it for ${sharedGamesText}`,
+              label: `No, change it for ${sharedGamesText}`,
               icon: Scan,
               onPress: () => save.runAction('current'),
             },
@@ -121,13 +121,14 @@ export function PitchEditor({ session, analysis }: { session: Session; analysis:
           message={`${sharedGamesText ?? 'This game'} will lose the pitch lines and distance by zone. No game is deleted.`}
           confirmLabel="Remove"
           isDestructive
+          getErrorMessage={() => SAVE_FAILED_MESSAGE}
           onConfirm={() => removePitch(savedPitch.id).then(() => leaveScreen('Pitch removed.'))}
           onClose={() => setOpenSheet(null)}
         />
       )}
       {leaveGuard.isLeaveBlocked && (
         <DiscardChangesSheet
-          message="The corners that you moved haven't been saved."
+          message="The new corners haven't been saved."
           onDiscard={leaveGuard.confirmLeave}
           onKeepEditing={leaveGuard.cancelLeave}
         />

@@ -2,22 +2,50 @@ import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { AnalysisFallback } from '@/components/game/AnalysisFallback';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SkeletonList } from '@/components/ui/Skeleton';
 import { type GameAnalysisState, useGameAnalysis } from '@/hooks/game/useGameAnalysis';
 import type { Session } from '@/logic/session/session';
+import { radius, spacing, turfColors } from '@/theme/tokens';
 import { PitchEditor } from './PitchEditor';
 
-const SKELETON_HEIGHTS = [420, 44, 50];
+const CONTROLS_SKELETON_HEIGHTS = [44, 50];
 
-/** Fills the screen while the track is loading or unavailable. */
-function TrackFallback({ state, backButton }: { state: GameAnalysisState; backButton: ReactNode }) {
-  if (state.status === 'ready' || state.status === 'loading') {
-    return <AnalysisFallback state={state} skeletonHeights={SKELETON_HEIGHTS} />;
+/** Has the layout of `PitchEditor`, so that nothing moves when the track has loaded. */
+function EditorSkeleton() {
+  return (
+    <>
+      <View style={styles.mapPlaceholder} />
+      <ScreenFooter>
+        <SkeletonList label="Loading the map" heights={CONTROLS_SKELETON_HEIGHTS} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+/** Says why the game cannot be mapped: its track failed to load, or it has no GPS. */
+function EditorUnavailable({ session, state }: { session: Session; state: GameAnalysisState }) {
+  const backButton = (
+    <Button
+      label="Back to the game"
+      variant="secondary"
+      onPress={() => router.dismissTo(`/game/${session.id}`)}
+    />
+  );
+  if (state.status !== 'failed' || session.stats.centroid === null) {
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        title="No GPS for this session."
+        message="Map the pitch from another game that you played there."
+      >
+        {backButton}
+      </EmptyState>
+    );
   }
   if (state.isOffline) {
     return (
@@ -34,7 +62,7 @@ function TrackFallback({ state, backButton }: { state: GameAnalysisState; backBu
     <EmptyState
       icon={TriangleAlert}
       title="Couldn't load this game"
-      message="The map needs to show where you ran. Please try again."
+      message="You can map the pitch once your GPS track has loaded."
     >
       <Button label="Retry" onPress={state.retry} />
     </EmptyState>
@@ -50,29 +78,26 @@ export function PitchMapperScreen({ session }: { session: Session }) {
       </Screen>
     );
   }
-  const backButton = (
-    <Button
-      label="Back to the game"
-      variant="secondary"
-      onPress={() => router.dismissTo(`/game/${session.id}`)}
-    />
-  );
   return (
     <Screen>
       <ScreenHeader title={session.stats.pitchId === null ? 'Map pitch' : 'Edit pitch'} />
-      <ScreenScroll>
-        {session.stats.centroid === null ? (
-          <EmptyState
-            icon={MapPinOff}
-            title="No GPS for this session."
-            message="Map the pitch from another game that you played there."
-          >
-            {backButton}
-          </EmptyState>
-        ) : (
-          <TrackFallback state={analysisState} backButton={backButton} />
-        )}
-      </ScreenScroll>
+      {analysisState.status === 'loading' && session.stats.centroid !== null ? (
+        <EditorSkeleton />
+      ) : (
+        <ScreenScroll>
+          <EditorUnavailable session={session} state={analysisState} />
+        </ScreenScroll>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  mapPlaceholder: {
+    flex: 1,
+    marginHorizontal: spacing.md,
+    marginTop: spacing.sm,
+    borderRadius: radius.picture,
+    backgroundColor: turfColors.turf,
+  },
+});

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/theme/theme';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 interface InlineButtonProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   text: string;
   /** What a screen reader says. Defaults to `text`. */
   label?: string;
@@ -14,10 +15,11 @@ interface InlineButtonProps {
 
 export function InlineButton({ icon: Icon, text, label = text, onPress }: InlineButtonProps) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.button}>
-      <Icon size={16} color={colors.accent} />
-      <AppText variant="labelStrong" color="accent">
+      {Icon && <Icon size={16} color={colors.accent} />}
+      <AppText variant="labelStrong" color="accent" maxFontSizeMultiplier={maxFontScale}>
         {text}
       </AppText>
     </Touchable>

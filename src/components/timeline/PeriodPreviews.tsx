@@ -12,6 +12,7 @@ import { computeAveragePosition } from '@/logic/pitch/paths';
 import type { TimeRange } from '@/logic/recording/timeRange';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { InlineButton } from './InlineButton';
 
 const ASPECT_RATIO = 3 / 2;
@@ -39,11 +40,14 @@ const PeriodHeatmap = memo(function PeriodHeatmap({ analysis, period, name }: Pe
 
 function PeriodCaption({ name }: { name: string }) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('label');
   return (
     <View accessible role="group" aria-label={`${name}, attacking to the right`} style={styles.caption}>
-      <AppText variant="caption">{name}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={maxFontScale}>
+        {name}
+      </AppText>
       <View style={styles.direction}>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
           Attacking
         </AppText>
         <ArrowRight size={14} color={colors.textSecondary} />

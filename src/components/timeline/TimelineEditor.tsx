@@ -1,10 +1,9 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { usePitchStore, useUnits } from '@/hooks/useAccount';
 import { analyzeRecording } from '@/logic/analysis/analyzeRecording';
+import { joinDetails } from '@/logic/format/details';
 import { formatDistance, joinMeasurement } from '@/logic/format/measurement';
 import { formatDuration } from '@/logic/format/time';
 import { replaceBreak, swapPeriodEnds } from '@/logic/periods/editPeriods';
@@ -18,7 +17,8 @@ import {
   moveBoundary,
   type TimelineEdits,
 } from '@/logic/timeline/timeline';
-import { spacing } from '@/theme/tokens';
+import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { ActivityGraph } from './ActivityGraph';
 import { BoundarySteppers } from './BoundarySteppers';
 import { InlineButton } from './InlineButton';
@@ -39,6 +39,7 @@ export function TimelineEditor({
   onChange,
 }: TimelineEditorProps) {
   const units = useUnits();
+  const maxFontScale = useMaxFontScale('label');
   const pitches = usePitchStore((state) => state.pitches);
   const analysis = useMemo(
     () => analyzeRecording(recording, { trim, periods, pitches }),
@@ -55,7 +56,10 @@ export function TimelineEditor({
   const hasBreak = analysis.periods.length > 1;
   const newBreak = hasBreak ? null : createDefaultBreak(analysis.range);
   const hasGps = stats.centroid !== null;
-  const distanceText = hasGps ? ` · ${joinMeasurement(formatDistance(stats.distanceM, units))}` : '';
+  const summary = joinDetails([
+    formatDuration(stats.durationSec),
+    hasGps && joinMeasurement(formatDistance(stats.distanceM, units)),
+  ]);
 
   function commitBoundary({ name, t }: Boundary): void {
     onChange(moveBoundary(analysis, recordingEndT, name, t));
@@ -74,12 +78,11 @@ export function TimelineEditor({
         onDrop={commitBoundary}
       />
       <View style={styles.summaryRow}>
-        <AppText variant="figureSmall" aria-live="polite">
-          {`${formatDuration(stats.durationSec)}${distanceText}`}
+        <AppText variant="figureSmall" aria-live="polite" maxFontSizeMultiplier={maxFontScale}>
+          {summary}
         </AppText>
         {(hasBreak || newBreak) && (
           <InlineButton
-            icon={hasBreak ? Minus : Plus}
             text={hasBreak ? 'Remove break' : 'Add break'}
             onPress={() => onChange({ periods: replaceBreak(analysis, newBreak) })}
           />
@@ -104,6 +107,7 @@ export function TimelineEditor({
 
 const styles = StyleSheet.create({
   summaryRow: {
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

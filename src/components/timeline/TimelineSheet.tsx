@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AnalysisFallback } from '@/components/game/AnalysisFallback';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
@@ -34,10 +35,10 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
   });
 
   const footer = analysisState.status === 'ready' && (
-    <>
+    <View style={styles.footer}>
       <FieldError message={save.error ? SAVE_FAILED_MESSAGE : null} />
       <Button label="Save" isDisabled={!hasChanges} isLoading={save.isPending} onPress={save.runAction} />
-    </>
+    </View>
   );
   return (
     <FormSheet
@@ -67,3 +68,5 @@ export function TimelineSheet({ session, onClose }: { session: Session; onClose(
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: 12 } });

@@ -17,7 +17,7 @@ export function RenameVenueSheet({ session, onClose }: { session: Session; onClo
     return (
       <BottomSheet title={TITLE} onClose={onClose}>
         <AppText color="textSecondary">
-          {"This venue hasn't reached your phone yet. Try again in a moment, when you're online."}
+          {"This venue isn't on your phone yet. Check your connection and try again."}
         </AppText>
         <Button label="OK" variant="secondary" onPress={onClose} />
       </BottomSheet>
