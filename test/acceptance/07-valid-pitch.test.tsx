@@ -28,6 +28,10 @@ test('saving a valid pitch shows zone distances that sum to within 1 % of the to
   expect(Math.abs(def + mid + att - distanceM)).toBeLessThan(distanceM * 0.01);
   const readShownKm = (label: string) =>
     Number(screen.getByLabelText(new RegExp(`^${label}: `)).props['aria-label'].match(/[\d.]+/)[0]);
+  for (const [label, zoneM] of Object.entries({ Defence: def, Midfield: mid, Attack: att })) {
+    // A zone may be rounded either way, so that the three shown values sum to the shown total.
+    expect(Math.abs(readShownKm(label) - zoneM / 1000)).toBeLessThan(0.1);
+  }
   const shownSumKm = readShownKm('Defence') + readShownKm('Midfield') + readShownKm('Attack');
   expect(shownSumKm).toBeCloseTo(readShownKm('Distance'));
 });
