@@ -17,6 +17,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
   const showToast = useCallback<ShowToast>((message, tone = 'success') => setToast({ message, tone }), []);
 
+  const toneColor = toast?.tone === 'error' ? colors.negative : colors.positive;
+
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -28,11 +30,11 @@ export function ToastHost({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View role="alert" style={[styles.toast, { top: top + spacing.sm }]}>
+        <View role="alert" style={[styles.toast, { top: top + spacing.sm, borderColor: toneColor }]}>
           {toast.tone === 'success' ? (
-            <CircleCheck size={18} color={colors.positive} />
+            <CircleCheck size={18} color={toneColor} />
           ) : (
-            <CircleAlert size={18} color={colors.negative} />
+            <CircleAlert size={18} color={toneColor} />
           )}
           <AppText variant="labelStrong" style={styles.message}>
             {toast.message}
@@ -55,7 +57,6 @@ const useStyles = createStylesHook((colors) => ({
     padding: spacing.md,
     borderRadius: radius.button,
     borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.3)',
     pointerEvents: 'none',
