@@ -77,7 +77,25 @@ test('cards hold the longest titles, and games without GPS or heart rate', async
     {},
   ]);
   await expect(page.getByText('No GPS')).toHaveCount(2);
+  await page.getByText('2 personal bests').waitFor();
   await checkScreen(page, 'home-no-gps-longest-titles');
+});
+
+test('the featured card labels an unreliable sprint count as an estimate', async ({ page }) => {
+  await openHomeWithCareer(page, [{ pacesM: [130, 130], stats: { isSprintCountReliable: false } }, {}]);
+  await expect(page.getByTestId('game-card').first()).toContainText('Est. sprints');
+  await page.getByText('Best distance').waitFor();
+  await checkScreen(page, 'home-estimated-sprints');
+});
+
+test('a compact card shows its upload in place of its personal bests', async ({ page }) => {
+  await openHomeWithCareer(page, [{}]);
+  await page.route('**/google.firestore.v1.Firestore/Write/**', () => undefined);
+  await sendFromWatch(page, generateGame(1).recording);
+  const card = page.getByRole('button', { name: /2 personal bests, Uploading$/ });
+  await expect(card).toContainText('Uploading');
+  await expect(card).not.toContainText('personal bests');
+  await checkScreen(page, 'home-uploading');
 });
 
 test('Home mounts only the cards near the viewport of 500 games', async ({ page }) => {

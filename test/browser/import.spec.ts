@@ -38,6 +38,10 @@ test('shows the result of each file', async ({ page }) => {
   ]);
   await expect(page.getByRole('heading', { name: '1 game added' })).toBeVisible();
   await checkScreen(page, 'import-results');
+
+  await chooseFiles(page, [buildUpload('team-sheet.gpx', 'Not an activity file')]);
+  await expect(page.getByRole('heading', { name: 'No games added' })).toBeVisible();
+  await checkScreen(page, 'import-nothing-added');
 });
 
 test('cancelling a batch keeps the games that were added', async ({ page }) => {
@@ -60,6 +64,7 @@ test('cancelling a batch keeps the games that were added', async ({ page }) => {
   await press(page, 'Cancel import');
   await page.evaluate(() => dispatchEvent(new Event('resume-read')));
   await expect(page.getByText('5 files · 3 cancelled')).toBeVisible();
+  await checkScreen(page, 'import-cancelled');
 
   await press(page, 'Back');
   await expect(page.getByRole('button', { name: /Distance 1.8 km/ })).toHaveCount(2);
@@ -116,6 +121,30 @@ test('shows each state of Health import', async ({ page }) => {
   await checkScreen(page, 'import-health-list-error');
 });
 
+test('reports a failed request for Health access', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/import?tab=health');
+  await page.evaluate(() => {
+    turfprintDev.services.health.requestAuthorization = () =>
+      Promise.reject(new Error('requestAuthorization failed.'));
+  });
+  await press(page, 'Allow access');
+  await expect(page.getByText(/^Couldn't reach Health/)).toBeVisible();
+  await checkScreen(page, 'import-health-access-error');
+});
+
+test('lists older workouts on request', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/import?tab=health');
+  await page.evaluate(
+    (json) => JSON.parse(json).forEach((workout) => turfprintDev.services.health.addWorkout(workout)),
+    JSON.stringify(Array.from({ length: 11 }, (_, index) => buildGame(100 + index))),
+  );
+  await press(page, 'Allow access');
+  await page.getByRole('button', { name: 'Show older workouts' }).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'import-health-older');
+  await press(page, 'Show older workouts');
+  await expect(page.getByText('Sports watch')).toHaveCount(11);
+});
+
 test('shows a skeleton while Health lists its workouts', async ({ page }) => {
   await openSignedInApp(page, await createAccount(), '/import?tab=health');
   await page.evaluate(() => {
@@ -145,6 +174,8 @@ test('a foreground scan imports one workout and announces another that needs con
   await checkScreen(page, 'import-health-waiting');
 
   await press(page, 'Review');
+  await expect(page.getByText(/^Waiting\s· /)).toBeVisible();
+  await checkScreen(page, 'import-health-review');
   await press(page, /^Add Yesterday/);
   await expect(page.getByText('Added · 1.8 km')).toHaveCount(2);
   await press(page, 'Back');

@@ -7,7 +7,7 @@ import { createAccount } from '@test/support/accounts';
 import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
 import { failStorageWrites, writeStorageEntries } from '@test/support/browser/phoneStorage';
-import { buildSession, createSessionEntries } from '@test/support/careerSessions';
+import { buildCareer, buildSession, createSessionEntries } from '@test/support/careerSessions';
 
 const PLACE_NAMES = [
   'Hackney Marshes',
@@ -17,6 +17,8 @@ const PLACE_NAMES = [
   'Pitch near Llanfairpwllgwyngyll, behind the leisure centre',
   'School cage',
 ];
+
+const TOO_SHORT_OPTIONS = { pacesM: [100], periodMinutes: 2 };
 
 /** Returns the summaries of a player who improves slowly and plays about twice a week. */
 function generateCareer(gameCount: number) {
@@ -35,8 +37,8 @@ function generateCareer(gameCount: number) {
   });
 }
 
-async function openInsights(page: Page, sessions, isPro = true) {
-  const uid = await createAccount({ isPro, freeSessionUsed: true });
+async function openInsights(page: Page, sessions, profileFields = {}) {
+  const uid = await createAccount({ isPro: true, freeSessionUsed: true, ...profileFields });
   await writeStorageEntries(page, createSessionEntries(uid, sessions));
   await openSignedInApp(page, uid, '/insights');
 }
@@ -69,21 +71,49 @@ test('Insights of old games without GPS or heart rate', async ({ page }) => {
   await checkScreen(page, 'insights-no-sensors');
 });
 
+test('Insights of three games in miles, with estimated sprints and an excluded recording', async ({
+  page,
+}) => {
+  const optionsList = [
+    { stats: { isSprintCountReliable: false } },
+    { pacesM: [120, 110] },
+    {},
+    TOO_SHORT_OPTIONS,
+  ];
+  await openInsights(page, buildCareer(optionsList), { units: 'mi' });
+  await expect(page.getByText('Est. sprints')).toBeVisible();
+  await expect(page.getByText(/^1 recording left out/)).toBeVisible();
+  await checkScreen(page, 'insights-few-games');
+});
+
+test('Insights of recent games without GPS shows time in place of distance', async ({ page }) => {
+  await openInsights(page, buildCareer([150, 135, 160, 140, 145].map((bpm) => ({ hasGps: false, bpm }))));
+  await expect(page.getByText('min this week')).toBeVisible();
+  await expect(page.getByLabel(/not recorded/)).toHaveCount(0);
+  await checkScreen(page, 'insights-no-gps');
+});
+
 test('Insights of a recording that is too short to count', async ({ page }) => {
-  await openInsights(page, [buildSession(new Date(), { pacesM: [100], periodMinutes: 2 })]);
+  await openInsights(page, [buildSession(new Date(), TOO_SHORT_OPTIONS)]);
   await page.getByText('No full games yet').waitFor();
   await checkScreen(page, 'insights-no-full-games');
 });
 
 test('Insights without Pro', async ({ page }) => {
-  await openInsights(page, generateCareer(5), false);
+  await openInsights(page, generateCareer(5), { isPro: false });
   await page.getByText('See the whole season').waitFor();
   await checkScreen(page, 'insights-locked');
 });
 
+test('Insights without Pro, of a game with estimated sprints', async ({ page }) => {
+  await openInsights(page, buildCareer([{ stats: { isSprintCountReliable: false } }]), { isPro: false });
+  await expect(page.getByText('Est. sprints')).toBeVisible();
+  await checkScreen(page, 'insights-locked-estimated-sprints');
+});
+
 test('Insights without Pro, of a game without GPS', async ({ page }) => {
   const options = { hasGps: false, stats: { thumbnail: null }, fields: { placeName: PLACE_NAMES[3] } };
-  await openInsights(page, [buildSession(new Date(), options)], false);
+  await openInsights(page, [buildSession(new Date(), options)], { isPro: false });
   await page.getByText('Avg heart rate').waitFor();
   await checkScreen(page, 'insights-locked-no-gps');
 });
@@ -93,6 +123,10 @@ test('Insights after a failed first pull', async ({ page }) => {
   await openInsights(page, []);
   await page.getByText("Couldn't download your games").waitFor();
   await checkScreen(page, 'insights-download-failed');
+
+  await setOnline(page, false);
+  await page.getByText('No games on this phone yet').waitFor();
+  await checkScreen(page, 'insights-download-offline');
 });
 
 test('Insights without games', async ({ page }) => {

@@ -37,6 +37,18 @@ test('Home explains each watch file that it has not stored', async ({ page }) =>
   await expect(page.getByText('Delete this game?')).toBeHidden();
 });
 
+test('Home reports a failed export of an unreadable watch file', async ({ page }) => {
+  await openHome(page);
+  await page.evaluate(() => {
+    const { shareSheet, watch } = turfprintDev.services;
+    shareSheet.shareTextFile = () => Promise.reject(new Error('shareTextFile failed.'));
+    return watch.sendFile('{');
+  });
+  await press(page, 'Export file');
+  await expect(page.getByText("That didn't work. Try again.")).toBeVisible();
+  await checkScreen(page, 'watch-export-failed');
+});
+
 test('Home reports watch files that it cannot store or list', async ({ page }) => {
   await failStorageWrites(page, '/sessions/');
   await openHome(page);

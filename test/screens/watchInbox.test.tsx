@@ -49,7 +49,7 @@ test("the notice of another account's game can be dismissed", async () => {
   await renderHomeWithFile(JSON.stringify({ accountId: 'other-account', ...buildShortGame() }));
   await screen.findByText(/for another account/);
 
-  await press('Keep it');
+  await press('Got it');
 
   await waitFor(() => expect(screen.queryByText(/for another account/)).toBeNull());
 });

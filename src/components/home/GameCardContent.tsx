@@ -20,9 +20,10 @@ interface GameContentProps {
 }
 
 function DateRow({ date, badges }: Pick<GameContentProps, 'date' | 'badges'>) {
+  const maxFontScale = useMaxFontScale('label');
   return (
     <View style={styles.dateRow}>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={useMaxFontScale('label')}>
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
         {date}
       </AppText>
       {badges.map((badge) => (
@@ -73,7 +74,7 @@ export function CompactGameContent({ title, date, badges, stats, thumbnail }: Ga
         >
           {title}
         </AppText>
-        <DateRow date={date} badges={badges} />
+        <DateRow date={date} badges={badges.slice(-1)} />
         <View style={styles.compactStats}>
           {stats.map(({ label, value, unit }) => (
             <Figure key={label} value={value} unit={unit} size="small" />
@@ -93,19 +94,19 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    rowGap: 2,
+    rowGap: spacing.xs,
   },
   featuredContent: { padding: CONTENT_PADDING },
-  featuredDetails: { padding: spacing.md - CONTENT_PADDING },
+  featuredDetails: { gap: spacing.xs, padding: spacing.md - CONTENT_PADDING },
   detailsBelowThumbnail: { paddingTop: CONTENT_PADDING },
-  featuredStats: { marginTop: 12 },
+  featuredStats: { marginTop: spacing.sm },
   compactContent: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: CONTENT_PADDING },
   compactThumbnail: { width: '36%' },
   compactDetails: {
     flex: 1,
     alignSelf: 'stretch',
     justifyContent: 'space-between',
-    gap: 2,
+    gap: spacing.xs,
     paddingVertical: 2,
   },
   compactStats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },

@@ -25,6 +25,7 @@ function getBestBadge(metrics: BestMetric[]): GameBadge | null {
   return { label, icon: Trophy };
 }
 
+/** Returns the badges in ascending order of priority. A compact card has room for the last one only. */
 export function getGameBadges({ stats, syncState }: Session, bestMetrics: BestMetric[]): GameBadge[] {
   return [
     getBestBadge(bestMetrics),

@@ -17,13 +17,13 @@ const EXPORT_INSTRUCTIONS = [
   },
   {
     label: 'COROS, Polar, Suunto and others',
-    description: 'Open the activity and export it. FIT holds the most detail.',
+    description: 'Open the activity and export it. Choose FIT if you can, as it holds the most detail.',
   },
 ];
 
 export function FileImportGuide() {
   return (
-    <ScreenScroll>
+    <ScreenScroll hasDivider>
       <EmptyState
         icon={FileUp}
         title="Bring your games in"

@@ -7,6 +7,7 @@ import { formatCount } from '@/logic/format/measurement';
 import type { FileImportState } from '@/store/imports/createFileImportStore';
 import type { ImportResult } from '@/store/imports/importResult';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 const SKIP_LABELS = [
   ['overlapping', 'already here'],
@@ -18,6 +19,7 @@ export function FileImportSummary({
   fileImports,
   isImporting,
 }: Pick<FileImportState, 'fileImports' | 'isImporting'>) {
+  const maxFontScale = useMaxFontScale('headline');
   const countResults = (status: ImportResult['status']) =>
     fileImports.filter(({ result }) => result?.status === status).length;
   const fileCount = fileImports.length;
@@ -32,7 +34,12 @@ export function FileImportSummary({
   ];
   return (
     <Card style={styles.card}>
-      <AppText role="heading" variant="heading" aria-live={isImporting ? 'off' : 'polite'}>
+      <AppText
+        role="heading"
+        variant="heading"
+        aria-live={isImporting ? 'off' : 'polite'}
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {isImporting ? `Importing ${Math.min(processedCount + 1, fileCount)} of ${fileCount}` : finalTitle}
       </AppText>
       {isImporting && <ProgressBar fraction={processedCount / fileCount} />}

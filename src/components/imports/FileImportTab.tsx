@@ -5,7 +5,7 @@ import { FlatList } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { playCommitHaptic } from '@/components/ui/haptics';
-import { ScreenFooter, useScreenContentStyle } from '@/components/ui/Screen';
+import { ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { useFeatureStore } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -34,7 +34,6 @@ const FileRow = memo(function FileRow({
 
 export function FileImportTab() {
   const { filePicker } = useServices();
-  const contentStyle = useScreenContentStyle();
   const { fileImports, isImporting, importFiles, cancelImport } = useFeatureStore(
     createFileImportStore,
     (state) => state,
@@ -56,7 +55,7 @@ export function FileImportTab() {
           <FileImportSummary fileImports={fileImports} isImporting={isImporting} />
           <FlatList
             data={fileImports}
-            contentContainerStyle={contentStyle}
+            renderScrollComponent={(scrollProps) => <ScreenScroll hasDivider {...scrollProps} />}
             renderItem={({ item, index }) => (
               <FileRow fileImport={item} isImporting={index === currentIndex} />
             )}

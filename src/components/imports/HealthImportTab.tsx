@@ -2,7 +2,6 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FieldError } from '@/components/ui/FieldError';
 import { ScreenScroll } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useFeatureStore } from '@/hooks/useAccount';
@@ -19,8 +18,12 @@ export function HealthImportTab({ onOpenFilesTab }: { onOpenFilesTab(): void }) 
   const scanWorkouts = useFeatureStore(createHealthScanStore, (state) => state.scanWorkouts);
   const showToast = useToast();
   const requestAccess = useAsyncAction(async () => {
-    await requestPermission();
-    await scanWorkouts();
+    try {
+      await requestPermission();
+      await scanWorkouts();
+    } catch {
+      showToast(`Couldn't reach ${health.name}. Try again.`, 'error');
+    }
   });
 
   function openSettings(): void {
@@ -37,7 +40,6 @@ export function HealthImportTab({ onOpenFilesTab }: { onOpenFilesTab(): void }) 
           title="Games that add themselves"
           message={`Record a football workout on your watch. Turfprint reads its route and heart rate from ${health.name} each time you open the app.`}
         >
-          <FieldError message={requestAccess.error ? `Couldn't reach ${health.name}. Try again.` : null} />
           <Button
             label="Allow access"
             isLoading={requestAccess.isPending}

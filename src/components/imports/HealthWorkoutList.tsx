@@ -57,7 +57,7 @@ export function HealthWorkoutList({ onOpenSettings }: { onOpenSettings(): void }
           <EmptyState
             icon={Watch}
             title="No football workouts"
-            message="Choose Football or Soccer when you start a workout on your watch. If you've done that, check that Turfprint may read your workouts."
+            message="Start a Football or Soccer workout on your watch. Already have one? Check that Turfprint is allowed to read it."
           >
             <Button label="Check access" variant="secondary" onPress={onOpenSettings} />
           </EmptyState>

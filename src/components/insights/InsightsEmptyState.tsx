@@ -10,7 +10,7 @@ export function InsightsEmptyState({ hasSessions }: { hasSessions: boolean }) {
       title={hasSessions ? 'No full games yet' : 'It starts with one game'}
       message={
         hasSessions
-          ? 'Insights count games of five minutes or more on a pitch. Play one and it shows up here.'
+          ? 'Play five minutes or more on a pitch, and your insights will start here.'
           : 'Play with your watch on, or bring in old games, to see your totals, trends and personal bests.'
       }
     >

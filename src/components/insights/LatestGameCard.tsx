@@ -31,7 +31,7 @@ export function LatestGameCard({ session }: { session: Session }) {
     { label: 'Per minute', ...formatNullable(distancePerMinuteM, (value) => formatLength(value, units)) },
     { label: 'Effort', ...formatNullable(effortScore) },
     getCaloriesStat(calories, areCaloriesEstimated),
-  ].filter(({ value }) => value !== null);
+  ];
   return (
     <Card title="Latest game">
       <Touchable

@@ -13,7 +13,7 @@ export function LockedInsights() {
   return (
     <LockedCard
       title="See the whole season"
-      message="Pro shows your career totals, trends, personal bests, favourite venues and patterns."
+      message="Pro shows your career totals, trends, personal bests and favourite venues."
       placeholder={
         <>
           <BarChart

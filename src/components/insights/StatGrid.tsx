@@ -4,14 +4,17 @@ import { Stat, StatRow } from '@/components/ui/Stat';
 
 const COLUMN_COUNT = 3;
 
-/** Shows up to six `stats` in aligned columns: the first three large, and the rest small beneath them. */
+/** Shows up to six `stats` in aligned columns, the first three large. One without a value is omitted. */
 export function StatGrid({ stats }: { stats: ComponentProps<typeof Stat>[] }) {
+  const recordedStats = stats.filter(({ value }) => value !== null);
   return (
     <StatRow>
-      {stats.slice(0, COLUMN_COUNT).map((stat, index) => (
+      {recordedStats.slice(0, COLUMN_COUNT).map((stat, index) => (
         <View key={stat.label} style={styles.column}>
           <Stat {...stat} />
-          {index + COLUMN_COUNT < stats.length && <Stat size="small" {...stats[index + COLUMN_COUNT]} />}
+          {index + COLUMN_COUNT < recordedStats.length && (
+            <Stat size="small" {...recordedStats[index + COLUMN_COUNT]} />
+          )}
         </View>
       ))}
     </StatRow>

@@ -48,17 +48,15 @@ export function CheckoutFooter({ checkout: { runAction, pendingAction, result } 
     if (result !== null && (isOnline || isAwaitingConfirmation)) return <ResultBanner result={result} />;
     if (!isOnline) return <Banner icon={CloudOff} message="You're offline. Connect to buy or restore Pro." />;
     if (offerState.status === 'notOnSale') return <Banner icon={Info} message="Pro isn't on sale yet." />;
-    if (offerState.status === 'loaded') {
-      return (
-        <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={maxFontScale}>
-          {`Renews every ${offerState.offer.period}. Cancel any time.`}
-        </AppText>
-      );
+    if (offerState.status === 'failed') {
+      return <Banner icon={CircleAlert} tone="negative" message="Couldn't load the price." />;
     }
     return (
-      offerState.status === 'failed' && (
-        <Banner icon={CircleAlert} tone="negative" message="Couldn't load the price." />
-      )
+      <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={maxFontScale}>
+        {offerState.status === 'loaded'
+          ? `Renews every ${offerState.offer.period}. Cancel any time.`
+          : 'Checking the price…'}
+      </AppText>
     );
   }
 

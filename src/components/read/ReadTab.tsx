@@ -14,20 +14,36 @@ import { useGameRead } from '@/hooks/read/useGameRead';
 import { useHasSessionAccess } from '@/hooks/useAccess';
 import type { Session } from '@/logic/session/session';
 import { spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { ReadText } from './ReadText';
 
+const OFFLINE_MESSAGE = 'Read will be generated when online.';
+
+/** `title` and `message` replace a missing read; `updateMessage` is shown above an outdated one. */
 const NOTICES = {
-  offline: { icon: CloudOff, title: "You're offline", message: 'Read will be generated when online.' },
+  offline: {
+    icon: CloudOff,
+    title: "You're offline",
+    message: OFFLINE_MESSAGE,
+    updateMessage: OFFLINE_MESSAGE,
+  },
   awaitingUpload: {
     icon: CloudUpload,
-    title: 'Waiting for this game',
-    message: 'Read will be generated once this game has uploaded.',
+    title: "Couldn't upload",
+    message: 'Your read will be ready once this game has uploaded.',
+    updateMessage: "Couldn't upload them.",
   },
-  error: { icon: CircleAlert, title: 'Read failed', message: "Couldn't write your read. Your game is safe." },
+  error: {
+    icon: CircleAlert,
+    title: 'Read failed',
+    message: "We couldn't write your read this time. Your game is safe.",
+    updateMessage: 'Updating it failed.',
+  },
   rateLimit: {
     icon: Hourglass,
     title: 'Read failed',
     message: "You've asked for a lot of reads. Please try again later.",
+    updateMessage: 'Try updating it later.',
   },
 };
 
@@ -52,10 +68,11 @@ function LockedRead() {
 }
 
 function PendingRead() {
+  const maxFontScale = useMaxFontScale('headline');
   return (
     <Card>
       <View accessible role="progressbar" aria-label="Reading your game" style={styles.pending}>
-        <AppText variant="title" color="textSecondary">
+        <AppText variant="title" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
           Reading your game…
         </AppText>
         {[0, 1, 2].map((paragraphIndex) => (
@@ -75,9 +92,8 @@ function UnlockedRead({ session }: { session: Session }) {
   if (status === 'loading' || status === 'generating') return <PendingRead />;
   if (status === 'ready') return text !== null && <ReadText text={text} />;
 
-  const notice = NOTICES[status];
+  const { updateMessage, ...notice } = NOTICES[status];
   const canRetry = status !== 'offline';
-  const hasRequestFailed = status === 'error' || status === 'rateLimit';
   if (text === null) {
     return (
       <Card style={styles.notice}>
@@ -89,7 +105,8 @@ function UnlockedRead({ session }: { session: Session }) {
     <>
       <Banner
         icon={notice.icon}
-        message={`This read is from before your latest changes. ${hasRequestFailed ? 'Updating it failed.' : notice.message}`}
+        tone={canRetry ? 'negative' : 'accent'}
+        message={`This read is from before your latest changes. ${updateMessage}`}
         action={canRetry ? { label: 'Retry', onPress: retry } : undefined}
       />
       <ReadText text={text} />

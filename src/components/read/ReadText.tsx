@@ -6,6 +6,7 @@ import { preventLineBreaks } from '@/logic/format/details';
 import { splitReadText } from '@/logic/read/gameRead';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radius, spacing } from '@/theme/tokens';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 
 /** The group makes `split` return each figure, with its unit, at an odd index. */
 const FIGURE_PATTERN = /(\d+(?:[.,]\d+)*(?:%| (?:km\/h|mph|km|mi|min|m|yd|h|s)\b)?)/;
@@ -30,11 +31,12 @@ function Paragraph({ text }: { text: string }) {
 export function ReadText({ text }: { text: string }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale('headline');
   const { headline, paragraphs, suggestion } = splitReadText(text);
   return (
     <>
       <Card style={styles.article}>
-        <AppText role="heading" variant="title" testID="read-headline">
+        <AppText role="heading" variant="title" testID="read-headline" maxFontSizeMultiplier={maxFontScale}>
           {headline}
         </AppText>
         <View style={styles.divider} />

@@ -68,7 +68,7 @@ export function WatchInboxNotices() {
             tone="accent"
             title="A game for another account"
             message="We'll keep it until that account signs in here. If that account was deleted, you can delete its game too."
-            action={{ label: 'Keep it', onPress: () => inbox.dismissFile(fileName) }}
+            action={{ label: 'Got it', onPress: () => inbox.dismissFile(fileName) }}
             onDelete={() => inbox.discardFile(fileName)}
           />
         ))}
