@@ -6,7 +6,7 @@ interface Fiber {
   child: Fiber | null;
   sibling: Fiber | null;
   stateNode: unknown;
-  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
 
 export async function resetTextScale(page: Page): Promise<void> {
@@ -15,7 +15,7 @@ export async function resetTextScale(page: Page): Promise<void> {
 
 /**
  * Scales the text of `page` as a phone's text size setting does, which react-native-web ignores.
- * react-native-web also drops `maxFontSizeMultiplier`, so that prop is read from React's fiber tree.
+ * react-native-web also drops the props that limit the scale, so they are read from React's fiber tree.
  */
 export async function applyTextScale(page: Page, scale: number): Promise<void> {
   await resetTextScale(page);
@@ -24,7 +24,9 @@ export async function applyTextScale(page: Page, scale: number): Promise<void> {
       const maxScaleByNode = new Map<unknown, number>();
       function collectMaxScales(parent: Fiber, parentMaxScale: number): void {
         for (let fiber = parent.child; fiber; fiber = fiber.sibling) {
-          const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier ?? parentMaxScale;
+          const { allowFontScaling = true, maxFontSizeMultiplier = parentMaxScale } =
+            fiber.memoizedProps ?? {};
+          const maxScale = allowFontScaling ? maxFontSizeMultiplier : 1;
           maxScaleByNode.set(fiber.stateNode, maxScale);
           collectMaxScales(fiber, maxScale);
         }
