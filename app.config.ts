@@ -60,7 +60,7 @@ for (const [name, url] of Object.entries(URL_SETTINGS)) {
 const config: ExpoConfig = {
   name: 'Turfprint',
   slug: 'turfprint',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'turfprint',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
