@@ -70,6 +70,17 @@ test('cancelling a batch keeps the games that were added', async ({ page }) => {
   await expect(page.getByRole('button', { name: /Distance 1.8 km/ })).toHaveCount(2);
 });
 
+test('the result of a file says when its game was deleted', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/import');
+  await chooseFiles(page, [buildUpload('sunday.gpx', buildGpx(buildGame(1)))]);
+  await press(page, /^sunday.gpx, Added/);
+  await press(page, 'Game options');
+  await press(page, 'Delete');
+  await press(page, 'Delete game');
+  await expect(page.getByText('You deleted this game')).toBeVisible();
+  await checkScreen(page, 'import-game-deleted');
+});
+
 test('reports a file picker that fails', async ({ page }) => {
   await openSignedInApp(page, await createAccount(), '/import');
   await page.evaluate(() => {
@@ -130,6 +141,22 @@ test('reports a failed request for Health access', async ({ page }) => {
   await press(page, 'Allow access');
   await expect(page.getByText(/^Couldn't reach Health/)).toBeVisible();
   await checkScreen(page, 'import-health-access-error');
+});
+
+test('asks before it adds a workout whose route consent was refused', async ({ page }) => {
+  await openSignedInApp(page, await createAccount(), '/import?tab=health');
+  await page.evaluate(
+    (json) => {
+      const { health } = turfprintDev.services;
+      health.isRouteConsentGiven = false;
+      health.addWorkout(JSON.parse(json), 'consentRequired');
+    },
+    JSON.stringify(buildGame(1)),
+  );
+  await press(page, 'Allow access');
+  await press(page, /^Add Yesterday/);
+  await expect(page.getByText(/^You didn't share this workout's route/)).toBeVisible();
+  await checkScreen(page, 'import-health-no-consent');
 });
 
 test('lists older workouts on request', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { ReadyRead } from '@/logic/read/gameRead';
 import { parseRecording } from '@/logic/recording/parseRecording';
 import { createDeferred } from '@/store/createDeferred';
 import { getAdminClients } from '@dev/backend/admin';
@@ -6,6 +7,7 @@ import { generateMatch } from '@dev/generator/generateMatch';
 import { createAccount, getUserReference } from '@test/support/accounts';
 import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
+import { writeStorageEntries } from '@test/support/browser/phoneStorage';
 import { getFakeOutcomeReference } from '@test/support/FakeTextGenerator';
 import { buildRecording } from '@test/support/recordings';
 import { storeGame } from '@test/support/storeGame';
@@ -155,20 +157,37 @@ test('shows every state of an unlocked read', async ({ page }) => {
   await checkScreenWithText(page, /latest changes. Read will be generated/, 'read-outdated-offline');
 });
 
-test('shows a read that waits for an upload, then exceeds the rate limit', async ({ page }) => {
+/** Opens the Read tab of a game whose upload fails until the returned function is called. */
+async function openReadWithFailedUpload(page: Page, storedRead?: ReadyRead) {
   const uid = await createAccount({ isPro: true });
   const recording = buildRecording();
   // The rules refuse the upload while its points document exists.
   const blockingPoints = getAdminClients().firestore.doc(`users/${uid}/points/${recording.id}`);
   await blockingPoints.set({});
-  await rejectCalls(page, 'generateRead', 429, 'RESOURCE_EXHAUSTED');
+  if (storedRead) {
+    await writeStorageEntries(page, [
+      [`v1/accounts/${uid}/records/reads/${recording.id}`, JSON.stringify(storedRead)],
+    ]);
+  }
   await openSignedInApp(page, uid);
   await sendFromWatch(page, recording);
   await press(page, /^Unnamed pitch/);
   await press(page, 'Read', 'tab');
-  await checkScreenWithText(page, /once this game has uploaded/, 'read-awaiting-upload');
+  return () => blockingPoints.delete();
+}
 
-  await blockingPoints.delete();
+test('shows an outdated read of a game whose upload failed', async ({ page }) => {
+  const text = 'A steady game\nYou covered 1.8 km.\nLook for one more run in each half.';
+  await openReadWithFailedUpload(page, { status: 'ready', text, factsHash: 'outdated' });
+  await checkScreenWithText(page, /Couldn't upload them/, 'read-outdated-awaiting-upload');
+});
+
+test('shows a read that waits for an upload, then exceeds the rate limit', async ({ page }) => {
+  await rejectCalls(page, 'generateRead', 429, 'RESOURCE_EXHAUSTED');
+  const unblockUpload = await openReadWithFailedUpload(page);
+  await checkScreenWithText(page, /once it has uploaded/, 'read-awaiting-upload');
+
+  await unblockUpload();
   await press(page, 'Retry');
   await checkScreenWithText(page, /a lot of reads/, 'read-rate-limit');
 });

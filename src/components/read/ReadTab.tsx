@@ -30,7 +30,7 @@ const NOTICES = {
   awaitingUpload: {
     icon: CloudUpload,
     title: "Couldn't upload",
-    message: 'Your read will be ready once this game has uploaded.',
+    message: "Your game is safe on this phone. We'll write its read once it has uploaded.",
     updateMessage: "Couldn't upload them.",
   },
   error: {
