@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { CallError } from '@/firebase/callFunction';
+import * as entitlementClient from '@/firebase/entitlement';
+import { getBillingMessage } from '@/hooks/billing/billingMessages';
 import { createBilling } from '@/services/billing/createBilling';
 import { createAccount, getUserReference } from '@test/support/accounts';
 import { createPlayer } from '@test/support/players';
@@ -43,6 +46,21 @@ test.each([
     expect(await readIsPro()).toBe(false);
   },
 );
+
+test('a purchase that the server first misses and then refuses can be made again', async () => {
+  await openPaywall();
+  await screen.findByRole('button', { name: PURCHASE_LABEL });
+  const setEntitlement = jest
+    .spyOn(entitlementClient, 'setEntitlement')
+    .mockRejectedValueOnce(new CallError('unreachable', 'setEntitlement timed out.'))
+    .mockRejectedValueOnce(new CallError('permission-denied', 'proof is invalid.'));
+
+  await press(PURCHASE_LABEL);
+
+  await screen.findByText(getBillingMessage({ status: 'invalid' }));
+  expect(screen.getByRole('button', { name: PURCHASE_LABEL })).toBeEnabled();
+  setEntitlement.mockRestore();
+});
 
 test('a deferred purchase unlocks Pro when the store approves it', async () => {
   const { phone } = await openPaywall(({ billing }) => billing.configure({ outcome: 'defer' }));

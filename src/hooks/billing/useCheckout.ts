@@ -7,16 +7,17 @@ type CheckoutAction = 'purchasePro' | 'restorePurchase';
 
 /** Runs one purchase or restore at a time, and keeps the latest result. */
 export function useCheckout() {
-  const actions = useFeatureStore(createBillingStore, (state) => state);
+  const { proofStatus, ...actions } = useFeatureStore(createBillingStore, (state) => state);
   const [latest, setLatest] = useState<{ action: CheckoutAction; result: BillingResult | null } | null>(null);
   const { runAction, isPending } = useAsyncAction(async (action: CheckoutAction) => {
     setLatest({ action, result: null });
     setLatest({ action, result: await actions[action]() });
   });
+  const result = latest?.result ?? null;
   return {
     runAction,
     pendingAction: isPending ? latest?.action : undefined,
-    result: latest?.result ?? null,
+    result: result?.status === 'unconfirmed' && proofStatus !== null ? { status: proofStatus } : result,
   };
 }
 

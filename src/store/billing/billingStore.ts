@@ -18,6 +18,8 @@ export type BillingResult =
 
 /** No action rejects. */
 export interface BillingState {
+  /** The status of the latest submitted proof. A background retry replaces 'unconfirmed'. */
+  proofStatus: ProofStatus | null;
   purchasePro(): Promise<BillingResult>;
   restorePurchase(): Promise<BillingResult>;
   /** Sends the phone's latest proof, so that a renewal extends Pro and a lapse or a refund ends it. */
@@ -28,7 +30,7 @@ export function createBillingStore(account: Account): StoreApi<BillingState> {
   const { billing, firebase } = account.services;
   let lastVerification: { proof: string; timeMs: number } | null = null;
 
-  async function submitProof({ proof }: Entitlement): Promise<ProofStatus> {
+  async function verifyProof({ proof }: Entitlement): Promise<ProofStatus> {
     // After a sign-out, the call would carry the next account's token and bind the purchase to it.
     if (account.closeSignal.aborted) return 'unconfirmed';
     try {
@@ -39,6 +41,12 @@ export function createBillingStore(account: Account): StoreApi<BillingState> {
       if (hasCallErrorCode(error, 'already-exists')) return 'otherAccount';
       return hasCallErrorCode(error, 'permission-denied') ? 'invalid' : 'unconfirmed';
     }
+  }
+
+  async function submitProof(entitlement: Entitlement): Promise<ProofStatus> {
+    const proofStatus = await verifyProof(entitlement);
+    store.setState({ proofStatus });
+    return proofStatus;
   }
 
   function isRecentlyVerified({ proof }: Entitlement): boolean {
@@ -63,7 +71,8 @@ export function createBillingStore(account: Account): StoreApi<BillingState> {
     return { status };
   }
 
-  return createStore<BillingState>(() => ({
+  const store = createStore<BillingState>(() => ({
+    proofStatus: null,
     async purchasePro() {
       const result = await billing.purchase().catch(() => ({ status: 'failed' }) as const);
       return result.status === 'purchased' ? confirmEntitlement(result.entitlement) : result;
@@ -75,4 +84,5 @@ export function createBillingStore(account: Account): StoreApi<BillingState> {
       ),
     refreshEntitlement: () => refreshTask.requestRun(),
   }));
+  return store;
 }
