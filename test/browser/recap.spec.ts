@@ -190,6 +190,19 @@ test('a recap opens without GPS, a previous month or a squad', async ({ page }) 
   await checkScreen(page, 'recap-no-squad');
   await press(page, 'Next page');
   await checkPage(page, 'The one to beat', 'recap-no-previous-month');
+  await page.goto('/squad?section=recaps');
+  await expect(page.getByRole('button', { name: /^Your \w+ recap, 1 game$/ })).toBeVisible();
+  await checkScreen(page, 'recap-list-no-gps');
+});
+
+test('the list has a row for a last month without games', async ({ page }) => {
+  const uid = await createAccount();
+  await storeGame(uid, buildRecording({ startedAt: getGameStart(getPastMonth(2)) }));
+  await openSignedInApp(page, uid, '/squad?section=recaps');
+  await expect(
+    page.getByRole('button', { name: `${formatMonthWithYear(LAST_MONTH)}, No games` }),
+  ).toBeVisible();
+  await checkScreen(page, 'recap-list-no-games');
 });
 
 test('a recap shows a game without a pitch, a rank below the podium and a decline', async ({ page }) => {

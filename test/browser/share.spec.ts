@@ -5,6 +5,7 @@ import { generateMatch } from '@dev/generator/generateMatch';
 import { createAccount } from '@test/support/accounts';
 import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
+import { checkToast } from '@test/support/browser/checkToast';
 import { downloadCard, saveCard } from '@test/support/browser/downloadCard';
 import { storeGame } from '@test/support/storeGame';
 
@@ -54,9 +55,9 @@ test('exports a card at 1080 px while offline, and reports a failure', async ({ 
   await page.evaluate(() => {
     turfprintDev.services.shareSheet.shareViewImage = () => Promise.reject(new Error('Capture failed.'));
   });
-  await press(page, 'Share');
-  await expect(page.getByText("Couldn't share the picture. Try again.")).toBeVisible();
-  await checkScreen(page, 'share-failed');
+  await checkToast(page, 'share-failed', "Couldn't share the picture. Try again.", () =>
+    press(page, 'Share'),
+  );
 });
 
 test('shows the longest title with no pitch, heart rate or readable track', async ({ page }) => {
@@ -64,6 +65,19 @@ test('shows the longest title with no pitch, heart rate or readable track', asyn
   await expect(page.getByText("Couldn't load the rest of this game.")).toBeVisible();
   await checkScreen(page, 'share-no-track');
   await saveCards(page, 'no-pitch', ['Summary', 'Heatmap']);
+});
+
+test('keeps an upper-case title on one line', async ({ page }) => {
+  const title = 'FRIDAY NIGHT FOOTBALL';
+  await openShare(page, {}, { title, hasPitch: true });
+  const lineCount = await page
+    .getByTestId('exported-card')
+    .getByText(title)
+    .evaluate((element) =>
+      Math.round(element.clientHeight / parseFloat(getComputedStyle(element).lineHeight)),
+    );
+  expect(lineCount).toBe(1);
+  await saveCards(page, 'upper-case', ['Summary']);
 });
 
 test('offers only the summary of a game without GPS', async ({ page }) => {

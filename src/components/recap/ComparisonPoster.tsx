@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { createPosterStylesHook } from '@/components/share/posterScale';
 import { PosterFigure } from '@/components/share/PosterStat';
 import { PosterStatBlock } from '@/components/share/PosterStatGrid';
-import { formatSpokenValue } from '@/components/share/posterStatValue';
+import { formatStatValue } from '@/components/share/posterStatValue';
 import { PosterText } from '@/components/share/PosterText';
 import { useUnits } from '@/hooks/useAccount';
 import { formatMonthName, offsetMonth } from '@/logic/recap/month';
@@ -24,7 +24,7 @@ function ComparisonRow({ comparison }: { comparison: StatComparison }) {
     <View
       accessible
       role="group"
-      aria-label={`${current.label}: ${formatSpokenValue(current)}. ${change.text}`}
+      aria-label={`${current.label}: ${formatStatValue(current)}. ${change.text}`}
       style={styles.row}
     >
       <View style={styles.texts}>
@@ -69,7 +69,7 @@ export function ComparisonPoster({ summary, previousSummary }: ComparisonPosterP
       title="Against"
       accentTitle={previousName}
       accentColor="comparison"
-      subtitle={`${formatMonthName(summary.month)} in gold, ${previousName} in blue`}
+      subtitle={`How ${formatMonthName(summary.month)} compares`}
     >
       <View style={styles.rows}>
         {comparisons.map((comparison) => (
@@ -81,7 +81,7 @@ export function ComparisonPoster({ summary, previousSummary }: ComparisonPosterP
 }
 
 const useStyles = createPosterStylesHook({
-  rows: { gap: 18 },
+  rows: { gap: 16 },
   row: { gap: 4 },
   texts: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 2 },
   labels: { flex: 1 },

@@ -8,7 +8,7 @@ export function GamesNotDownloaded({ children }: { children?: ReactNode }) {
     <EmptyState
       icon={CloudOff}
       title="Your games aren't on this phone yet"
-      message="They'll download as soon as we can connect."
+      message="They'll arrive once we can connect."
     >
       {children}
     </EmptyState>

@@ -97,8 +97,8 @@ export function RecapStory({ title, summary, previousSummary }: RecapStoryProps)
 const styles = StyleSheet.create({
   carousel: { flex: 1 },
   page: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  share: { flex: 1, gap: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  share: { flex: 1 },
   stepButton: {
     width: 50,
     height: 50,

@@ -11,7 +11,7 @@ export function TopStatsPoster({ summary }: { summary: MonthSummary }) {
     <RecapPoster
       title="Your top"
       accentTitle="stats"
-      subtitle={`Everything you put into ${formatMonthName(summary.month)}`}
+      subtitle={`${formatMonthName(summary.month)} in numbers`}
     >
       <PosterStatBlock stats={stats} />
     </RecapPoster>

@@ -35,7 +35,7 @@ export function useSquadRankPage(month: string): RecapPage {
           </PosterFrame>
         }
         title="No squad yet"
-        message="Join one to see where you rank each month."
+        message="Join one to see your monthly rank."
       >
         <Button label="Find your squad" variant="secondary" onPress={openSquadTab} />
       </EmptyState>
@@ -47,7 +47,7 @@ export function useSquadRankPage(month: string): RecapPage {
     <ServerValueFallback
       state={squad ? leaderboard : squads}
       subject="your squad rank"
-      skeletonHeights={[104, 230, 64]}
+      skeletonHeights={[80, 224, 56]}
     />
   );
   if (!squad || !leaderboard.value) return { poster: null, notice: fallback };
@@ -56,11 +56,7 @@ export function useSquadRankPage(month: string): RecapPage {
   const ownRanks = getOwnRanks(members, uid);
   if (ownRanks.length === 0) {
     const notice = (
-      <EmptyState
-        icon={CloudUpload}
-        title="Not ranked yet"
-        message="Your rank appears once your games have uploaded."
-      />
+      <EmptyState icon={CloudUpload} title="Not ranked yet" message="Your games need to upload first." />
     );
     return { poster: null, notice };
   }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme/tokens';
-import { formatSpokenValue, type PosterStatValue } from './posterStatValue';
+import { formatStatValue, type PosterStatValue } from './posterStatValue';
 import { PosterText } from './PosterText';
 
 interface PosterFigureProps extends Omit<PosterStatValue, 'label'> {
@@ -23,7 +23,7 @@ export function PosterFigure({ value, unit, size, color }: PosterFigureProps) {
 
 export function PosterStat({ label, ...figure }: PosterFigureProps & PosterStatValue) {
   return (
-    <View accessible role="group" aria-label={`${label}: ${formatSpokenValue(figure)}`}>
+    <View accessible role="group" aria-label={`${label}: ${formatStatValue(figure)}`}>
       <PosterFigure {...figure} />
       <PosterText variant="caption" color="textSecondary">
         {label}

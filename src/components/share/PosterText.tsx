@@ -1,10 +1,9 @@
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { typography } from '@/theme/typography';
+import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { scaleStyle, useIsInShareCard, usePosterScale } from './posterScale';
 
-/** From this font size, the system's font scale is limited to `MAX_LARGE_FONT_SCALE`. */
-const LARGE_FONT_SIZE = 28;
-const MAX_LARGE_FONT_SCALE = 1.1;
+const MIN_HEADLINE_FONT_SIZE = 24;
 
 interface PosterTextProps extends AppTextProps {
   /** The font size in poster units; the default is that of `variant`. */
@@ -15,11 +14,12 @@ export function PosterText({ variant = 'body', size, style, ...textProps }: Post
   const variantStyle = typography[variant];
   const fontSize = size ?? variantStyle.fontSize;
   const scaledStyle = scaleStyle(variantStyle, (usePosterScale() * fontSize) / variantStyle.fontSize);
+  const maxFontScale = useMaxFontScale(fontSize >= MIN_HEADLINE_FONT_SIZE ? 'headline' : 'label');
   return (
     <AppText
       variant={variant}
       allowFontScaling={!useIsInShareCard()}
-      {...(fontSize >= LARGE_FONT_SIZE && { maxFontSizeMultiplier: MAX_LARGE_FONT_SCALE })}
+      maxFontSizeMultiplier={maxFontScale}
       style={[scaledStyle, style]}
       {...textProps}
     />

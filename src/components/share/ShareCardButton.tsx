@@ -2,9 +2,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { useServices } from '@/hooks/useApp';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useToast } from '@/hooks/useToast';
 import { CARD_SIZES_PX } from './cardFormat';
 import { type CardContent, ShareCard } from './ShareCard';
 
@@ -14,9 +14,14 @@ import { type CardContent, ShareCard } from './ShareCard';
  */
 export function ShareCardButton({ isDisabled, ...content }: CardContent & { isDisabled?: boolean }) {
   const { shareSheet } = useServices();
+  const showToast = useToast();
   const cardView = useRef<View>(null);
   const sizePx = CARD_SIZES_PX[content.format];
-  const share = useAsyncAction(() => shareSheet.shareViewImage(cardView.current!, sizePx));
+  const share = useAsyncAction(() =>
+    shareSheet
+      .shareViewImage(cardView.current!, sizePx)
+      .catch(() => showToast("Couldn't share the picture. Try again.", 'error')),
+  );
   const width = sizePx.width / PixelRatio.get();
   return (
     <>
@@ -25,7 +30,6 @@ export function ShareCardButton({ isDisabled, ...content }: CardContent & { isDi
           {!isDisabled && <ShareCard {...content} width={width} />}
         </View>
       </View>
-      {share.error !== null && <FieldError message="Couldn't share the picture. Try again." />}
       <Button
         label="Share"
         icon={Share}

@@ -21,7 +21,7 @@ import { formatCardDate } from './formatCardDate';
 import { FormatPicker } from './FormatPicker';
 import { getGameCardStats } from './gameCardStats';
 import { HeatmapPoster } from './HeatmapPoster';
-import { formatSpokenValue } from './posterStatValue';
+import { formatStatValue } from './posterStatValue';
 import { ShareCardButton } from './ShareCardButton';
 import { SummaryPoster } from './SummaryPoster';
 
@@ -64,7 +64,7 @@ export function ShareScreen({ session }: { session: Session }) {
           <>
             <CardPreview
               {...card}
-              label={`${kind} card, ${format}: ${title}, ${formatSpokenValue(stats[0])}`}
+              label={`${kind} card, ${format}: ${title}, ${formatStatValue(stats[0])}`}
             />
             <FormatPicker format={format} onChange={setFormat} />
           </>

@@ -14,7 +14,7 @@ export function getGameCardStats(stats: SessionStats, cardio: CardioStats, units
     { label: 'Effort', amount: cardio.effortScore, unit: '/ 100' },
     { label: 'Avg heart rate', amount: stats.avgHr, unit: 'bpm' },
     {
-      label: cardio.areCaloriesEstimated ? 'Calories (est.)' : 'Calories',
+      label: cardio.areCaloriesEstimated ? 'Est. calories' : 'Calories',
       amount: cardio.calories,
       unit: 'kcal',
     },

@@ -4,6 +4,6 @@ export interface PosterStatValue {
   unit?: string;
 }
 
-export function formatSpokenValue({ value, unit }: Omit<PosterStatValue, 'label'>): string {
+export function formatStatValue({ value, unit }: Omit<PosterStatValue, 'label'>): string {
   return unit === undefined ? value : `${value} ${unit}`;
 }
