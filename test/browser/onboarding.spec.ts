@@ -1,7 +1,10 @@
 import { expect } from '@playwright/test';
+import { MAX_LOGIN_CODE_ATTEMPT_COUNT } from '@/logic/auth/login';
 import { findLoginCode } from '@dev/backend/inbox';
+import { createAccount, createSignInToken } from '@test/support/accounts';
 import { openApp, press, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
+import { checkToast } from '@test/support/browser/checkToast';
 import { createUniqueEmail, readLatestMail } from '@test/support/loginCodes';
 
 test('a new player goes through onboarding and stays signed in after an offline restart', async ({
@@ -40,13 +43,9 @@ test('a new player goes through onboarding and stays signed in after an offline 
   await press(page, 'Continue');
   await page.getByText('Step 2 of 3').waitFor();
   await checkScreen(page, 'onboarding-location');
-  await page.evaluate(() => turfprintDev.services.permissions.setAnswer('denied'));
   await press(page, 'Continue');
-  await page.getByText('Carry on without it').waitFor();
-  await checkScreen(page, 'onboarding-location-denied');
-  await press(page, 'Carry on without it');
+  await page.getByText('Step 3 of 3').waitFor();
   await checkScreen(page, 'onboarding-notifications');
-  await page.evaluate(() => turfprintDev.services.permissions.setAnswer('granted'));
   await press(page, 'Continue');
   await page.getByText('Record your first session on your watch.').waitFor();
   await checkScreen(page, 'home-empty');
@@ -55,4 +54,50 @@ test('a new player goes through onboarding and stays signed in after an offline 
   await page.reload();
   await expect(page.getByText("You're offline. Games will sync later.")).toBeVisible();
   await checkScreen(page, 'home-empty-offline');
+});
+
+test('an invalid address is refused beside its field', async ({ page }) => {
+  await openApp(page, '/email');
+  await page.getByLabel('E-mail address').fill('player.a');
+  await press(page, 'Send code');
+  await expect(page.getByText("That doesn't look like an e-mail address.")).toBeVisible();
+  await checkScreen(page, 'onboarding-email-invalid');
+});
+
+test('a code with no attempts left can be replaced', async ({ page }) => {
+  const email = createUniqueEmail();
+  await openApp(page, '/email');
+  await page.getByLabel('E-mail address').fill(email);
+  await press(page, 'Send code');
+  await page.getByLabel('Six-digit code').waitFor();
+  const code = findLoginCode(await readLatestMail(email));
+  for (let count = 1; count <= MAX_LOGIN_CODE_ATTEMPT_COUNT; count++) {
+    await page.getByLabel('Six-digit code').fill(`${code.slice(0, -1)}${(Number(code) + count) % 10}`);
+    await page.getByText(/^That code/).waitFor();
+  }
+  await expect(page.getByText('That code has had too many tries.')).toBeVisible();
+  await checkScreen(page, 'onboarding-code-no-attempts');
+
+  await checkToast(page, 'onboarding-code-resent', 'We sent you a new code.', () =>
+    press(page, 'Send a new code'),
+  );
+});
+
+test('a player who denies every permission reaches Home', async ({ page }) => {
+  await openApp(page);
+  await page.getByText('Get started').waitFor();
+  await page.evaluate(
+    async (token) => {
+      turfprintDev.services.permissions.setAnswer('denied');
+      await turfprintDev.signIn(token);
+    },
+    await createSignInToken(await createAccount()),
+  );
+  for (const kind of ['health', 'location', 'notifications']) {
+    await press(page, 'Continue');
+    await page.getByText('Carry on without it').waitFor();
+    await checkScreen(page, `onboarding-${kind}-denied`);
+    await press(page, 'Carry on without it');
+  }
+  await expect(page.getByText('Record your first session on your watch.')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { MAX_LOGIN_CODE_ATTEMPT_COUNT } from '@/logic/auth/login';
 import { findLoginCode } from '@dev/backend/inbox';
@@ -27,7 +27,7 @@ async function requestMailedCode(): Promise<string> {
 async function enterWrongCode(mailedCode: string) {
   await enterText('Six-digit code', '');
   await enterText('Six-digit code', mailedCode === '000000' ? '111111' : '000000');
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled());
+  await screen.findByText(/^That code /);
 }
 
 async function renderPermissionSteps() {
@@ -70,6 +70,7 @@ test('the last permitted attempt asks for a new code, and a new code clears that
   const code = await requestMailedCode();
   for (let index = 0; index < MAX_LOGIN_CODE_ATTEMPT_COUNT; index++) await enterWrongCode(code);
   await screen.findByText(/That code has had too many tries/);
+  expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
 
   await press('Send a new code');
   await screen.findByText('We sent you a new code.');

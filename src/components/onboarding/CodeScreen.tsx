@@ -37,10 +37,19 @@ export function CodeScreen({ email }: { email: string }) {
     setFailedAttemptCount(0);
     showToast('We sent you a new code.');
   });
+  const hasAttemptsLeft = failedAttemptCount < MAX_LOGIN_CODE_ATTEMPT_COUNT;
   const errorMessage =
-    failedAttemptCount >= MAX_LOGIN_CODE_ATTEMPT_COUNT && !resend.error
+    !hasAttemptsLeft && !resend.error
       ? NO_ATTEMPTS_LEFT_MESSAGE
       : getSignInErrorMessage(verify.error ?? resend.error);
+  const resendButton = (
+    <Button
+      label="Send a new code"
+      variant={hasAttemptsLeft ? 'plain' : 'primary'}
+      isLoading={resend.isPending}
+      onPress={resend.runAction}
+    />
+  );
 
   function handleChange(digits: string) {
     if (digits === code) return;
@@ -57,22 +66,21 @@ export function CodeScreen({ email }: { email: string }) {
       accentTitle="inbox"
       message={`Enter the code we sent to ${email}. It works for ${LOGIN_CODE_LIFETIME_MINUTES} minutes.`}
       footer={
-        <Button
-          label="Sign in"
-          isDisabled={code.length < LOGIN_CODE_LENGTH}
-          isLoading={verify.isPending}
-          onPress={() => verify.runAction(code)}
-        />
+        hasAttemptsLeft ? (
+          <Button
+            label="Sign in"
+            isDisabled={code.length < LOGIN_CODE_LENGTH}
+            isLoading={verify.isPending}
+            onPress={() => verify.runAction(code)}
+          />
+        ) : (
+          resendButton
+        )
       }
     >
       <LoginCodeField value={code} isInvalid={Boolean(verify.error)} onChange={handleChange} />
       <FieldError message={errorMessage} />
-      <Button
-        label="Send a new code"
-        variant="plain"
-        isLoading={resend.isPending}
-        onPress={resend.runAction}
-      />
+      {hasAttemptsLeft && resendButton}
     </OnboardingStep>
   );
 }

@@ -19,7 +19,7 @@ function HeartRateIllustration() {
         <Stat label="Average" value="158" unit="bpm" />
         <Stat label="Max" value="189" unit="bpm" />
       </View>
-      <Svg width="100%" height={110} viewBox="0 0 300 100" preserveAspectRatio="none">
+      <Svg width="100%" height={96} viewBox="0 0 300 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id="heartRateZones" x1={0} y1={1} x2={0} y2={0}>
             {intensityColors.map((color, index) => (
@@ -40,8 +40,8 @@ function HeartRateIllustration() {
 }
 
 const EXAMPLE_NOTIFICATIONS = [
-  { title: 'Your game is ready', body: 'See your heatmap and stats.' },
-  { title: 'Your recap is here', body: 'See your month.' },
+  { title: 'Your game is ready', body: 'See your heatmap.' },
+  { title: 'Your recap is ready', body: 'See your best game.' },
 ];
 
 function NotificationsIllustration() {

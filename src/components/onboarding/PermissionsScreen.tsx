@@ -34,8 +34,11 @@ function PermissionStep({ stepIndex, onDone }: { stepIndex: number; onDone(): vo
         )
       }
     >
-      {hasRequestFailed && <Banner icon={Info} message={`${consequence} You can change this in Settings.`} />}
-      <PermissionIllustration kind={kind} />
+      {hasRequestFailed ? (
+        <Banner icon={Info} message={`${consequence} You can change this in Settings.`} />
+      ) : (
+        <PermissionIllustration kind={kind} />
+      )}
     </OnboardingStep>
   );
 }
