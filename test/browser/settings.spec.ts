@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { createAccount } from '@test/support/accounts';
 import { openSignedInApp, press, sendFromWatch, setOnline, test } from '@test/support/browser/app';
 import { checkScreen } from '@test/support/browser/checkScreen';
+import { checkToast } from '@test/support/browser/checkToast';
 import { buildRecording } from '@test/support/recordings';
 
 test('a setting is validated, and its text is discarded only after a question', async ({ page }) => {
@@ -25,6 +26,22 @@ test('a setting is validated, and its text is discarded only after a question', 
   await expect(page.getByLabel('Year', { exact: true })).toBeFocused();
 });
 
+test('the other settings and the account actions each open a sheet', async ({ page }) => {
+  await openSignedInApp(page, await createAccount({ maxHrOverride: 201 }), '/settings');
+  for (const [rowName, title, name] of [
+    [/^Name/, 'Your name', 'settings-name'],
+    [/^Weight/, 'Your weight', 'settings-weight'],
+    ['Max heart rate, 201 bpm, set by you', 'Your max heart rate', 'settings-max-heart-rate'],
+    ['Sign out', 'Sign out?', 'settings-sign-out-synced'],
+    ['Delete account', 'Delete your account?', 'settings-delete'],
+  ] as const) {
+    await press(page, rowName);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await checkScreen(page, name);
+    await press(page, 'Close');
+  }
+});
+
 test('the data credits name OpenStreetMap', async ({ page }) => {
   await openSignedInApp(page, await createAccount(), '/settings');
   await press(page, 'Data credits');
@@ -38,8 +55,9 @@ test('a failed restore is reported in a toast', async ({ page }) => {
   await setOnline(page, false);
   await checkScreen(page, 'settings-offline');
 
-  await press(page, 'Restore purchase');
-  await expect(page.getByRole('alert')).toHaveText('Try again when online.');
+  await checkToast(page, 'settings-restore-failed', 'Try again when online.', () =>
+    press(page, 'Restore purchase'),
+  );
 });
 
 test('signing out with an unsynced game shows a warning', async ({ page }) => {
@@ -72,6 +90,8 @@ test('a failed account deletion shows its error and can be repeated', async ({ p
   await checkScreen(page, 'settings-delete-failed');
 
   await page.unroute('**/deleteAccount');
-  await press(page, 'Delete everything');
+  await checkToast(page, 'account-deleted', 'Your account has been deleted.', () =>
+    press(page, 'Delete everything'),
+  );
   await expect(page.getByRole('button', { name: 'Get started' })).toBeVisible();
 });

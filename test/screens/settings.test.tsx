@@ -42,7 +42,7 @@ test('changes made offline apply at once and reach the server on reconnection', 
   await press('Settings');
   await saveSetting(/^Name/, 'Name', ' Player Z ');
   await saveSetting(/^Birth year/, 'Year', '1990');
-  await screen.findByRole('button', { name: /^Max heart rate.*From your age/ });
+  await screen.findByRole('button', { name: /^Max heart rate.*for your age/ });
 
   await phone.connectivity.setOnline(true);
   await waitUntil(async () => {

@@ -6,7 +6,7 @@ import { useToast } from '@/hooks/useToast';
 
 const MESSAGE =
   "This deletes your games, pitches and profile from our servers and this phone, and takes you out of your squads. It can't be undone.";
-const SUBSCRIPTION_MESSAGE = "It doesn't stop your Pro subscription: cancel that in your phone's app store.";
+const SUBSCRIPTION_MESSAGE = 'Pro keeps renewing until you cancel it in your app store.';
 
 class OfflineError extends Error {}
 
@@ -31,7 +31,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }) {
   return (
     <ConfirmSheet
       title="Delete your account?"
-      message={isPro ? `${MESSAGE} ${SUBSCRIPTION_MESSAGE}` : MESSAGE}
+      message={isPro ? `${MESSAGE}\n\n${SUBSCRIPTION_MESSAGE}` : MESSAGE}
       confirmLabel="Delete everything"
       isDestructive
       onConfirm={confirmDeletion}

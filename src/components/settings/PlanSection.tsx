@@ -11,7 +11,7 @@ import { useTheme } from '@/theme/theme';
 import { SettingsSection } from './SettingsSection';
 
 function describePlan(isPro: boolean, proExpiresAt: string | null): string {
-  if (!isPro) return 'Get Pro for every read and insight';
+  if (!isPro) return 'Unlock every game with Pro';
   return proExpiresAt === null
     ? 'Everything is unlocked'
     : `Paid until ${format(proExpiresAt, 'd MMMM yyyy')}`;

@@ -13,9 +13,10 @@ import { SettingsSection } from './SettingsSection';
 
 const UNSET_TEXT = 'Not set';
 
-function describeMaxHrSource({ maxHrOverride, birthYear }: Profile): string {
-  if (maxHrOverride !== null) return 'Set by you';
-  return birthYear === null ? 'Standard value' : 'From your age';
+function describeMaxHr(profile: Profile): string {
+  const maxHrText = `${getMaxHr(profile, new Date())} bpm`;
+  if (profile.maxHrOverride !== null) return `${maxHrText}, set by you`;
+  return profile.birthYear === null ? `${maxHrText} by default` : `${maxHrText} for your age`;
 }
 
 export function ProfileSection() {
@@ -46,8 +47,7 @@ export function ProfileSection() {
         <ListRow
           icon={HeartPulse}
           label="Max heart rate"
-          description={describeMaxHrSource(profile)}
-          value={`${getMaxHr(profile, new Date())} bpm`}
+          description={describeMaxHr(profile)}
           onPress={() => setEditedSetting('maxHrOverride')}
         />
       </SettingsSection>

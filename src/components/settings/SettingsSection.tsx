@@ -13,4 +13,4 @@ export function SettingsSection({ title, children }: { title: string; children: 
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm, marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.sm } });
