@@ -4,9 +4,9 @@ import { getFunctionUrl } from '@dev/backend/addresses';
 import { createSeedSquad } from '@dev/seed/createSeedSquad';
 import { createAccount } from '@test/support/accounts';
 import { backendAddress } from '@test/support/backendAddress';
-import { openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
+import { openApp, openSignedInApp, press, setOnline, test } from '@test/support/browser/app';
 import { blockCallable } from '@test/support/browser/blockCallable';
-import { checkScreen } from '@test/support/browser/checkScreen';
+import { checkScreen, SMALL_SIZE, STANDARD_SIZE } from '@test/support/browser/checkScreen';
 import { getPastMonth } from '@test/support/recapMonths';
 import {
   createNamedAccounts,
@@ -40,11 +40,22 @@ async function findSquad(page: Page, code: string): Promise<void> {
   await press(page, 'Find squad');
 }
 
+async function expectVisibleOnSmallScreen(page: Page, buttonName: string): Promise<void> {
+  await page.setViewportSize(SMALL_SIZE);
+  await expect(page.getByRole('button', { name: buttonName })).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(STANDARD_SIZE);
+}
+
 test('a player creates a squad and copies its invite code', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openSignedInApp(page, await createAccount(), '/squad');
   await expect(page.getByText('Bring your team in')).toBeVisible();
+  await expectVisibleOnSmallScreen(page, 'Join with code');
   await checkScreen(page, 'squad-none');
+  await setOnline(page, false);
+  await expect(page.getByRole('button', { name: 'Create a squad' })).toBeDisabled();
+  await checkScreen(page, 'squad-none-offline');
+  await setOnline(page, true);
   await press(page, 'Create a squad');
   await page.getByLabel('Squad name').fill('Sunday Rovers');
   await checkScreen(page, 'squad-create');
@@ -60,11 +71,31 @@ test('a player creates a squad and copies its invite code', async ({ page, conte
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(code);
 });
 
+test('the invite sheet reports a failed share', async ({ page }) => {
+  const uid = await createAccount();
+  await createSeedSquad(LONGEST_SQUAD_NAME, uid);
+  await openSignedInApp(page, uid, '/squad');
+  await press(page, 'Invite players');
+  await page.evaluate(() => {
+    turfprintDev.services.shareSheet.shareText = () => Promise.reject(new Error('shareText failed'));
+  });
+  await press(page, 'Share invite link');
+  await expect(page.getByText("Couldn't share the invite. Try again.")).toBeVisible();
+  await checkScreen(page, 'squad-invite-failed');
+});
+
+test('the invite page reports a link without a code', async ({ page }) => {
+  await page.goto(getFunctionUrl(backendAddress, 'invite'));
+  await expect(page.getByText('This link is incomplete')).toBeVisible();
+  await checkScreen(page, 'squad-invite-page-incomplete');
+});
+
 test('an invite link leads through the web page and the join screen to the leaderboard', async ({ page }) => {
   const [ownerUid, uid] = await createNamedAccounts(['Player A', 'Player B']);
   const { inviteCode } = await createSeedSquad('Sunday Rovers', ownerUid);
   await storeMonthlyTotals(ownerUid, CURRENT_MONTH, { distanceM: 42_600, peakSpeedMps: 8, sessions: 5 });
   await storeMonthlyTotals(uid, CURRENT_MONTH, { distanceM: 38_100, peakSpeedMps: 8.2, sessions: 4 });
+  await openApp(page);
   await page.goto(`${getFunctionUrl(backendAddress, 'invite')}?code=${inviteCode}`);
   await checkScreen(page, 'squad-invite-page');
   await press(page, 'Open in Turfprint', 'link');
@@ -73,6 +104,7 @@ test('an invite link leads through the web page and the join screen to the leade
 
   await openSignedInApp(page, uid, `/join/${inviteCode}`);
   await expect(page.getByText('What the squad will see')).toBeVisible();
+  await expectVisibleOnSmallScreen(page, 'Join squad');
   await checkScreen(page, 'squad-join');
   await press(page, 'Join squad');
   await expect(page.getByRole('group', { name: '2. You, 38.1 km' })).toBeVisible();
@@ -97,6 +129,16 @@ test('the join screen has loading, error and offline states, and recognizes a me
   await setOnline(page, true);
   await expect(page.getByText("You're already in this squad.")).toBeVisible();
   await checkScreen(page, 'squad-join-member');
+});
+
+test('the join sheet recognizes a member', async ({ page }) => {
+  const uid = await createAccount();
+  const { inviteCode } = await createSeedSquad('Sunday Rovers', uid);
+  await openSignedInApp(page, uid, '/squad?section=members');
+  await press(page, /^Join with code/);
+  await findSquad(page, inviteCode);
+  await expect(page.getByText("You're already in this squad.")).toBeVisible();
+  await checkScreen(page, 'squad-join-sheet-member');
 });
 
 test('an unknown code is refused in a link and in the sheet, and a known one joins', async ({ page }) => {
@@ -134,7 +176,7 @@ test('a player in the maximum number of squads switches between them, and cannot
   await press(page, 'Join with code');
   await findSquad(page, inviteCode);
   await press(page, 'Join squad');
-  await expect(page.getByText('You can be in 10 squads. Leave one first.')).toBeVisible();
+  await expect(page.getByText("You're already in 10 squads. Leave one first.")).toBeVisible();
   await checkScreen(page, 'squad-join-limit');
 });
 
@@ -154,6 +196,10 @@ test('the leaderboard ranks by each metric and month', async ({ page }) => {
   await checkScreen(page, 'squad-no-gps');
   await press(page, 'Games', 'radio');
   await expect(page.getByRole('group', { name: '1. You, 1 game' })).toBeVisible();
+  await checkScreen(page, 'squad-one-ranked');
+  await press(page, 'Previous month');
+  await expect(page.getByText('No games counted here that month.')).toBeVisible();
+  await checkScreen(page, 'squad-past-month-empty');
 });
 
 test("in a full squad, the player's rank is visible without scrolling", async ({ page }) => {
@@ -187,11 +233,13 @@ test('the owner removes a member, renames the squad, replaces its code and leave
   await expect(page.getByText('3 members')).toBeVisible();
 
   await press(page, 'Rename squad');
+  await checkScreen(page, 'squad-rename');
   await page.getByLabel('Squad name').fill('Sunday Rovers');
   await press(page, 'Save');
   const inviteRow = page.getByRole('button', { name: /^Invite code/ });
   const previousInviteText = await inviteRow.textContent();
   await press(page, 'Replace invite code');
+  await checkScreen(page, 'squad-replace-code');
   await press(page, 'Replace code');
   await expect(inviteRow).not.toHaveText(previousInviteText!);
 
@@ -200,6 +248,18 @@ test('the owner removes a member, renames the squad, replaces its code and leave
   await checkScreen(page, 'squad-leave');
   await press(page, 'Leave');
   await expect(page.getByText('Bring your team in')).toBeVisible();
+});
+
+test('the member list has loading and error states', async ({ page }) => {
+  const uid = await createAccount();
+  await createSeedSquad('Sunday Rovers', uid);
+  const { failRequests } = await blockCallable(page, 'getLeaderboard');
+  await openSignedInApp(page, uid, '/squad?section=members');
+  await expect(page.getByRole('progressbar', { name: 'Loading the members' })).toBeVisible();
+  await checkScreen(page, 'squad-members-loading');
+  failRequests();
+  await expect(page.getByText("Couldn't load the members")).toBeVisible();
+  await checkScreen(page, 'squad-members-failed');
 });
 
 test('the Squad tab has loading, error and offline states', async ({ page }) => {
@@ -232,6 +292,7 @@ test('the Squad tab has loading, error and offline states', async ({ page }) => 
   await expect(page.getByRole('button', { name: 'Join with code' })).toBeDisabled();
   await checkScreen(page, 'squad-offline');
   await press(page, 'Leaderboard', 'tab');
+  await checkScreen(page, 'squad-leaderboard-offline');
   await press(page, 'Previous month');
   await expect(page.getByText('No connection')).toBeVisible();
   await checkScreen(page, 'squad-month-not-downloaded');

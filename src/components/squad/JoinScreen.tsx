@@ -1,10 +1,9 @@
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Screen, ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { hasCallErrorCode } from '@/firebase/callFunction';
 import { useClearPendingInvite } from '@/hooks/squad/usePendingInvite';
@@ -12,11 +11,12 @@ import { useServerValue } from '@/hooks/squad/useServerValue';
 import { useSquadStore } from '@/hooks/squad/useSquads';
 import { formatCount } from '@/logic/format/measurement';
 import type { SquadPreview } from '@/logic/squad/squad';
-import { JoinConfirmation } from './JoinConfirmation';
+import { JoinButton } from './JoinButton';
 import { openSquadTab } from './openSquadTab';
 import { ServerValueFallback } from './ServerValueFallback';
+import { SharedDataList } from './SharedDataList';
 import { SquadIllustration } from './SquadIllustration';
-import { getSquadErrorMessage } from './squadMessages';
+import { ALREADY_MEMBER_MESSAGE, getSquadErrorMessage } from './squadMessages';
 
 /** The error codes that an immediate retry cannot resolve. */
 const NON_RETRYABLE_ERROR_CODES = ['not-found', 'resource-exhausted'];
@@ -37,6 +37,7 @@ export function JoinScreen({ code }: { code: string }) {
 
   // Each request counts against the join attempt limit, so none follows the first reply.
   const invite = useServerValue(reply === null ? code : null, reply, loadPreview);
+  const preview = reply && 'name' in reply ? reply : null;
 
   return (
     <Screen>
@@ -49,23 +50,20 @@ export function JoinScreen({ code }: { code: string }) {
             <Button label="Go to Squad" variant="secondary" onPress={openSquadTab} />
           </EmptyState>
         )}
-        {reply && 'name' in reply && (
-          <>
-            <EmptyState
-              illustration={
-                <View style={styles.illustration}>
-                  <SquadIllustration />
-                </View>
-              }
-              title={reply.name}
-              message={formatCount(reply.memberCount, 'member')}
-            />
-            <JoinConfirmation code={code} preview={reply} onJoin={openSquadTab} />
-          </>
+        {preview && (
+          <EmptyState
+            illustration={<SquadIllustration />}
+            title={preview.name}
+            message={preview.isMember ? ALREADY_MEMBER_MESSAGE : formatCount(preview.memberCount, 'member')}
+          />
         )}
+        {preview && !preview.isMember && <SharedDataList />}
       </ScreenScroll>
+      {preview && (
+        <ScreenFooter>
+          <JoinButton code={code} isMember={preview.isMember} onJoin={openSquadTab} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ illustration: { width: '66%', alignSelf: 'center' } });

@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
+import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
 import { useSquadStore } from '@/hooks/squad/useSquads';
 import { inviteCodeSchema } from '@/logic/squad/inviteCode';
 import type { SquadPreview } from '@/logic/squad/squad';
-import { JoinConfirmation } from './JoinConfirmation';
-import { getSquadErrorMessage, validateInviteCode } from './squadMessages';
+import { JoinButton } from './JoinButton';
+import { SharedDataList } from './SharedDataList';
+import { ALREADY_MEMBER_MESSAGE, getSquadErrorMessage, validateInviteCode } from './squadMessages';
 
 /** Asks for a code, then for confirmation. */
 export function JoinSheet({ onClose }: { onClose(): void }) {
@@ -21,9 +23,14 @@ export function JoinSheet({ onClose }: { onClose(): void }) {
   }
 
   if (invite) {
+    const { name, isMember } = invite.preview;
     return (
-      <BottomSheet title={invite.preview.name} onClose={onClose}>
-        <JoinConfirmation {...invite} onJoin={onClose} />
+      <BottomSheet
+        title={name}
+        footer={<JoinButton code={invite.code} isMember={isMember} onJoin={onClose} />}
+        onClose={onClose}
+      >
+        {isMember ? <AppText color="textSecondary">{ALREADY_MEMBER_MESSAGE}</AppText> : <SharedDataList />}
       </BottomSheet>
     );
   }

@@ -15,6 +15,8 @@ import type { Squad } from '@/logic/squad/squad';
 import { spacing } from '@/theme/tokens';
 import { getSquadErrorMessage } from './squadMessages';
 
+export const MEMBER_ROW_HEIGHT = 60;
+
 export function MemberList({ squad, members }: { squad: Squad; members: LeaderboardMember[] }) {
   const ownUid = useAccount().uid;
   const isOnline = useIsOnline();
@@ -44,6 +46,7 @@ export function MemberList({ squad, members }: { squad: Squad; members: Leaderbo
                 color="textSecondary"
                 isDisabled={!isOnline}
                 onPress={() => setMemberToRemove(member)}
+                style={styles.removeButton}
               />
             )}
           </View>
@@ -65,8 +68,16 @@ export function MemberList({ squad, members }: { squad: Squad; members: Leaderbo
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.sm },
+  row: {
+    minHeight: MEMBER_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: spacing.sm,
+  },
   texts: { flex: 1 },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexShrink: 1 },
+  // Cancels the padding around the icon, which aligns it with the chevrons of the adjacent cards.
+  removeButton: { marginHorizontal: -11 },
 });

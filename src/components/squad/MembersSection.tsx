@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/useNow';
 import { formatCount } from '@/logic/format/measurement';
 import { getMonth } from '@/logic/recap/month';
 import type { Squad } from '@/logic/squad/squad';
-import { MemberList } from './MemberList';
+import { MEMBER_ROW_HEIGHT, MemberList } from './MemberList';
 import { ServerValueFallback } from './ServerValueFallback';
 import { SquadScroll } from './SquadScroll';
 import { SquadSettings } from './SquadSettings';
@@ -28,10 +28,20 @@ export function MembersSection({ squad, onInvite, onJoin }: MembersSectionProps)
     <SquadScroll onRefresh={leaderboard.refresh}>
       <ListCard>
         <ListRow label="Invite code" value={squad.inviteCode} icon={UserPlus} onPress={onInvite} />
-        <ListRow label="Join with code" icon={Ticket} isDisabled={!isOnline} onPress={onJoin} />
+        <ListRow
+          label="Join with code"
+          description="For another squad"
+          icon={Ticket}
+          isDisabled={!isOnline}
+          onPress={onJoin}
+        />
       </ListCard>
       <SectionLabel>{formatCount(members?.length ?? squad.memberCount, 'member')}</SectionLabel>
-      <ServerValueFallback state={leaderboard} subject="the members" skeletonHeights={[60, 60, 60]} />
+      <ServerValueFallback
+        state={leaderboard}
+        subject="the members"
+        skeletonHeights={[MEMBER_ROW_HEIGHT * squad.memberCount]}
+      />
       {members && <MemberList squad={squad} members={members} />}
       <SquadSettings squad={squad} />
     </SquadScroll>

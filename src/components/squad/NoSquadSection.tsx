@@ -23,7 +23,7 @@ export function NoSquadSection({ squads, onCreate, onJoin }: NoSquadSectionProps
         <EmptyState
           illustration={<SquadIllustration />}
           title="Bring your team in"
-          message="See who covers the most ground each month, and go head-to-head after every game you play together."
+          message="See who covers the most ground, and go head-to-head after a game."
         >
           <Button label="Create a squad" isDisabled={!isOnline} onPress={onCreate} />
           <Button label="Join with code" variant="secondary" isDisabled={!isOnline} onPress={onJoin} />

@@ -18,7 +18,9 @@ interface RankingProps {
 
 function getEmptyMessage(members: LeaderboardMember[], isCurrentMonth: boolean): string {
   if (members.some(({ totals }) => totals.sessions > 0)) return 'Only games with GPS count on this list.';
-  return isCurrentMonth ? 'Play 5 minutes or more to take first place.' : 'No games counted here that month.';
+  return isCurrentMonth
+    ? 'Play a game of 5 minutes or more to take first place.'
+    : 'No games counted here that month.';
 }
 
 /** One list of a leaderboard: the podium, then the other members. */
@@ -45,7 +47,7 @@ export function Ranking({ members, metric, isCurrentMonth }: RankingProps) {
       {offScreenOwnRow && <RankingList rows={[offScreenOwnRow]} />}
       {listRows.length > 0 && <RankingList rows={listRows} />}
       <AppText variant="caption" color="textSecondary" align="center">
-        Games of 5 minutes or more count. A tie goes to whoever got there first.
+        {'Games of 5 minutes or more count.\nA tie goes to whoever got there first.'}
       </AppText>
     </>
   );

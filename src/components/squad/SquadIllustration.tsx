@@ -1,3 +1,4 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 import { ILLUSTRATION_FRAME } from '@/components/turf/illustration';
 import { TurfView } from '@/components/turf/TurfView';
@@ -18,18 +19,26 @@ const POSITIONS = [
   [0.78, 0.5],
 ];
 
+/** Limits the width by the window's height, so that the content below stays visible on a short screen. */
+const MAX_WIDTH_TO_WINDOW_HEIGHT_RATIO = 0.27;
+
 export function SquadIllustration() {
+  const maxWidth = useWindowDimensions().height * MAX_WIDTH_TO_WINDOW_HEIGHT_RATIO;
   return (
-    <TurfView frame={ILLUSTRATION_FRAME}>
-      {POSITIONS.map(([lengthFraction, widthFraction], index) => (
-        <Circle
-          key={index}
-          cx={lengthFraction * ILLUSTRATION_FRAME.width}
-          cy={widthFraction * ILLUSTRATION_FRAME.height}
-          r={2.3}
-          fill={index === POSITIONS.length - 1 ? turfColors.player : turfColors.teammate}
-        />
-      ))}
-    </TurfView>
+    <View style={[styles.container, { maxWidth }]}>
+      <TurfView frame={ILLUSTRATION_FRAME}>
+        {POSITIONS.map(([lengthFraction, widthFraction], index) => (
+          <Circle
+            key={index}
+            cx={lengthFraction * ILLUSTRATION_FRAME.width}
+            cy={widthFraction * ILLUSTRATION_FRAME.height}
+            r={2.3}
+            fill={index === POSITIONS.length - 1 ? turfColors.player : turfColors.teammate}
+          />
+        ))}
+      </TurfView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { width: '100%', alignSelf: 'center' } });
