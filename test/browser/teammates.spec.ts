@@ -39,9 +39,13 @@ async function createSharedMatch(displayNames: string[], { hasPitch = false } = 
   return { uids, gamePath };
 }
 
-/** Waits for `text` in Game Detail's teammates card, and scrolls to it. */
+/** Waits for `text` in Game Detail's teammates card, and keeps it in view as `checkScreen` changes the layout. */
 async function checkTeammatesCard(page: Page, text: string, name: string): Promise<void> {
-  await page.getByText(text).evaluate((element) => element.scrollIntoView());
+  await page.getByText(text).evaluate((element) => {
+    const observer = new ResizeObserver(() => element.scrollIntoView());
+    observer.observe(element);
+    observer.observe(document.body);
+  });
   await checkScreen(page, name);
 }
 
@@ -71,6 +75,7 @@ test('head-to-head compares two players on a mapped pitch, and exports a card', 
   await checkScreen(page, 'head-to-head-pitch');
   await press(page, 'Map', 'radio');
   await expect(page.getByLabel(/^Your track and .* on the map$/)).toBeVisible();
+  await checkScreen(page, 'head-to-head-map');
   await press(page, 'Replay', 'radio');
   await checkScreen(page, 'head-to-head-replay');
   await press(page, 'Heatmaps', 'radio');
@@ -81,6 +86,7 @@ test('head-to-head compares two players on a mapped pitch, and exports a card', 
   await checkScreen(page, 'head-to-head-share');
   await saveCard(page, 'head-to-head-square');
   await press(page, 'Story', 'radio');
+  await checkScreen(page, 'head-to-head-share-story');
   await saveCard(page, 'head-to-head-story');
 });
 
@@ -89,6 +95,7 @@ test('without a pitch, head-to-head uses the map and the squad replay offers the
 }) => {
   const { uids, gamePath } = await createSharedMatch(['Player A', 'Player B']);
   await openSignedInApp(page, uids[0], gamePath);
+  await checkTeammatesCard(page, 'Squad replay', 'game-teammates-one');
   await press(page, 'Head-to-head with Player B');
   await expect(page.getByLabel("Your track and Player B's on the map")).toBeVisible();
   await checkScreen(page, 'head-to-head-no-pitch');
@@ -98,6 +105,8 @@ test('without a pitch, head-to-head uses the map and the squad replay offers the
   await saveCard(page, 'head-to-head-no-pitch');
 
   await page.goto(`${gamePath}/squad-replay`);
+  await expect(page.getByTestId('replay-marker')).toHaveCount(2);
+  await checkScreen(page, 'squad-replay-no-pitch');
   await press(page, 'Average positions', 'radio');
   await checkScreen(page, 'squad-average-positions-no-pitch');
   await press(page, 'Map pitch');
@@ -123,6 +132,9 @@ test('head-to-head has loading, error, offline and missing track states', async 
   await setOnline(page, true);
   await expect(page.getByText('Player B has no track on this pitch during your game.')).toBeVisible();
   await checkScreen(page, 'head-to-head-no-track');
+  await press(page, 'Heatmaps', 'radio');
+  await expect(page.getByLabel(/^Heatmap: /)).toHaveCount(1);
+  await checkScreen(page, 'head-to-head-no-track-heatmaps');
 });
 
 test("Game Detail's teammates card has loading, error, offline and empty states", async ({ page }) => {
@@ -136,25 +148,29 @@ test("Game Detail's teammates card has loading, error, offline and empty states"
   await checkTeammatesCard(page, "Teammates will show when you're back online.", 'game-teammates-offline');
   await unblock();
   await setOnline(page, true);
-  await checkTeammatesCard(page, 'Nobody else in your squad', 'game-teammates-nobody');
+  await checkTeammatesCard(page, 'No squad mate has added', 'game-teammates-nobody');
 });
 
 test('head-to-head with a player outside the squad leads back to the game', async ({ page }) => {
   const uid = await createAccount();
   const gamePath = await storeGame(uid, buildRecording());
   await openSignedInApp(page, uid, `${gamePath}/head-to-head/${await createAccount()}`);
-  await expect(page.getByText('Nobody to compare with')).toBeVisible();
+  await expect(page.getByText('No teammates here')).toBeVisible();
   await checkScreen(page, 'head-to-head-nobody');
   await press(page, 'Back to your game');
   await checkTeammatesCard(page, 'Start a squad to compare', 'game-teammates-no-squad');
 });
 
-test('the squad replay waits for the upload of the game', async ({ page }) => {
+test('the teammates card and the squad replay wait for the upload of the game', async ({ page }) => {
+  const uid = await createAccount();
+  await createSeedSquad('Sunday Rovers', uid);
   const recording = buildRecording();
   await page.route(/Write\/channel/, () => undefined);
-  await openSignedInApp(page, await createAccount());
+  await openSignedInApp(page, uid);
   await sendFromWatch(page, recording);
   await page.getByTestId('game-card').waitFor();
+  await page.goto(`/game/${recording.id}`);
+  await checkTeammatesCard(page, 'once this game has uploaded', 'game-teammates-not-uploaded');
   await page.goto(`/game/${recording.id}/squad-replay`);
   await expect(page.getByText('Not uploaded yet')).toBeVisible();
   await checkScreen(page, 'squad-replay-not-uploaded');

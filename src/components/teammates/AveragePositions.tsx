@@ -1,25 +1,17 @@
 import { useMemo, useState } from 'react';
+import { FULL_GAME_NAME, HALF_NAMES } from '@/components/game/periodNames';
 import { getTurfFrame } from '@/components/replay/getTurfFrame';
 import { PlayerDot, type ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import { TurfView } from '@/components/turf/TurfView';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import { computeAveragePosition } from '@/logic/pitch/paths';
 
-const HALF_OPTIONS: Option<number | null>[] = [
-  { value: 0, label: '1st half' },
-  { value: 1, label: '2nd half' },
-];
-const FULL_GAME_OPTION = { value: null, label: 'Full game' };
+const HALF_OPTIONS: Option<number | null>[] = HALF_NAMES.map((label, value) => ({ value, label }));
+const FULL_GAME_OPTION = { value: null, label: FULL_GAME_NAME };
 
-interface AveragePositionsProps {
-  /** The last player is drawn on top. */
-  players: readonly ReplayPlayer[];
-  onMapPitch(): void;
-}
-
-export function AveragePositions({ players, onMapPitch }: AveragePositionsProps) {
+/** The last player is drawn on top. */
+export function AveragePositions({ players }: { players: readonly ReplayPlayer[] }) {
   const { view: firstView } = players[0];
   const { pitch, periods } = firstView;
   // Without a pitch the second half is not rotated, so every full-game average would be near the centre.
@@ -51,10 +43,11 @@ export function AveragePositions({ players, onMapPitch }: AveragePositionsProps)
       {periods.length > 1 && (
         <PillGroup label="Part of the game" options={options} value={periodIndex} onChange={setPeriodIndex} />
       )}
-      <AppText variant="caption" color="textSecondary">
-        {pitch ? 'You attack to the right.' : 'Map the pitch to see these positions on its lines.'}
-      </AppText>
-      {!pitch && <Button label="Map pitch" variant="secondary" onPress={onMapPitch} />}
+      {pitch && (
+        <AppText variant="caption" color="textSecondary">
+          You attack to the right.
+        </AppText>
+      )}
     </>
   );
 }

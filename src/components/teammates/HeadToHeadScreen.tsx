@@ -1,14 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import RouteOff from 'lucide-react-native/icons/route-off';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GameRoute } from '@/components/game/GameRoute';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { type Option, PillGroup } from '@/components/ui/Pill';
 import type { SharedGame } from '@/hooks/squad/useSharedGame';
-import type { GameTotals } from '@/logic/squad/teammates';
+import type { SessionStats } from '@/logic/session/sessionStats';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 import { useMaxFontScale } from '@/theme/useMaxFontScale';
@@ -62,14 +64,18 @@ function PlayerNames({ teammateName }: { teammateName: string }) {
   );
 }
 
-function HeadToHead({ game, ownTotals }: { game: SharedGame; ownTotals: GameTotals }) {
+function HeadToHead({ game, ownStats }: { game: SharedGame; ownStats: SessionStats }) {
   const [viewMode, setViewMode] = useState<ViewMode>('tracks');
   const { ownView } = game;
   const [{ displayName, totals, view }] = game.teammates;
   const players = useHeadToHeadPlayers(game);
+  const hasTeammateTrack = view.track.t.length > 0;
   return (
     <>
       <PlayerNames teammateName={displayName} />
+      {!hasTeammateTrack && (
+        <Banner icon={RouteOff} message={`${displayName} has no track on this pitch during your game.`} />
+      )}
       <PillGroup
         label="Compare"
         options={ownView.pitch ? [...VIEW_OPTIONS, MAP_OPTION] : VIEW_OPTIONS}
@@ -95,15 +101,15 @@ function HeadToHead({ game, ownTotals }: { game: SharedGame; ownTotals: GameTota
       {viewMode === 'heatmaps' && (
         <>
           <PlayerHeatmap name="You" view={ownView} />
-          <PlayerHeatmap name={displayName} view={view} />
+          {hasTeammateTrack && <PlayerHeatmap name={displayName} view={view} />}
         </>
       )}
-      <StatComparison ownTotals={ownTotals} teammateTotals={totals} teammateName={displayName} />
-      <AppText variant="caption" color="textSecondary" align="center">
-        {view.track.t.length > 0
-          ? "Stats cover each player's whole game. A teammate's track covers your time together on the pitch."
-          : `${displayName} has no track on this pitch during your game.`}
-      </AppText>
+      <StatComparison ownStats={ownStats} teammateTotals={totals} teammateName={displayName} />
+      {hasTeammateTrack && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {"You see a teammate's track only for the time that you were both on the pitch."}
+        </AppText>
+      )}
     </>
   );
 }
@@ -125,7 +131,7 @@ export function HeadToHeadScreen() {
             />
           }
         >
-          {(game) => <HeadToHead game={game} ownTotals={session.stats} />}
+          {(game) => <HeadToHead game={game} ownStats={session.stats} />}
         </SharedGameScreen>
       )}
     </GameRoute>

@@ -15,6 +15,7 @@ import { type SharedGame, useSharedGame } from '@/hooks/squad/useSharedGame';
 import { useTeammates } from '@/hooks/squad/useTeammates';
 import { useSessionTitle } from '@/hooks/useSession';
 import type { GameAnalysis } from '@/logic/analysis/analyzeRecording';
+import { joinDetails } from '@/logic/format/details';
 import { formatGameDate } from '@/logic/format/time';
 import type { Session } from '@/logic/session/session';
 import type { Teammate } from '@/logic/squad/teammates';
@@ -45,7 +46,7 @@ interface SharedGameScreenProps {
 
 /** The header and the loading, offline, error and empty states of a screen that shows teammates' tracks. */
 export function SharedGameScreen({ title, session, teammateUid, actions, children }: SharedGameScreenProps) {
-  const subtitle = `${formatGameDate(session.startedAt)} · ${useSessionTitle(session)}`;
+  const subtitle = joinDetails([formatGameDate(session.startedAt), useSessionTitle(session)]);
   const analysisState = useGameAnalysis(session);
   const teammateState = useTeammates(session, { includeTracks: true });
   const teammates = useMemo(
@@ -59,8 +60,8 @@ export function SharedGameScreen({ title, session, teammateUid, actions, childre
       return (
         <EmptyState
           icon={UserX}
-          title="Nobody to compare with"
-          message="A teammate shows here while you share a squad and have both added this game."
+          title="No teammates here"
+          message="You can compare with anyone in your squad who has added this game."
         >
           <Button
             label="Back to your game"

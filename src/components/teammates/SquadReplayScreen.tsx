@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GameRoute } from '@/components/game/GameRoute';
+import { MapPitchPrompt } from '@/components/game/map/MapPitchPrompt';
 import type { ReplayPlayer } from '@/components/replay/ReplayMarkers';
 import { AppText } from '@/components/ui/AppText';
 import { getInitials } from '@/components/ui/Avatar';
@@ -91,7 +92,7 @@ function SquadReplay({ game, session }: { game: SharedGame; session: Session }) 
           teammates={teammates}
         />
       ) : (
-        <AveragePositions players={players} onMapPitch={() => router.push(`/game/${session.id}/pitch`)} />
+        <AveragePositions players={players} />
       )}
       <ListCard>
         <View accessible style={[styles.row, styles.ownRow]}>
@@ -109,6 +110,7 @@ function SquadReplay({ game, session }: { game: SharedGame; session: Session }) 
           </Touchable>
         ))}
       </ListCard>
+      {!game.ownView.pitch && <MapPitchPrompt sessionId={session.id} />}
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { FULL_GAME_NAME } from '@/components/game/periodNames';
 import { AppText } from '@/components/ui/AppText';
 import { StackedBar } from '@/components/ui/Bars';
 import { Card } from '@/components/ui/Card';
 import { useUnits } from '@/hooks/useAccount';
+import type { SessionStats } from '@/logic/session/sessionStats';
 import type { GameTotals } from '@/logic/squad/teammates';
 import { useTheme } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -10,18 +12,18 @@ import { useMaxFontScale } from '@/theme/useMaxFontScale';
 import { compareTotals } from './compareTotals';
 
 interface StatComparisonProps {
-  ownTotals: GameTotals;
+  ownStats: SessionStats;
   teammateTotals: GameTotals;
   teammateName: string;
 }
 
-export function StatComparison({ ownTotals, teammateTotals, teammateName }: StatComparisonProps) {
+export function StatComparison({ ownStats, teammateTotals, teammateName }: StatComparisonProps) {
   const units = useUnits();
   const { colors } = useTheme();
   const maxFontScale = useMaxFontScale('label');
   return (
-    <Card>
-      {compareTotals(ownTotals, teammateTotals, units).map(
+    <Card title={FULL_GAME_NAME}>
+      {compareTotals(ownStats, teammateTotals, units).map(
         ({ caption, ownValue, teammateValue, ownFraction }) => (
           <View
             key={caption}

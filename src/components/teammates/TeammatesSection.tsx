@@ -32,7 +32,7 @@ function StatusText({ children }: { children: ReactNode }) {
 function LoadStatus({ state }: { state: ServerValue<unknown> }) {
   if (state.status === 'offline')
     return <StatusText>{"Teammates will show when you're back online."}</StatusText>;
-  if (state.status !== 'failed') return <SkeletonList label="Looking for teammates" heights={[44]} />;
+  if (state.status !== 'failed') return <SkeletonList label="Looking for teammates" heights={[12, 12]} />;
   return (
     <>
       <StatusText>{"Couldn't load your teammates."}</StatusText>
@@ -72,10 +72,10 @@ function TeammateList({ session }: { session: Session }) {
   if (teammates.isWaitingForUpload)
     return <StatusText>Teammates will show once this game has uploaded.</StatusText>;
   if (!teammates.value) return <LoadStatus state={teammates} />;
-  if (teammates.value.length === 0)
-    return <StatusText>Nobody else in your squad has added this game yet.</StatusText>;
+  if (teammates.value.length === 0) return <StatusText>No squad mate has added this game yet.</StatusText>;
   return (
     <>
+      <StatusText>Tap a player to compare.</StatusText>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

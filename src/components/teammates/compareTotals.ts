@@ -1,5 +1,7 @@
-import { formatDistance, formatInteger, formatLength, formatSpeed } from '@/logic/format/measurement';
+import { formatDistance, formatInteger, formatSpeed } from '@/logic/format/measurement';
+import { getSprintCountLabel, hasEstimatedSprintCount } from '@/logic/format/sprintCountLabel';
 import type { Units } from '@/logic/profile/profile';
+import type { SessionStats } from '@/logic/session/sessionStats';
 import type { GameTotals } from '@/logic/squad/teammates';
 
 interface ComparedStat {
@@ -10,17 +12,19 @@ interface ComparedStat {
 
 const formatPlainNumber = (value: number) => ({ value: formatInteger(value) });
 
-const COMPARED_STATS: ComparedStat[] = [
-  { label: 'Distance', getValue: (totals) => totals.distanceM, formatValue: formatDistance },
-  { label: 'Top speed', getValue: (totals) => totals.peakSpeedMps, formatValue: formatSpeed },
-  { label: 'Minutes', getValue: (totals) => totals.durationSec / 60, formatValue: formatPlainNumber },
-  { label: 'Sprints', getValue: (totals) => totals.sprintCount, formatValue: formatPlainNumber },
-  {
-    label: 'Per minute',
-    getValue: (totals) => totals.distanceM / (totals.durationSec / 60),
-    formatValue: formatLength,
-  },
-];
+/** Distance per minute is absent: it excludes half time, and `GameTotals` has no periods. */
+function getComparedStats(ownStats: SessionStats): ComparedStat[] {
+  return [
+    { label: 'Distance', getValue: (totals) => totals.distanceM, formatValue: formatDistance },
+    { label: 'Top speed', getValue: (totals) => totals.peakSpeedMps, formatValue: formatSpeed },
+    { label: 'Minutes', getValue: (totals) => totals.durationSec / 60, formatValue: formatPlainNumber },
+    {
+      label: getSprintCountLabel(hasEstimatedSprintCount({ stats: ownStats })),
+      getValue: (totals) => totals.sprintCount,
+      formatValue: formatPlainNumber,
+    },
+  ];
+}
 
 export interface TotalComparison {
   caption: string;
@@ -32,12 +36,12 @@ export interface TotalComparison {
 
 /** Returns the rows of a head-to-head in order of importance. */
 export function compareTotals(
-  ownTotals: GameTotals,
+  ownStats: SessionStats,
   teammateTotals: GameTotals,
   units: Units,
 ): TotalComparison[] {
-  return COMPARED_STATS.map(({ label, getValue, formatValue }) => {
-    const [own, teammate] = [ownTotals, teammateTotals].map(getValue);
+  return getComparedStats(ownStats).map(({ label, getValue, formatValue }) => {
+    const [own, teammate] = [ownStats, teammateTotals].map(getValue);
     const { value: ownValue, unit } = formatValue(own, units);
     return {
       caption: unit === undefined ? label : `${label}, ${unit}`,
