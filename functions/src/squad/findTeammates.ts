@@ -1,5 +1,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
+import type { z } from 'zod';
+import { computeDistancePerMinuteM } from '@/logic/history/gameMetrics';
 import type { Frame } from '@/logic/pitch/frame';
 import { pitchSchema } from '@/logic/pitch/pitch';
 import { measurePitch } from '@/logic/pitch/pitchCorners';
@@ -7,8 +9,9 @@ import type { EpochInterval } from '@/logic/ranking/overlap';
 import type { RankedValues } from '@/logic/ranking/ranking';
 import { MAX_RECORDING_DURATION_MS } from '@/logic/recording/recording';
 import { encodeRecording } from '@/logic/recording/recordingCodec';
+import { sessionStatsSchema } from '@/logic/session/sessionStats';
 import { createSharedRecording, type PlayArea } from '@/logic/squad/sharedRecording';
-import { canHaveTeammates, isSameGame, type Teammate } from '@/logic/squad/teammates';
+import { canHaveTeammates, type GameTotals, isSameGame, type Teammate } from '@/logic/squad/teammates';
 import { documentIdSchema } from '../platform/callable';
 import { getUserCollection } from '../platform/references';
 import { computeRankedValues } from '../sessions/computeRankedValues';
@@ -16,12 +19,17 @@ import { readRecording } from '../sessions/readRecording';
 import { hasCurrentServerFields, type StoredSession } from '../sessions/storedSession';
 import { readDisplayName, readSquadsOfPlayer } from './squadDocuments';
 
+/** The stats that a comparison needs beyond the ranked values. */
+const ownerStatsSchema = sessionStatsSchema.pick({ periods: true, isSprintCountReliable: true });
+
 interface Game {
   uid: string;
   sessionId: string;
   ranked: RankedValues;
   /** Written by the game's owner, and not checked by the rules. */
   pitchId: unknown;
+  /** Written by the game's owner; undefined when it passes the rules but not the schema. */
+  ownerStats?: z.infer<typeof ownerStatsSchema>;
 }
 
 /** Computes the ranked values of a session whose upload or trim the trigger has not handled yet. */
@@ -32,7 +40,21 @@ async function readGame(uid: string, snapshot: DocumentSnapshot): Promise<Game |
     const recording = await readRecording(uid, snapshot.id);
     ranked = recording && computeRankedValues(recording, session.trim, 'UTC');
   }
-  return ranked ? { uid, sessionId: snapshot.id, ranked, pitchId: snapshot.get('stats.pitchId') } : null;
+  if (!ranked) return null;
+  const ownerStats = ownerStatsSchema.safeParse(snapshot.get('stats')).data;
+  return { uid, sessionId: snapshot.id, ranked, pitchId: snapshot.get('stats.pitchId'), ownerStats };
+}
+
+function getTotals({ ranked, ownerStats }: Game): GameTotals {
+  const { durationSec, distanceM, peakSpeedMps, sprintCount, centroid } = ranked;
+  return {
+    durationSec,
+    distanceM,
+    peakSpeedMps,
+    sprintCount,
+    distancePerMinuteM: computeDistancePerMinuteM({ centroid, periods: ownerStats?.periods ?? [] }),
+    isSprintCountReliable: ownerStats?.isSprintCountReliable ?? false,
+  };
 }
 
 function getOverlap({ ranked: first }: Game, { ranked: second }: Game): EpochInterval {
@@ -44,7 +66,14 @@ async function findMatchingGame(uid: string, callerGame: Game): Promise<Game | u
   const { docs } = await getUserCollection(uid, 'sessions')
     .where('ranked.startMs', '>', callerGame.ranked.startMs - MAX_RECORDING_DURATION_MS)
     .where('ranked.startMs', '<', callerGame.ranked.endMs)
-    .select('ranked', 'rankedInputKey', 'trim', 'stats.pitchId')
+    .select(
+      'ranked',
+      'rankedInputKey',
+      'trim',
+      'stats.pitchId',
+      'stats.periods',
+      'stats.isSprintCountReliable',
+    )
     .get();
   const getOverlapMs = (game: Game) => {
     const { startMs, endMs } = getOverlap(callerGame, game);
@@ -92,11 +121,10 @@ export async function findTeammates(uid: string, sessionId: string, includeTrack
     const game = await findMatchingGame(memberUid, callerGame);
     const displayName = game && (await readDisplayName(memberUid));
     if (!game || !displayName) return null;
-    const { durationSec, distanceM, peakSpeedMps, sprintCount } = game.ranked;
     return {
       uid: memberUid,
       displayName,
-      totals: { durationSec, distanceM, peakSpeedMps, sprintCount },
+      totals: getTotals(game),
       track: includeTracks
         ? await readSharedTrack(game, getOverlap(callerGame, game), callerPitchFrame)
         : null,

@@ -12,7 +12,7 @@ import { TrackPaths } from './TrackPaths';
 
 const LAYOUTS = {
   square: { titleSize: 24, avatarSize: 36, figureSize: 16, rowCount: 2 },
-  story: { titleSize: 32, avatarSize: 52, figureSize: 24, rowCount: 4 },
+  story: { titleSize: 32, avatarSize: 52, figureSize: 20, rowCount: 5 },
 };
 
 function PosterAvatar({ initials, size, color }: { initials: string; size: number; color: ColorName }) {

@@ -1,28 +1,29 @@
-import { formatDistance, formatInteger, formatSpeed } from '@/logic/format/measurement';
-import { getSprintCountLabel, hasEstimatedSprintCount } from '@/logic/format/sprintCountLabel';
+import { formatDistance, formatInteger, formatLength, formatSpeed } from '@/logic/format/measurement';
+import { getSprintCountLabel } from '@/logic/format/sprintCountLabel';
+import { computeDistancePerMinuteM } from '@/logic/history/gameMetrics';
 import type { Units } from '@/logic/profile/profile';
 import type { SessionStats } from '@/logic/session/sessionStats';
 import type { GameTotals } from '@/logic/squad/teammates';
 
 interface ComparedStat {
   label: string;
-  getValue(totals: GameTotals): number;
+  getValue(totals: GameTotals): number | null;
   formatValue(value: number, units: Units): { value: string; unit?: string };
 }
 
 const formatPlainNumber = (value: number) => ({ value: formatInteger(value) });
 
-/** Distance per minute is absent: it excludes half time, and `GameTotals` has no periods. */
-function getComparedStats(ownStats: SessionStats): ComparedStat[] {
+function getComparedStats(isSprintCountEstimated: boolean): ComparedStat[] {
   return [
     { label: 'Distance', getValue: (totals) => totals.distanceM, formatValue: formatDistance },
     { label: 'Top speed', getValue: (totals) => totals.peakSpeedMps, formatValue: formatSpeed },
     { label: 'Minutes', getValue: (totals) => totals.durationSec / 60, formatValue: formatPlainNumber },
     {
-      label: getSprintCountLabel(hasEstimatedSprintCount({ stats: ownStats })),
+      label: getSprintCountLabel(isSprintCountEstimated),
       getValue: (totals) => totals.sprintCount,
       formatValue: formatPlainNumber,
     },
+    { label: 'Per minute', getValue: (totals) => totals.distancePerMinuteM, formatValue: formatLength },
   ];
 }
 
@@ -34,14 +35,20 @@ export interface TotalComparison {
   ownFraction: number;
 }
 
-/** Returns the rows of a head-to-head in order of importance. */
+/** Returns the rows of a head-to-head in order of importance, without a row that either player has no value for. */
 export function compareTotals(
   ownStats: SessionStats,
   teammateTotals: GameTotals,
   units: Units,
 ): TotalComparison[] {
-  return getComparedStats(ownStats).map(({ label, getValue, formatValue }) => {
-    const [own, teammate] = [ownStats, teammateTotals].map(getValue);
+  const bothTotals = [
+    { ...ownStats, distancePerMinuteM: computeDistancePerMinuteM(ownStats) },
+    teammateTotals,
+  ];
+  const isSprintCountEstimated = bothTotals.some((totals) => !totals.isSprintCountReliable);
+  return getComparedStats(isSprintCountEstimated).flatMap(({ label, getValue, formatValue }) => {
+    const [own, teammate] = bothTotals.map(getValue);
+    if (own === null || teammate === null) return [];
     const { value: ownValue, unit } = formatValue(own, units);
     return {
       caption: unit === undefined ? label : `${label}, ${unit}`,

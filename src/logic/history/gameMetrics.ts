@@ -4,12 +4,12 @@ import type { SessionStats } from '@/logic/session/sessionStats';
 const MIN_HALF_DURATION_SEC = 5 * 60;
 
 /** Returns the time in play, which excludes pauses and the half-time break. */
-export function getPlayingTimeSec({ periods }: SessionStats): number {
+export function getPlayingTimeSec({ periods }: Pick<SessionStats, 'periods'>): number {
   return periods.reduce((sum, period) => sum + period.durationSec, 0);
 }
 
 /** Returns the distance per minute in play, or null without GPS. */
-export function computeDistancePerMinuteM(stats: SessionStats): number | null {
+export function computeDistancePerMinuteM(stats: Pick<SessionStats, 'centroid' | 'periods'>): number | null {
   const playingTimeSec = getPlayingTimeSec(stats);
   if (stats.centroid === null || playingTimeSec === 0) return null;
   return (stats.periods.reduce((sum, period) => sum + period.distanceM, 0) * 60) / playingTimeSec;

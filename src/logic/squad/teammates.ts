@@ -10,12 +10,14 @@ const teammateSchema = z.object({
   uid: z.string(),
   displayName: z.string(),
   /** The totals of the teammate's whole game. */
-  totals: rankedValuesSchema.pick({
-    durationSec: true,
-    distanceM: true,
-    peakSpeedMps: true,
-    sprintCount: true,
-  }),
+  totals: rankedValuesSchema
+    .pick({
+      durationSec: true,
+      distanceM: true,
+      peakSpeedMps: true,
+      sprintCount: true,
+    })
+    .extend({ distancePerMinuteM: z.number().nullable(), isSprintCountReliable: z.boolean() }),
   /** The encoded result of `createSharedRecording`; null unless the request sets `includeTracks`. */
   track: z.string().nullable(),
 });

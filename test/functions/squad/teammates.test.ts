@@ -121,6 +121,42 @@ describe('matching', () => {
   });
 });
 
+describe('the totals', () => {
+  test("distance per minute excludes the teammate's half-time break", async () => {
+    const { teammate, teammateRecording, readTeammates } = await createSharedGame();
+    const half = { isRotated: false, durationSec: 240, distanceM: 800 };
+    const periods = [
+      { ...half, startT: 0, endT: 240_000 },
+      { ...half, startT: 360_000, endT: 600_000 },
+    ];
+
+    await teammate.editSession(teammateRecording.id, { 'stats.periods': periods });
+
+    expect(await readTeammates()).toMatchObject([{ totals: { durationSec: 600, distancePerMinuteM: 200 } }]);
+  });
+
+  test('malformed periods leave the ranked totals and no distance per minute', async () => {
+    const { teammate, teammateRecording, readTeammates } = await createSharedGame();
+
+    await teammate.editSession(teammateRecording.id, { 'stats.periods': ['text'] });
+
+    expect(await readTeammates()).toMatchObject([{ totals: { durationSec: 600, distancePerMinuteM: null } }]);
+  });
+
+  test.each([true, false])(
+    'isSprintCountReliable is %p when the stats say so',
+    async (isSprintCountReliable) => {
+      const { teammate, teammateRecording, readTeammates } = await createSharedGame();
+
+      await teammate.editSession(teammateRecording.id, {
+        'stats.isSprintCountReliable': isSprintCountReliable,
+      });
+
+      expect(await readTeammates()).toMatchObject([{ totals: { isSprintCountReliable } }]);
+    },
+  );
+});
+
 describe('access', () => {
   test("another player's session id gives no track", async () => {
     const { teammateRecording, caller } = await createSharedGame();
