@@ -23,7 +23,11 @@ function getComparedStats(isSprintCountEstimated: boolean): ComparedStat[] {
       getValue: (totals) => totals.sprintCount,
       formatValue: formatPlainNumber,
     },
-    { label: 'Per minute', getValue: (totals) => totals.distancePerMinuteM, formatValue: formatLength },
+    {
+      label: 'Per minute in play',
+      getValue: (totals) => totals.distancePerMinuteM,
+      formatValue: formatLength,
+    },
   ];
 }
 

@@ -23,7 +23,7 @@ test('compares five totals', () => {
     'Top speed, km/h',
     'Minutes',
     'Sprints',
-    'Per minute, m',
+    'Per minute in play, m',
   ]);
 });
 
@@ -33,12 +33,14 @@ test('distance per minute excludes the half-time break', () => {
     { startT: 2_100_000, endT: 3_600_000, isRotated: true, durationSec: 1500, distanceM: 3000 },
   ];
   expect(compareWithTeammate({ durationSec: 3600, distanceM: 6000, periods })).toContainEqual(
-    expect.objectContaining({ caption: 'Per minute, m', ownValue: '120', teammateValue: '110' }),
+    expect.objectContaining({ caption: 'Per minute in play, m', ownValue: '120', teammateValue: '110' }),
   );
 });
 
 test('omits distance per minute when the teammate has none', () => {
-  expect(listCaptions(compareWithTeammate({}, { distancePerMinuteM: null }))).not.toContain('Per minute, m');
+  expect(listCaptions(compareWithTeammate({}, { distancePerMinuteM: null }))).not.toContain(
+    'Per minute in play, m',
+  );
 });
 
 test("labels the sprint counts as estimates when the player's count is unreliable", () => {
